@@ -1,0 +1,79 @@
+import {object, string} from 'yup';
+import {CATEGORIES, LANGUAGES} from '../choices.js';
+import {CODE_DIGITS, LIMITS} from '../limits.js';
+import {cleanText, isStorable, textLength} from '../text.js';
+import {
+  checked,
+  choice,
+  id,
+  latitude,
+  line,
+  listOf,
+  longitude,
+  matching,
+  reading,
+  required,
+  text,
+  uploadUrl,
+} from './fields.js';
+
+const ADDRESS =
+  /^[\w!#$%&'*+/=?^`{|}~-]+(?:\.[\w!#$%&'*+/=?^`{|}~-]+)*@(?:[\p{L}\d-]+\.)+[\p{L}\d-]{2,}$/u;
+
+export const cleanEmail = typed => cleanText(typed).toLowerCase();
+
+/** A pasted code often comes as `042 517` or `042-517`. */
+export const cleanCode = typed => typed.replace(/[\s.-]/g, '');
+
+const email = checked(
+  text(LIMITS.email, cleanEmail),
+  value => value && (value.length > LIMITS.email.max || !ADDRESS.test(value)) && 'not_an_email',
+).meta({format: 'email'});
+
+// Never trimmed. `passwordPolicy.js` judges whether a new one is too easy to guess.
+const passwordOf = ({min, max}) =>
+  checked(
+    reading(string(), typed => typed.normalize('NFC')),
+    value =>
+      (!value && 'required') ||
+      (!isStorable(value) && 'bad_characters') ||
+      (textLength(value) < min && 'too_short') ||
+      (textLength(value) > max && 'too_long'),
+  ).meta({minLength: min, maxLength: max});
+
+const newPassword = passwordOf(LIMITS.password);
+const knownPassword = passwordOf({...LIMITS.password, min: 1});
+const code = matching(new RegExp(`^\\d{${CODE_DIGITS}}$`), cleanCode);
+const language = choice(LANGUAGES);
+
+export const emailSchema = object({email: required(email)});
+export const newPasswordSchema = object({password: required(newPassword)});
+
+export const signUpSchema = emailSchema.concat(newPasswordSchema).shape({language});
+export const signInSchema = emailSchema.shape({password: required(knownPassword)});
+
+/** Holds `email` for a new attempt, or `attemptId` to send its code again. */
+export const codeRequestSchema = object({
+  email,
+  purpose: choice(['signin', 'reset', 'proof']).default('signin'),
+  attemptId: id(),
+  language,
+});
+
+export const codeSchema = object({attemptId: required(id()), code: required(code)});
+export const passwordResetSchema = codeSchema.concat(newPasswordSchema);
+export const refreshSchema = object({refreshToken: text({min: 1, max: 200})});
+
+/** Holds `password`, or `attemptId` and `code`. */
+export const proofSchema = object({password: knownPassword, attemptId: id(), code});
+export const passwordChangeSchema = proofSchema.shape({newPassword: required(newPassword)});
+
+export const profileSchema = object({
+  displayName: required(line(LIMITS.displayName)),
+  interests: required(listOf(choice(CATEGORIES), {min: 1, max: CATEGORIES.length})),
+  homeCity: required(line(LIMITS.homeCity)),
+  homeLat: latitude().nullable(),
+  homeLng: longitude().nullable(),
+  photoUrl: uploadUrl().nullable(),
+  language,
+});

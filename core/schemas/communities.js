@@ -1,0 +1,36 @@
+import {object} from 'yup';
+import {CATEGORIES, VISIBILITIES} from '../choices.js';
+import {LIMITS} from '../limits.js';
+import {pageQuery} from './common.js';
+import {choice, clientId, line, listOf, required, text, uploadUrl} from './fields.js';
+
+export const communitySchema = object({
+  name: required(line(LIMITS.communityName)),
+  category: required(choice(CATEGORIES)),
+  description: text(LIMITS.description),
+  rules: text(LIMITS.rules),
+  coverUrl: uploadUrl().nullable(),
+  visibility: choice(VISIBILITIES),
+});
+
+export const communityEditSchema = communitySchema.partial();
+
+export const discoverQuery = pageQuery.shape({
+  q: line(LIMITS.search),
+  category: choice(CATEGORIES),
+});
+
+export const membersQuery = pageQuery.shape({
+  status: choice(['active', 'pending', 'banned']).default('active'),
+});
+
+export const memberChangeSchema = object({
+  status: choice(['active', 'banned']),
+  role: choice(['member', 'moderator', 'admin']),
+});
+
+export const postSchema = object({
+  text: required(text(LIMITS.post)),
+  imageUrls: listOf(uploadUrl(), LIMITS.postImages),
+  clientId: clientId(),
+});

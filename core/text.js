@@ -1,0 +1,32 @@
+// Besides spaces and format characters, the Hangul fillers and the Braille blank draw nothing.
+const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]/u;
+const UNSTORABLE = /[\0\p{Cs}]/u;
+const APOSTROPHES = /[‘’ʼ´`ꞌ]/g;
+
+export const cleanText = text => text.normalize('NFC').trim();
+
+/** For names and titles, which stand on one line. */
+export const cleanLine = text => cleanText(text).replace(/\s+/g, ' ');
+
+export const textLength = text => [...text].length;
+
+export const hasVisibleText = text => VISIBLE.test(text);
+
+/** NUL and half a surrogate pair do not survive a database. */
+export const isStorable = text => !UNSTORABLE.test(text);
+
+const fold = (text, marks) =>
+  cleanLine(
+    text
+      .replace(APOSTROPHES, "'")
+      .normalize('NFKD')
+      .toLowerCase()
+      .replace(/\p{Cf}/gu, '')
+      .replace(marks, ''),
+  );
+
+/** What search compares: no case and no accents, so `nem` finds Ñemby. */
+export const searchKey = text => fold(text, /\p{M}/gu);
+
+/** What makes two names the same. Like `searchKey`, except that ñ is a letter of its own. */
+export const nameKey = text => fold(text, /(?<!n)\u0303|(?!\u0303)\p{M}/gu);
