@@ -30,3 +30,9 @@ export const searchKey = text => fold(text, /\p{M}/gu);
 
 /** What makes two names the same. Like `searchKey`, except that ñ is a letter of its own. */
 export const nameKey = text => fold(text, /(?<!n)\u0303|(?!\u0303)\p{M}/gu);
+
+/** The words of a name or a search. An apostrophe splits none, so `kaaguy` finds Ka'aguy. */
+export const searchWords = text =>
+  searchKey(text)
+    .replace(/'/g, '')
+    .match(/[\p{L}\p{N}]+/gu) ?? [];
