@@ -1,0 +1,30 @@
+// Stands in for native code at the edge of each library, so that all of the app's own code runs.
+
+process.env.EXPO_PUBLIC_SERVER_URL = 'https://api.plans.test';
+process.env.EXPO_PUBLIC_LINK_DOMAIN = 'plans.test';
+
+jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-localize', () => require('react-native-localize/mock/jest'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// These ship no mock that can be imported.
+jest.mock('expo-image', () => ({Image: require('react-native').Image}));
+jest.mock('react-native-geolocation-service', () => ({
+  getCurrentPosition: jest.fn(),
+  requestAuthorization: jest.fn(async () => 'granted'),
+}));
+jest.mock('react-native-haptic-feedback', () => ({trigger: jest.fn()}));
+jest.mock('react-native-image-picker', () => ({
+  launchImageLibrary: jest.fn(async () => ({didCancel: true})),
+}));
+jest.mock('react-native-keychain', () => require('./fakeKeychain'));
+jest.mock('react-native-maps', () => require('./fakeMaps'));
