@@ -1,0 +1,29 @@
+#!/usr/bin/env node
+import {OperatorError} from '../src/OperatorError.js';
+
+const COMMANDS = {
+  serve: {operands: [], summary: 'run the server', load: () => import('../src/commands/serve.js')},
+};
+
+const usageOf = name => ['local-plans', name, ...COMMANDS[name].operands].join(' ');
+const usage = Object.keys(COMMANDS)
+  .map(name => `  ${usageOf(name).padEnd(34)}${COMMANDS[name].summary}`)
+  .join('\n');
+
+const [name = '--help', ...operands] = process.argv.slice(2);
+
+try {
+  if (name === '--help') {
+    console.log(`Usage:\n${usage}`);
+  } else if (!Object.hasOwn(COMMANDS, name)) {
+    throw new OperatorError(`There is no command "${name}". Usage:\n${usage}`);
+  } else if (operands.length !== COMMANDS[name].operands.length) {
+    throw new OperatorError(`Usage: ${usageOf(name)}`);
+  } else {
+    const {run} = await COMMANDS[name].load();
+    await run(...operands);
+  }
+} catch (error) {
+  console.error(error instanceof OperatorError ? error.message : error);
+  process.exit(1);
+}

@@ -1,0 +1,45 @@
+import Fastify from 'fastify';
+import {Refusal} from '#core/refusals';
+import {browserBuild} from './http/browserBuild.js';
+import {sendRefusal} from './http/errors.js';
+import {guardRoutes} from './http/guard.js';
+import {serviceRoutes} from './http/serviceRoutes.js';
+import {validateWithCore} from './http/validation.js';
+import {serveSockets} from './live/sockets.js';
+
+const ROUTES = [
+  serviceRoutes,
+  // one line a feature
+];
+
+const SOCKET_EVENTS = {};
+
+async function api(app, {ctx}) {
+  app.addHook('onRequest', async (request, reply) => {
+    // The app sets its clock by this one, which decides what is in the future and what has ended.
+    reply.header('date', new Date(ctx.now()).toUTCString()).header('cache-control', 'no-store');
+  });
+  guardRoutes(app, ctx);
+  for (const routes of ROUTES) await app.register(routes, {ctx});
+}
+
+/** The whole server, not yet listening. Closing it closes `ctx`. */
+export async function buildApp(ctx) {
+  const app = Fastify({
+    loggerInstance: ctx.log,
+    trustProxy: ctx.settings.trustProxy,
+    bodyLimit: 64 * 1024,
+    frameworkErrors: sendRefusal,
+  });
+  app.addHook('onClose', () => ctx.close());
+  app.setErrorHandler(sendRefusal);
+  app.setNotFoundHandler(() => {
+    throw new Refusal('not_found');
+  });
+  validateWithCore(app);
+
+  await app.register(api, {ctx});
+  await app.register(browserBuild);
+  serveSockets(app, ctx, SOCKET_EVENTS);
+  return app;
+}

@@ -1,0 +1,30 @@
+import pino from 'pino';
+import {connect} from './db/connect.js';
+import {migrate} from './db/migrate.js';
+import {transact} from './db/transact.js';
+import {createLive} from './live/createLive.js';
+import {createSigner} from './secret.js';
+
+/**
+ * What every action takes as its first argument. Inside `ctx.transact(async tx => ...)`, `tx` is the
+ * same thing with the transaction as its `db`, so an action works alone or as part of a larger one.
+ */
+export async function openContext(settings, {now = Date.now, log = pino({level: 'warn'})} = {}) {
+  const {db, pool} = connect(settings, log);
+  await migrate(db, pool ? 'postgres' : 'sqlite');
+
+  const ctx = {
+    settings,
+    now,
+    log,
+    db,
+    /** The PostgreSQL pool, or null on SQLite. */
+    pool,
+    sign: createSigner(settings),
+    live: createLive(),
+    transact: work => transact(ctx, work),
+    afterCommit: effect => effect(),
+    close: () => db.destroy(),
+  };
+  return ctx;
+}

@@ -1,0 +1,46 @@
+import {Refusal} from '#core/refusals';
+import {isStorable} from '#core/text';
+
+const FITS = {
+  number: Number.isSafeInteger,
+  string: value => typeof value === 'string' && isStorable(value),
+};
+
+/** A sort key: a column that is never null, selected under its own name, and its JavaScript type. */
+export const ascending = (column, type) => ({column, type, direction: 'asc', beyond: '>'});
+export const descending = (column, type) => ({column, type, direction: 'desc', beyond: '<'});
+
+function readCursor(cursor, keys) {
+  try {
+    const values = JSON.parse(Buffer.from(cursor, 'base64url'));
+    if (keys.every(({type}, index) => FITS[type](values[index]))) return values;
+  } catch {
+    // Refused below, like a cursor from another list.
+  }
+  throw Refusal.fields({cursor: 'invalid'});
+}
+
+function writeCursor(row, keys) {
+  const values = keys.map(({column}) => row[column.split('.').pop()]);
+  return Buffer.from(JSON.stringify(values)).toString('base64url');
+}
+
+function after(eb, [{column, beyond}, ...keys], [value, ...values]) {
+  const past = eb(column, beyond, value);
+  if (!keys.length) return past;
+  // The first term repeats the second in a form that an index can seek to.
+  return eb.and([eb(column, `${beyond}=`, value), eb.or([past, after(eb, keys, values)])]);
+}
+
+/** Runs `query` as one page of a list, ordered by `keys`, which together must be unique. */
+export async function readPage(query, keys, {cursor, limit}, present = row => row) {
+  for (const {column, direction} of keys) query = query.orderBy(column, direction);
+  if (cursor) query = query.where(eb => after(eb, keys, readCursor(cursor, keys)));
+
+  const rows = await query.limit(limit + 1).execute();
+  const page = rows.slice(0, limit);
+  return {
+    items: page.map(row => present(row)),
+    nextCursor: rows.length > limit ? writeCursor(page.at(-1), keys) : null,
+  };
+}
