@@ -31,6 +31,7 @@ export async function buildApp(ctx) {
     bodyLimit: 64 * 1024,
     frameworkErrors: sendRefusal,
   });
+  app.addHook('onReady', async () => ctx.courier.start());
   app.addHook('onClose', () => ctx.close());
   app.setErrorHandler(sendRefusal);
   app.setNotFoundHandler(() => {

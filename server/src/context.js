@@ -3,13 +3,17 @@ import {connect} from './db/connect.js';
 import {migrate} from './db/migrate.js';
 import {transact} from './db/transact.js';
 import {createLive} from './live/createLive.js';
+import {createCourier} from './mail/courier.js';
 import {createSigner} from './secret.js';
 
 /**
  * What every action takes as its first argument. Inside `ctx.transact(async tx => ...)`, `tx` is the
  * same thing with the transaction as its `db`, so an action works alone or as part of a larger one.
  */
-export async function openContext(settings, {now = Date.now, log = pino({level: 'warn'})} = {}) {
+export async function openContext(
+  settings,
+  {now = Date.now, log = pino({level: 'warn'}), print = console.log} = {},
+) {
   const {db, pool} = connect(settings, log);
   await migrate(db, pool ? 'postgres' : 'sqlite');
 
@@ -24,7 +28,11 @@ export async function openContext(settings, {now = Date.now, log = pino({level: 
     live: createLive(),
     transact: work => transact(ctx, work),
     afterCommit: effect => effect(),
-    close: () => db.destroy(),
+    async close() {
+      await ctx.courier.stop();
+      await db.destroy();
+    },
   };
+  ctx.courier = createCourier(ctx, print);
   return ctx;
 }

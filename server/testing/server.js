@@ -43,7 +43,9 @@ export async function startServer(t, {env, time = TEST_TIME} = {}) {
   });
 
   const clock = createClock(time);
-  const ctx = await openContext({...settings, sqliteFile: IN_MEMORY}, {now: clock.now, log});
+  const printed = [];
+  const surroundings = {now: clock.now, log, print: email => printed.push(email)};
+  const ctx = await openContext({...settings, sqliteFile: IN_MEMORY}, surroundings);
   const app = await buildApp(ctx);
   const url = await app.listen({host: settings.host, port: settings.port});
   t.after(async () => {
@@ -72,5 +74,5 @@ export async function startServer(t, {env, time = TEST_TIME} = {}) {
     };
   }
 
-  return {app, ctx, clock, url, visitor: createClient(app), signUp};
+  return {app, ctx, clock, url, printed, visitor: createClient(app), signUp};
 }

@@ -1,0 +1,64 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {HOUR, MINUTE} from '#core/time';
+import {eventually} from '../../testing/eventually.js';
+import {startMailbox} from '../../testing/mailbox.js';
+import {startServer} from '../../testing/server.js';
+import {queueMail} from './outbox.js';
+
+const ANA = 'ana@example.com';
+const notice = (to, more) => ({to, language: 'es', kind: 'password_changed', ...more});
+const waiting = ({db}) => db.selectFrom('outbox').selectAll().execute();
+const emptied = ctx => eventually(async () => !(await waiting(ctx)).length);
+const failedOnce = ctx =>
+  eventually(async () =>
+    (await waiting(ctx)).every(({tries, dueAt}) => tries === 1 && dueAt < ctx.now() + MINUTE),
+  );
+
+async function start(t) {
+  const mailbox = await startMailbox(t);
+  return {mailbox, ...(await startServer(t, {env: mailbox.env}))};
+}
+
+test('an email goes out as text and HTML, unless its transaction is undone', async t => {
+  const {ctx, mailbox} = await start(t);
+  const undone = ctx.transact(async tx => {
+    await queueMail(tx, notice('undone@example.com'));
+    throw new Error('undo');
+  });
+  await assert.rejects(undone, /undo/);
+  await ctx.transact(tx => queueMail(tx, notice(ANA)));
+
+  const {subject, text, html} = await mailbox.next(ANA);
+  assert.equal(subject, 'Tu contraseña de Local Plans cambió');
+  assert.match(text, /Si no fuiste vos/);
+  assert.ok(html.includes(`<a href="${ctx.settings.publicUrl}">`));
+  await emptied(ctx);
+  assert.deepEqual(mailbox.received('undone@example.com'), []);
+});
+
+test('emails wait for a mail server that is down, but not past their expiry', async t => {
+  const {ctx, clock, mailbox} = await start(t);
+  await mailbox.stop();
+  await queueMail(ctx, [notice(ANA), notice('late@example.com', {expiresAt: ctx.now() + MINUTE})]);
+  await failedOnce(ctx);
+
+  await mailbox.resume();
+  clock.advance(HOUR);
+  await emptied(ctx);
+  assert.equal(mailbox.received(ANA).length, 1);
+  assert.deepEqual(mailbox.received('late@example.com'), []);
+});
+
+test('an address that the mail server rejects for good is not tried again', async t => {
+  const {ctx, mailbox} = await start(t);
+  await queueMail(ctx, [notice('nobody@example.invalid'), notice(ANA)]);
+  await emptied(ctx);
+  assert.equal(mailbox.received(ANA).length, 1);
+});
+
+test('with no mail server, emails are printed', async t => {
+  const {ctx, printed} = await startServer(t);
+  await queueMail(ctx, notice(ANA, {language: 'en'}));
+  assert.match(await eventually(() => printed[0]), /To: ana@example.com\nSubject: Your Local/);
+});
