@@ -1,13 +1,10 @@
 import cities from './data/cities.json' with {type: 'json'};
-import {searchKey, searchWords} from './text.js';
+import {searchKey, searchWords, startsWords} from './text.js';
 
 /** Paraguay's cities and towns as `{name, department, lat, lng}`, largest first. */
 export const CITIES = cities;
 
 export const ASUNCION = CITIES.find(city => city.name === 'Asunción');
-
-const startsWords = (typed, words) =>
-  typed.every(part => words.some(word => word.startsWith(part)));
 
 // Best first. Initials are how people write `cde` and `pjc`.
 const WAYS_TO_MATCH = [

@@ -1,4 +1,4 @@
-const CURRENCY = /^(?:gs\.?|₲|pyg)|(?:gs\.?|₲|pyg)$/gi;
+const CURRENCY = /^(?:gs?\.?|₲|pyg)|(?:gs?\.?|₲|pyg)$/gi;
 const WHOLE_AMOUNT = /^(?:\d+|[1-9]\d{0,2}([.,\s])\d{3}(?:\1\d{3})*)$/;
 
 /** Reads `25000`, `25.000`, `25,000` or `Gs. 25.000`. Anything else, such as `25,5`, is null. */

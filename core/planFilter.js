@@ -1,3 +1,4 @@
+import {isPlanOver} from './planRules.js';
 import {shiftDay, weekdayOf} from './time.js';
 
 /** `day` is null, `today`, `tomorrow`, `week` or a `YYYY-MM-DD`. */
@@ -36,7 +37,7 @@ export function filterPlans(plans, filter, now, clock) {
     const start = Date.parse(plan.startsAt);
     const end = Date.parse(plan.endsAt);
     return (
-      end > now &&
+      !isPlanOver(plan, now) &&
       (!categories.length || categories.includes(plan.category)) &&
       (!span || (start < span.to && end > span.from)) &&
       (!bands.length || bands.includes(bandOf(start, clock)))

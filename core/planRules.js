@@ -19,7 +19,7 @@ export const placesLeft = ({capacity, goingCount}) => (capacity ?? Infinity) - g
  */
 export function planTimeProblems({startsAt, endsAt}, now, savedStart) {
   if (startsAt !== savedStart) {
-    if (savedStart <= now) return {startsAt: 'already_started'};
+    if (savedStart != null && savedStart <= now) return {startsAt: 'already_started'};
     if (startsAt <= now) return {startsAt: 'in_the_past'};
   }
   if (endsAt <= startsAt) return {endsAt: 'before_start'};

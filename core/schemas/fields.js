@@ -10,10 +10,13 @@ const UUID = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/;
 const ISO_TIME = /^(2\d{3}-\d\d-\d\d)T\d\d:\d\d(?::\d\d(?:\.\d{1,9})?)?(?:Z|[+-]\d\d:\d\d)$/;
 const DECIMAL = /^-?\d+(?:\.\d+)?(?:e-?\d+)?$/;
 
-/** Reads typed text with `read`, and undoes yup's own guesses, such as "25.000" as 25. */
+// yup's own casts take "25.000" for 25, and throw on a value such as `{"toString": 1}`.
+const withoutCasts = schema => Object.assign(schema.clone(), {transforms: []});
+
+/** Reads typed text with `read`, and takes any other value as it is. */
 export const reading = (schema, read = typed => typed) =>
-  schema
-    .transform((_, raw) => (typeof raw === 'string' ? read(raw) : raw))
+  withoutCasts(schema)
+    .transform(raw => (typeof raw === 'string' ? read(raw) : raw))
     .typeError('invalid')
     .nonNullable('required');
 
