@@ -3,6 +3,11 @@ import {OperatorError} from '../src/OperatorError.js';
 
 const COMMANDS = {
   serve: {operands: [], summary: 'run the server', load: () => import('../src/commands/serve.js')},
+  'import-places': {
+    operands: ['FILE'],
+    summary: 'add places from a CSV file',
+    load: () => import('../src/commands/importPlaces.js'),
+  },
 };
 
 const usageOf = name => ['local-plans', name, ...COMMANDS[name].operands].join(' ');

@@ -6,9 +6,11 @@ import {guardRoutes} from './http/guard.js';
 import {serviceRoutes} from './http/serviceRoutes.js';
 import {validateWithCore} from './http/validation.js';
 import {serveSockets} from './live/sockets.js';
+import {placeRoutes} from './places/routes.js';
 
 const ROUTES = [
   serviceRoutes,
+  placeRoutes,
   // one line a feature
 ];
 

@@ -1,0 +1,80 @@
+// Each query here reads a bounded number of rows through an index. `searchPlaces` ranks them.
+import {contains} from '../db/contains.js';
+import {keywordsOf, spaced} from './words.js';
+
+const CANDIDATES = 100;
+const RECENT_PLANS = 500;
+const WORDS_COMPARED = 4;
+const COMMON_WORD = 2000;
+
+const COLUMNS = ['name', 'city', 'kind', 'lat', 'lng'];
+
+const startsWith = (column, prefix) => eb =>
+  eb.and([eb(column, '>=', prefix), eb(column, '<', `${prefix}\u{10ffff}`)]);
+
+const hasAll = keywords => eb => eb.and(keywords.map(word => contains('allWords', spaced([word]))));
+
+/** Where the community's latest plans meet, for its active members only. */
+export async function findCommunityPlaces({db}, user, communityId) {
+  if (!communityId) return [];
+  const membership = db
+    .selectFrom('memberships')
+    .select('userId')
+    .where(eb => eb.and({communityId, userId: user.id, status: 'active'}));
+
+  const plans = await db
+    .selectFrom('plans')
+    .select(['placeName', 'lat', 'lng'])
+    .where(eb => eb.and([eb.and({communityId, status: 'published'}), eb.exists(membership)]))
+    .orderBy('endsAt', 'desc')
+    .limit(RECENT_PLANS)
+    .execute();
+  return plans.map(({placeName, ...at}) => ({name: placeName, city: null, kind: 'recent', ...at}));
+}
+
+export const findBundledPlaces = ({db}, typed) =>
+  db
+    .selectFrom('places')
+    .select(COLUMNS)
+    .where('rank', 'is not', null)
+    .where(hasAll(keywordsOf(typed)))
+    .orderBy('rank')
+    .execute();
+
+async function countUses(db, word) {
+  const uses = db.selectFrom('place_words').select('word').where(startsWith('word', word));
+  const {count} = await db
+    .selectFrom(uses.orderBy('word').limit(COMMON_WORD).as('uses'))
+    .select(db.fn.countAll().as('count'))
+    .executeTakeFirst();
+  return count;
+}
+
+async function rarestOf(db, keywords) {
+  if (keywords.length === 1) return keywords[0];
+  const longest = keywords.toSorted((a, b) => b.length - a.length).slice(0, WORDS_COMPARED);
+  const counts = await Promise.all(longest.map(word => countUses(db, word)));
+  return longest[counts.indexOf(Math.min(...counts))];
+}
+
+export async function findImportedPlaces({db}, typed) {
+  if (!typed.length) return [];
+  const keywords = keywordsOf(typed);
+
+  const byName = db
+    .selectFrom('places')
+    .where(startsWith('nameWords', spaced(typed)))
+    .orderBy('nameWords');
+  const byWord = db
+    .selectFrom('place_words')
+    .innerJoin('places', 'places.id', 'placeId')
+    .where(startsWith('word', await rarestOf(db, keywords)))
+    .where(hasAll(keywords))
+    .orderBy('word')
+    .orderBy('weight');
+
+  const found = await Promise.all(
+    [byName, byWord].map(query => query.select(COLUMNS).limit(CANDIDATES).execute()),
+  );
+  return found.flat();
+}

@@ -1,0 +1,77 @@
+import {LIMITS} from '#core/limits';
+import {cleanLine, hasVisibleText, isStorable, textLength} from '#core/text';
+import {OperatorError} from '../OperatorError.js';
+import {forEachRow} from './csvTable.js';
+import {LATITUDE, LONGITUDE, parseDegrees} from './parseDegrees.js';
+
+const MAX_PLACES = 200_000;
+const PROBLEMS_SHOWN = 10;
+
+class BadRow extends Error {}
+
+function decode(bytes) {
+  try {
+    return new TextDecoder('utf-8', {fatal: true}).decode(bytes);
+  } catch {
+    throw new OperatorError('The file is not UTF-8 text. Save it again as "CSV UTF-8".');
+  }
+}
+
+function readText(field, typed = '') {
+  const text = cleanLine(typed);
+  const {max} = LIMITS.placeName;
+  if (!isStorable(text)) throw new BadRow(`the ${field} holds a NUL character`);
+  if (textLength(text) > max) throw new BadRow(`the ${field} is over ${max} characters long`);
+  return hasVisibleText(text) ? text : null;
+}
+
+function readDegrees(field, typed, axis) {
+  if (!typed) throw new BadRow(`the ${field} is missing`);
+  const degrees = parseDegrees(typed, axis);
+  if (degrees !== null) return degrees;
+  const shown = JSON.stringify(typed.slice(0, 40));
+  throw new BadRow(`the ${field} ${shown} is not degrees from -${axis.max} to ${axis.max}`);
+}
+
+const isInParaguay = (lat, lng) => lat > -28 && lat < -19 && lng > -63 && lng < -54;
+
+function readPlace({values, overflows}) {
+  const quoteAdvice = 'put quotes around a name or number that holds the separator';
+  if (overflows) throw new BadRow(`there are more cells than headings; ${quoteAdvice}`);
+  const name = readText('name', values.name);
+  if (!name) throw new BadRow('the name is missing');
+
+  const lat = readDegrees('latitude', values.lat, LATITUDE);
+  const lng = readDegrees('longitude', values.lng, LONGITUDE);
+  // What `-25,28,-57,63` looks like when commas also separate the cells.
+  if (Number.isInteger(lat) && Number.isInteger(lng)) {
+    throw new BadRow(`${lat} and ${lng} have no decimals, so they mark no place; ${quoteAdvice}`);
+  }
+  // Paraguay's mirror image is open sea.
+  if (isInParaguay(lng, lat)) throw new BadRow('the latitude and longitude are swapped');
+
+  return {name, city: readText('city', values.city), kind: readText('kind', values.kind), lat, lng};
+}
+
+/** Gives every place in the file, or throws an error that names the first bad rows by line. */
+export function readPlacesCsv(bytes) {
+  const [places, problems] = [[], []];
+  const refuse = (...more) => new OperatorError([...problems, ...more].join('\n'));
+
+  forEachRow(decode(bytes), row => {
+    try {
+      places.push(readPlace(row));
+    } catch (error) {
+      if (!(error instanceof BadRow)) throw error;
+      if (problems.length === PROBLEMS_SHOWN) throw refuse('There are more bad rows below these.');
+      problems.push(`Line ${row.line}: ${error.message}.`);
+    }
+    if (places.length > MAX_PLACES) {
+      throw refuse(`The file has over ${MAX_PLACES.toLocaleString('en')} places. Split it.`);
+    }
+  });
+
+  if (problems.length) throw refuse();
+  if (!places.length) throw refuse('The file has no rows below its header.');
+  return places;
+}

@@ -1,0 +1,160 @@
+import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
+import {test} from 'node:test';
+import {CITIES} from '#core/cities';
+import {HOUR} from '#core/time';
+import {VENUES} from '#core/venues';
+import {startServer} from '../../testing/server.js';
+import {importPlaces, storeBundledPlaces} from './storePlaces.js';
+
+/** Places far enough apart that none is taken for another. */
+const spread = (names, city) =>
+  names.map((name, index) => ({name, city, lat: -24.5 + index / 100, lng: -56.5}));
+
+async function start(t, imported = []) {
+  const server = await startServer(t);
+  const ana = await server.signUp('Ana');
+  await importPlaces(server.ctx, imported);
+  const search = (query, user = ana) => user.get(`/places?${new URLSearchParams(query)}`);
+  const names = async (...args) => (await search(...args)).items.map(place => place.name);
+  return {...server, ana, search, names};
+}
+
+/** A community whose plans met at `places`, the last of them most recently. */
+async function communityMeetingAt({db, now}, statusByUser, places) {
+  const insert = (table, row) => db.insertInto(table).values(row).execute();
+  const [communityId, createdAt] = [randomUUID(), now()];
+  const shared = {category: 'sports', description: '', createdAt};
+  const listing = {
+    name: 'Club',
+    searchKey: 'club',
+    rules: '',
+    visibility: 'public',
+    memberCount: 1,
+  };
+  await insert('communities', {...shared, ...listing, id: communityId});
+  for (const [userId, status] of Object.entries(statusByUser)) {
+    await insert('memberships', {communityId, userId, status, role: 'member', joinedAt: createdAt});
+  }
+  for (const [index, {name, lat, lng, status = 'published'}] of places.entries()) {
+    const [id, endsAt] = [randomUUID(), createdAt + (index - places.length) * HOUR];
+    const plan = {title: 'Plan', startsAt: endsAt - HOUR, endsAt, pricePyg: 0, goingCount: 1};
+    const row = {id, shareSlug: id, communityId, status, placeName: name, lat, lng};
+    await insert('plans', {...shared, ...plan, ...row});
+  }
+  return communityId;
+}
+
+test('a new installation finds its cities and venues, for signed-in users', async t => {
+  const {search, names, visitor} = await start(t);
+  assert.deepEqual(await search({q: 'parque de la salud'}), {items: [VENUES[0]], nextCursor: null});
+
+  const {department, ...nemby} = CITIES.find(city => city.name === 'Ñemby');
+  assert.deepEqual((await search({q: 'NEM'})).items, [{...nemby, city: department, kind: 'city'}]);
+  assert.equal((await names({q: 'asuncion'}))[0], 'Asunción');
+  assert.deepEqual(
+    await names({limit: 5}),
+    VENUES.slice(0, 5).map(venue => venue.name),
+  );
+  await visitor.refused('unauthenticated', 'GET', '/places?q=parque');
+});
+
+test('words match by their start, in any order, whatever the case and accents', async t => {
+  const {names} = await start(t, spread(["Cancha Ka'aguy Porã", 'Cancha Norte'], 'Capiatá'));
+  for (const q of ['ka’aguy', 'PORA kaag', 'cancha de la kaaguy', 'kaaguy, capiata']) {
+    assert.deepEqual(await names({q}), ["Cancha Ka'aguy Porã"], q);
+  }
+  assert.deepEqual(await names({q: 'guasú ñu'}), ['Parque Ñu Guasu']);
+  assert.deepEqual(await names({q: 'ancha'}), []);
+  assert.deepEqual(await names({q: 'kaaguy luque'}), []);
+});
+
+test('the whole name comes first, then its start, another word, and last the city', async t => {
+  const order = ['Yvoty', 'Yvoty Bar', 'Yvoty Rugby Club', 'Club Yvoty'];
+  const imported = [...spread(['Bar'], 'Yvoty'), ...spread(order.toReversed())];
+  const {names} = await start(t, imported);
+  assert.deepEqual(await names({q: 'yvoty'}), [...order, 'Bar']);
+});
+
+test('a good match is found among hundreds of poor ones', async t => {
+  const crowd = Array.from({length: 300}, (_, index) => `Cancha ${index}`);
+  const wanted = ['Club Yvoty', 'Gran Cancha Zeta'];
+  const {names} = await start(t, [...spread(crowd, 'Yvoty'), ...spread(wanted)]);
+  assert.equal((await names({q: 'yvoty'}))[0], 'Club Yvoty');
+  assert.deepEqual(await names({q: 'cancha z'}), ['Gran Cancha Zeta']);
+});
+
+test('% and _ are text, and other punctuation alone finds nothing', async t => {
+  const {names} = await start(t, spread(['100% Fútbol', '100 Fuegos', 'Bar_Sur', 'Bar Sur 2']));
+  assert.deepEqual(await names({q: '%'}), ['100% Fútbol']);
+  assert.deepEqual(await names({q: '100%'}), ['100% Fútbol']);
+  assert.deepEqual(await names({q: '_'}), ['Bar_Sur']);
+  for (const q of ['par%', 'pl_za', '!', '\\', "'"]) assert.deepEqual(await names({q}), [], q);
+});
+
+test('a place that two sources have shows once, and a namesake elsewhere shows too', async t => {
+  const [salud] = VENUES;
+  const copies = [0.001, 1].map(shift => ({...salud, lat: salud.lat + shift}));
+  const {search} = await start(t, copies);
+  assert.deepEqual((await search({q: 'salud'})).items, [salud, copies[1]]);
+});
+
+test("a member gets the community's own places first, the latest first and once each", async t => {
+  const {ctx, ana, names} = await start(t);
+  const [home, pitch, hidden] = spread(['Quincho de Ña Rosa', 'Cancha del parque', 'Spam']);
+  const earlier = [home, pitch, VENUES[1], home, {...hidden, status: 'cancelled'}];
+  const communityId = await communityMeetingAt(ctx, {[ana.id]: 'active'}, earlier);
+
+  assert.deepEqual(
+    await names({communityId, limit: 5}),
+    [home, VENUES[1], pitch, VENUES[0], VENUES[2]].map(place => place.name),
+  );
+  assert.deepEqual(await names({communityId, q: 'rosa na'}), [home.name]);
+});
+
+test("nobody else, and no other community's search, gets those places", async t => {
+  const {ctx, ana, signUp, names} = await start(t);
+  const [pending, banned, outsider] = await Promise.all(['Pía', 'Beto', 'Oli'].map(n => signUp(n)));
+  const members = {[ana.id]: 'active', [pending.id]: 'pending', [banned.id]: 'banned'};
+  const communityId = await communityMeetingAt(ctx, members, spread(['Quincho']));
+  const otherId = await communityMeetingAt(ctx, {[ana.id]: 'active', [outsider.id]: 'active'}, []);
+
+  const q = 'quincho';
+  assert.deepEqual(await names({q, communityId}), ['Quincho']);
+  assert.deepEqual(await names({q, communityId: otherId}), []);
+  assert.deepEqual(await names({q}), []);
+  for (const user of [pending, banned, outsider]) {
+    assert.deepEqual(await names({q, communityId}, user), []);
+  }
+});
+
+test('pages join up into the whole list', async t => {
+  const {ana, search} = await start(t);
+  const first = await search({q: 'san', limit: 4});
+  const rest = await search({q: 'san', limit: 100, cursor: first.nextCursor});
+  assert.deepEqual([...first.items, ...rest.items], (await search({q: 'san', limit: 100})).items);
+  assert.equal(rest.nextCursor, null);
+  await ana.refused('invalid_input', 'GET', '/places?cursor=-1');
+});
+
+test('a restart renews the bundled places and keeps the imported ones', async t => {
+  const {ctx, names} = await start(t, spread(['Cancha Yvoty']));
+  await ctx.db.updateTable('places').set({name: 'Outdated'}).where('rank', '=', 0).execute();
+  await storeBundledPlaces(ctx);
+  assert.deepEqual(await names({q: 'salud'}), ['Parque de la Salud']);
+  assert.deepEqual(await names({q: 'yvoty'}), ['Cancha Yvoty']);
+});
+
+test('importing adds only what is new, and nothing if the database fails partway', async t => {
+  const {ctx, names} = await start(t);
+  const places = spread(Array.from({length: 120}, (_, index) => `Yvoty ${index}`));
+  await assert.rejects(
+    importPlaces(ctx, [...places, {name: 'Bad', lat: 1, lng: 1, kind: Symbol()}]),
+  );
+  assert.deepEqual(await names({q: 'yvoty'}), []);
+
+  assert.equal(await importPlaces(ctx, [places[0], places[0]]), 1);
+  assert.equal(await importPlaces(ctx, places), 119);
+  const respelled = places.map(p => ({...p, name: p.name.toUpperCase(), lat: p.lat + 1e-7}));
+  assert.equal(await importPlaces(ctx, respelled), 0);
+});
