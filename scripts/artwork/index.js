@@ -7,6 +7,8 @@ import {fromRoot} from '../lib/paths.js';
 import * as shapes from './shapes.js';
 
 const INTER = fromRoot('node_modules/@expo-google-fonts/inter');
+const ANDROID_RES = 'android/app/src/main/res';
+const IOS_IMAGES = 'ios/LocalPlans/Images.xcassets';
 const WEIGHTS = {Regular: 400, Medium: 500, SemiBold: 600, Bold: 700};
 // Latin with its accents, Guaraní's ẽ ỹ g̃ ʼ, punctuation, and the signs ₲ € → −.
 const WEB_CHARACTERS = [
@@ -65,21 +67,32 @@ async function writePictures() {
 async function writeIcons() {
   await write('public/favicon.svg', shapes.appIcon(14));
   await writeOpaqueIcon('public/apple-touch-icon.png', 180);
+
+  await writeOpaqueIcon(`${IOS_IMAGES}/AppIcon.appiconset/icon.png`, 1024);
+  await writeAtEveryScale(`${IOS_IMAGES}/LaunchLogo.imageset/logo`, shapes.launchLogo());
+
+  const beforeAdaptiveIcons = await render(shapes.appIcon(14), 3).png().toBuffer();
+  await write(`${ANDROID_RES}/mipmap-xxxhdpi/ic_launcher.png`, beforeAdaptiveIcons);
+  await write(`${ANDROID_RES}/drawable/ic_launcher_foreground.xml`, shapes.adaptiveIconFront());
+  await write(`${ANDROID_RES}/drawable/ic_notification.xml`, shapes.notificationIcon());
 }
 
 async function writeFonts() {
   for (const [name, weight] of Object.entries(WEIGHTS)) {
     const font = await fs.readFile(`${INTER}/${weight}${name}/Inter_${weight}${name}.ttf`);
-    await write(`src/assets/fonts/Inter-${name}.ttf`, font);
+    await write(`assets/fonts/Inter-${name}.ttf`, font);
     await writeWebFont(`Inter-${name}`, font, WEB_CHARACTERS);
   }
-  for (const folder of ['src/assets/fonts', 'public/fonts']) {
+  for (const folder of ['assets/fonts', 'public/fonts']) {
     await write(`${folder}/OFL.txt`, await fs.readFile(`${INTER}/LICENSE_FONT`));
   }
+
+  const iconFont = await fs.readFile(shapes.ICON_FONT);
+  await write('assets/fonts/Ionicons.ttf', iconFont);
   // The app draws no brand logos and none of the sharp style, which are half of the font.
   const icons = Object.entries(shapes.ICON_CODES).filter(([name]) => !/^logo-|-sharp$/.test(name));
   const iconCodes = icons.map(([, code]) => code);
-  await writeWebFont('Ionicons', await fs.readFile(shapes.ICON_FONT), iconCodes);
+  await writeWebFont('Ionicons', iconFont, iconCodes);
 }
 
 await Promise.all([writePictures(), writeIcons(), writeFonts()]);

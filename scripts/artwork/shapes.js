@@ -39,13 +39,13 @@ const PIN =
   'M12 6.5a5.5 5.5 0 1 0 0 11a5.5 5.5 0 0 0 0-11Z' +
   'M12 9.5a2.5 2.5 0 1 0 0 5a2.5 2.5 0 0 0 0-5Z';
 
-const pinShape = (color, transform) =>
-  `<path d="${PIN}" fill="${color}" fill-rule="evenodd" transform="${transform}"/>`;
+const pinShape = `<path d="${PIN}" fill="${YELLOW}" fill-rule="evenodd"/>`;
 
-const centredPin = (side, height, color = YELLOW) =>
-  pinShape(color, `translate(${side / 2} ${side / 2}) scale(${height / 32}) translate(-12 -16)`);
+const centredPin = (side, height) =>
+  `<g transform="translate(${side / 2} ${side / 2}) scale(${height / 32}) translate(-12 -16)">` +
+  `${pinShape}</g>`;
 
-export const logo = () => svg(24, 32, pinShape(YELLOW, 'scale(1)'));
+export const logo = () => svg(24, 32, pinShape);
 
 export const launchLogo = () => svg(96, 96, centredPin(96, 96));
 
@@ -54,11 +54,7 @@ export const appIcon = (radius = 0) =>
   svg(64, 64, `<rect width="64" height="64" rx="${radius}" fill="${NAVY}"/>${centredPin(64, 42)}`);
 
 /** The pin alone as an Android vector drawable, centred in a square. */
-export const androidPin = ({
-  side,
-  height,
-  color = YELLOW,
-}) => `<?xml version="1.0" encoding="utf-8"?>
+const androidPin = ({side, height, color}) => `<?xml version="1.0" encoding="utf-8"?>
 <vector xmlns:android="http://schemas.android.com/apk/res/android"
     android:width="${side}dp" android:height="${side}dp"
     android:viewportWidth="${side}" android:viewportHeight="${side}">
@@ -68,6 +64,10 @@ export const androidPin = ({
   </group>
 </vector>
 `;
+
+export const adaptiveIconFront = () => androidPin({side: 108, height: 48, color: YELLOW});
+
+export const notificationIcon = () => androidPin({side: 24, height: 20, color: WHITE});
 
 export function marker({icon, color}, side) {
   const radius = side / 2 - 4;

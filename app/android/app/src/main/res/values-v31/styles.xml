@@ -1,0 +1,6 @@
+<resources>
+  <!-- Since Android 12 the system draws the launch screen, from the app's icon. -->
+  <style name="LaunchTheme" parent="AppTheme">
+    <item name="android:windowSplashScreenBackground">@color/navy</item>
+  </style>
+</resources>
