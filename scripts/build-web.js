@@ -1,64 +1,7 @@
-// Builds the app for browsers into dist/web, unless that is already up to date.
-// --quick leaves out the compressed twins.
-import {createHash} from 'node:crypto';
-import {existsSync, readFileSync} from 'node:fs';
-import fs from 'node:fs/promises';
-import path from 'node:path';
-import {parseArgs, promisify} from 'node:util';
-import zlib from 'node:zlib';
-import {exportApp} from './lib/expo.js';
-import {ROOT, fromRoot, listFiles} from './lib/paths.js';
+// Brings dist/web up to date. --quick leaves out the compressed twins.
+import {parseArgs} from 'node:util';
+import {buildWeb} from './lib/webBuild.js';
 
-const OUTPUT = fromRoot('dist/web');
-const STAMP = fromRoot('dist/web.hash');
-// Expo exports only into the app's folder. A failed build also leaves the last good one alone.
-const STAGING = fromRoot('app/.expo/web-export');
-const TEXT_FILE = /\.(css|html|js|json|svg)$/;
-const COMPRESSORS = {
-  br: promisify(zlib.brotliCompress),
-  gz: content => promisify(zlib.gzip)(content, {level: zlib.constants.Z_BEST_COMPRESSION}),
-};
-
-function hashSources() {
-  const files = [
-    ...listFiles(fromRoot('app'), ['android', 'ios', 'testing']),
-    ...listFiles(fromRoot('core')),
-    ...['package-lock.json', 'scripts/build-web.js', 'scripts/lib/expo.js'].map(f => fromRoot(f)),
-  ];
-  const hash = createHash('sha256');
-  for (const file of files.filter(name => !/\.test\.jsx?$/.test(name))) {
-    hash.update(`${path.relative(ROOT, file)}\0`).update(readFileSync(file));
-  }
-  return hash.digest('hex');
-}
-
-function isBuiltFrom(sources) {
-  return existsSync(OUTPUT) && existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources;
-}
-
-async function bundle(sources) {
-  console.error('Building the app for browsers. The first time takes a minute or two.');
-  exportApp({platforms: ['web'], folder: STAGING});
-  await fs.rm(path.join(STAGING, 'metadata.json'));
-  await fs.rm(OUTPUT, {recursive: true, force: true});
-  await fs.mkdir(path.dirname(OUTPUT), {recursive: true});
-  await fs.rename(STAGING, OUTPUT);
-  await fs.writeFile(STAMP, sources);
-}
-
-async function addTwin(file, extension) {
-  const twin = `${file}.${extension}`;
-  if (existsSync(twin)) return;
-  await fs.writeFile(twin, await COMPRESSORS[extension](await fs.readFile(file)));
-}
-
-async function addCompressedTwins() {
-  const files = listFiles(OUTPUT).filter(file => TEXT_FILE.test(file));
-  await Promise.all(files.flatMap(file => Object.keys(COMPRESSORS).map(ext => addTwin(file, ext))));
-}
-
-const {values: options} = parseArgs({options: {quick: {type: 'boolean'}}});
-const sources = hashSources();
-if (isBuiltFrom(sources)) console.error('The browser build is up to date.');
-else await bundle(sources);
-if (!options.quick) await addCompressedTwins();
+const {values} = parseArgs({options: {quick: {type: 'boolean'}}});
+await buildWeb({compress: !values.quick});
+console.error('The browser build in dist/web is up to date.');

@@ -1,0 +1,29 @@
+import assert from 'node:assert/strict';
+import {mkdirSync, mkdtempSync, rmSync, writeFileSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+import {test} from 'node:test';
+import {missingPackages} from './install.js';
+
+test('a package is missing when it is absent or at another version, unless it is optional', t => {
+  const root = mkdtempSync(path.join(tmpdir(), 'local-plans-install-'));
+  t.after(() => rmSync(root, {recursive: true}));
+  const packages = {
+    '': {version: '0.1.0'},
+    'node_modules/current': {version: '1.0.0'},
+    'node_modules/workspace': {link: true},
+    'node_modules/stale': {version: '2.0.0'},
+    'node_modules/absent': {version: '1.0.0'},
+    'node_modules/for-another-system': {version: '1.0.0', optional: true},
+    'node_modules/linter': {version: '1.0.0', dev: true},
+  };
+  writeFileSync(path.join(root, 'package-lock.json'), JSON.stringify({packages}));
+  for (const name of ['current', 'workspace', 'stale']) {
+    mkdirSync(path.join(root, 'node_modules', name), {recursive: true});
+    writeFileSync(path.join(root, 'node_modules', name, 'package.json'), '{"version": "1.0.0"}');
+  }
+
+  const toServe = ['node_modules/stale', 'node_modules/absent'];
+  assert.deepEqual(missingPackages(root, {withDev: false}), toServe);
+  assert.deepEqual(missingPackages(root, {withDev: true}), [...toServe, 'node_modules/linter']);
+});
