@@ -54,4 +54,8 @@ export const mapQuery = object({
 
 export const calendarQuery = pageQuery.shape({from: timestamp(), to: timestamp()});
 
+export const noticesQuery = pageQuery.shape({
+  after: wholeNumber({min: 0, max: Number.MAX_SAFE_INTEGER}).default(0),
+});
+
 export const placesQuery = pageQuery.shape({q: line(LIMITS.search), communityId: id()});

@@ -1,16 +1,24 @@
 import Fastify from 'fastify';
 import {Refusal} from '#core/refusals';
+import {communityRoutes} from './communities/routes.js';
 import {browserBuild} from './http/browserBuild.js';
 import {sendRefusal} from './http/errors.js';
 import {guardRoutes} from './http/guard.js';
 import {serviceRoutes} from './http/serviceRoutes.js';
 import {validateWithCore} from './http/validation.js';
 import {serveSockets} from './live/sockets.js';
+import {noticeRoutes} from './notices/routes.js';
 import {placeRoutes} from './places/routes.js';
+import {linkRoutes} from './plans/linkRoutes.js';
+import {planRoutes} from './plans/routes.js';
 
 const ROUTES = [
   serviceRoutes,
   placeRoutes,
+  communityRoutes,
+  planRoutes,
+  linkRoutes,
+  noticeRoutes,
   // one line a feature
 ];
 

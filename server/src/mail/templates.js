@@ -1,4 +1,5 @@
 import {ACCOUNT_EMAILS} from '../accounts/emails.js';
+import {NOTICE_EMAILS} from '../notices/emails.js';
 
 /**
  * Every email, by `kind`, as `{es, en}`. Each of the two takes `(data, ctx)` at the time of sending
@@ -6,4 +7,5 @@ import {ACCOUNT_EMAILS} from '../accounts/emails.js';
  */
 export const TEMPLATES = {
   ...ACCOUNT_EMAILS,
+  ...NOTICE_EMAILS,
 };

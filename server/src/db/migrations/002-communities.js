@@ -25,5 +25,6 @@ export default ({key}) => [
     "joinedAt" bigint not null,
     primary key ("communityId", "userId")
   )`,
+  `create index memberships_by_age on memberships ("communityId", status, "joinedAt", "userId")`,
   `create index memberships_by_user on memberships ("userId", status, "communityId")`,
 ];

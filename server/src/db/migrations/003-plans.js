@@ -18,16 +18,20 @@ export default ({key}) => [
     status text not null,
     "shareSlug" ${key} not null unique,
     "goingCount" bigint not null,
+    "lastTicket" bigint not null default 0,
     "cancelledAt" bigint,
+    "removedByModerator" bigint not null default 0,
     "createdAt" bigint not null,
     unique ("organizerId", "clientId")
   )`,
   `create index plans_by_community on plans ("communityId", "endsAt")`,
+  // A plan numbers its joins, and "ticket" is that number: the order of the waitlist.
   `create table rsvps (
     "planId" ${key} not null references plans,
     "userId" ${key} not null references users on delete cascade,
     state text not null,
     ticket bigint not null,
+    "removedByBan" bigint not null default 0,
     "updatedAt" bigint not null,
     primary key ("planId", "userId")
   )`,

@@ -1,0 +1,68 @@
+import {Refusal} from '#core/refusals';
+import {forgetBan, removeBannedMember} from '../plans/departures.js';
+import {assertAdmin, assertCanBan, assertOwner, lockCommunity} from './access.js';
+import {lockUserRow} from './locks.js';
+import {findMember, memberOf} from './records.js';
+import {approve, decline, dropMembership, recordBan, setRole} from './roster.js';
+
+async function ban(tx, community, userId, member) {
+  assertCanBan(community, member?.role);
+  if (member?.status === 'banned') return;
+  await recordBan(tx, community.id, userId, member?.status);
+  await removeBannedMember(tx, community.id, userId);
+}
+
+/** Bans on behalf of `admin`, who must be allowed to. It also reaches someone who has left. */
+export const banMember = (ctx, admin, communityId, userId) =>
+  ctx.transact(async tx => {
+    if (!(await lockUserRow(tx, userId))) throw new Refusal('not_found');
+    const community = await lockCommunity(tx, admin, communityId);
+    await ban(tx, community, userId, await findMember(tx, communityId, userId));
+  });
+
+async function lockMember(tx, admin, communityId, userId) {
+  const community = await lockCommunity(tx, admin, communityId);
+  assertAdmin(community);
+  const member = await findMember(tx, communityId, userId);
+  if (!member) throw new Refusal('not_found');
+  return {community, member};
+}
+
+async function changeStatus(tx, community, member, status) {
+  const {userId} = member;
+  if (status === 'banned') {
+    await ban(tx, community, userId, member);
+  } else if (member.status === 'pending') {
+    await approve(tx, community, userId);
+  } else if (member.status === 'banned') {
+    // Lifting a ban puts nobody back in: whether to return is their own choice.
+    await dropMembership(tx, community.id, userId);
+    await forgetBan(tx, community.id, userId);
+  }
+}
+
+async function changeRole(tx, community, userId, role) {
+  assertOwner(community);
+  const member = await findMember(tx, community.id, userId);
+  if (member?.status !== 'active') throw Refusal.fields({role: 'invalid'});
+  if (member.role === role) return;
+  if (member.role === 'admin') throw new Refusal('hand_over_first');
+  if (role === 'admin') await setRole(tx, community.id, community.ownerId, 'moderator');
+  await setRole(tx, community.id, userId, role);
+}
+
+/** Gives the member as they now stand. After a ban is lifted, their `status` is null. */
+export const changeMember = (ctx, admin, communityId, userId, {status, role}) =>
+  ctx.transact(async tx => {
+    const {community, member} = await lockMember(tx, admin, communityId, userId);
+    if (status) await changeStatus(tx, community, member, status);
+    if (role) await changeRole(tx, community, userId, role);
+    return memberOf((await findMember(tx, communityId, userId)) ?? {...member, status: null});
+  });
+
+export const declineRequest = (ctx, admin, communityId, userId) =>
+  ctx.transact(async tx => {
+    const {community, member} = await lockMember(tx, admin, communityId, userId);
+    if (member.status !== 'pending') throw new Refusal('not_found');
+    await decline(tx, community, userId);
+  });

@@ -1,0 +1,70 @@
+import {sql} from 'kysely';
+import {toIso} from '#core/time';
+
+/** The states of someone who is in a plan or in line for it. */
+export const SIGNED_UP = ['going', 'waitlisted'];
+
+const CARD_COLUMNS = [
+  'plans.id',
+  'plans.communityId',
+  'plans.organizerId',
+  'plans.title',
+  'plans.category',
+  'plans.placeName',
+  'plans.lat',
+  'plans.lng',
+  'plans.startsAt',
+  'plans.endsAt',
+  'plans.capacity',
+  'plans.pricePyg',
+  'plans.status',
+  'plans.goingCount',
+  'communities.name as communityName',
+  'rsvps.state as myState',
+];
+
+const MY_POSITION = sql`case when rsvps.state = 'waitlisted' then (
+  select count(*) from rsvps as ahead
+  where ahead."planId" = plans.id and ahead.state = 'waitlisted' and ahead.ticket <= rsvps.ticket
+) end`.as('myPosition');
+
+/** Selects what `cardOf` needs. `rsvps` is the user's own, if they have one. */
+export const selectCards = (db, userId) =>
+  db
+    .selectFrom('plans')
+    .innerJoin('communities', 'communities.id', 'plans.communityId')
+    .leftJoin('rsvps', join =>
+      join.onRef('rsvps.planId', '=', 'plans.id').on('rsvps.userId', '=', userId),
+    )
+    .select([...CARD_COLUMNS, MY_POSITION]);
+
+/** A condition on `plans`: neither ended nor cancelled. */
+export const unfinished = now => eb =>
+  eb.and([eb('plans.endsAt', '>', now), eb('plans.status', '=', 'published')]);
+
+export const statusOf = ({status, endsAt}, now) =>
+  status === 'published' && now >= endsAt ? 'ended' : status;
+
+export const shareUrlOf = ({publicUrl}, {shareSlug}) => `${publicUrl}/p/${shareSlug}`;
+
+const myRsvpOf = ({myState, myPosition}) =>
+  myState && myState !== 'left' ? {state: myState, position: myPosition} : null;
+
+export const cardOf = (row, now) => ({
+  id: row.id,
+  communityId: row.communityId,
+  communityName: row.communityName,
+  organizerId: row.organizerId,
+  title: row.title,
+  category: row.category,
+  placeName: row.placeName,
+  lat: row.lat,
+  lng: row.lng,
+  startsAt: toIso(row.startsAt),
+  endsAt: toIso(row.endsAt),
+  capacity: row.capacity,
+  pricePyg: row.pricePyg,
+  status: statusOf(row, now),
+  goingCount: row.goingCount,
+  myRsvp: myRsvpOf(row),
+});
