@@ -18,6 +18,7 @@ export const REFUSALS = {
   wrong_code: [403, "That code isn't right."],
   code_expired: [403, 'That code no longer works. Ask for a new one.'],
   account_suspended: [403, 'This account has been suspended.'],
+  wrong_origin: [403, "To sign in, open Local Plans at the server's own address."],
   resend_too_soon: [429, 'Wait a moment before asking for the code again.'],
   too_many_codes: [429, 'Too many codes were sent to this address. Try again later.'],
   too_many_wrong_codes: [429, 'Too many wrong codes for this address. Try again later.'],

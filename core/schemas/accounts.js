@@ -62,11 +62,13 @@ export const codeRequestSchema = object({
 
 export const codeSchema = object({attemptId: required(id()), code: required(code)});
 export const passwordResetSchema = codeSchema.concat(newPasswordSchema);
-export const refreshSchema = object({refreshToken: text({min: 1, max: 200})});
+export const refreshSchema = object({refreshToken: text({min: 0, max: 200}).nullable()});
 
 /** Holds `password`, or `attemptId` and `code`. */
 export const proofSchema = object({password: knownPassword, attemptId: id(), code});
 export const passwordChangeSchema = proofSchema.shape({newPassword: required(newPassword)});
+
+export const languageSchema = object({language: required(language)});
 
 export const profileSchema = object({
   displayName: required(line(LIMITS.displayName)),

@@ -1,5 +1,6 @@
 import Fastify from 'fastify';
 import {Refusal} from '#core/refusals';
+import {accountRoutes} from './accounts/routes.js';
 import {communityRoutes} from './communities/routes.js';
 import {browserBuild} from './http/browserBuild.js';
 import {sendRefusal} from './http/errors.js';
@@ -11,9 +12,12 @@ import {noticeRoutes} from './notices/routes.js';
 import {placeRoutes} from './places/routes.js';
 import {linkRoutes} from './plans/linkRoutes.js';
 import {planRoutes} from './plans/routes.js';
+import {uploadRoutes} from './uploads/routes.js';
 
 const ROUTES = [
   serviceRoutes,
+  accountRoutes,
+  uploadRoutes,
   placeRoutes,
   communityRoutes,
   planRoutes,

@@ -14,7 +14,7 @@ import {connectSocket} from './socket.js';
 /** A Tuesday morning in Asunción, in the months when old zone data is an hour out. */
 export const TEST_TIME = '2027-06-15T10:00:00-03:00';
 
-const log = pino({level: 'error'});
+const errorsOnly = pino({level: 'error'});
 
 async function insertUser({db, now}, displayName, fields) {
   const id = randomUUID();
@@ -31,7 +31,7 @@ async function insertUser({db, now}, displayName, fields) {
  * The real server, listening on loopback until the test ends. Its database is in-memory SQLite, or
  * a new one in the PostgreSQL cluster at TEST_DATABASE_URL. `time: null` follows the real clock.
  */
-export async function startServer(t, {env, time = TEST_TIME} = {}) {
+export async function startServer(t, {env, time = TEST_TIME, log = errorsOnly} = {}) {
   const cluster = !env?.DATABASE_URL && process.env.TEST_DATABASE_URL;
   const database = cluster ? await createDatabase(cluster) : null;
   const settings = readSettings({

@@ -1,31 +1,35 @@
-import {timingSafeEqual} from 'node:crypto';
 import {Refusal} from '#core/refusals';
 import {MINUTE} from '#core/time';
+import {notePairUsed} from './refreshTokens.js';
+import {seal, unseal} from './seals.js';
 
 const LIFETIME = 15 * MINUTE;
-const SHAPE = /^([\da-f-]{36})\.(\d{1,15})\.[\w-]{43}$/;
 
-function tokenFor(ctx, sessionId, expiresAt) {
-  const claims = `${sessionId}.${expiresAt}`;
-  return `${claims}.${ctx.sign('access', claims).toString('base64url')}`;
+export const issueAccessToken = (ctx, sessionId, generation) =>
+  seal(ctx, 'access', [sessionId, generation, ctx.now() + LIFETIME]);
+
+export function readAccessToken(ctx, token) {
+  const [sessionId, generation, expiresAt] = unseal(ctx, 'access', token);
+  return sessionId && {sessionId, generation: Number(generation), expiresAt: Number(expiresAt)};
 }
-
-export const issueAccessToken = (ctx, sessionId) => tokenFor(ctx, sessionId, ctx.now() + LIFETIME);
 
 /** Gives the caller, `{id, email, sessionId, hasProfile}`, if the token's session is still open. */
 export async function authenticate(ctx, token) {
-  const [, sessionId, expiresAt] = (typeof token === 'string' && SHAPE.exec(token)) || [];
-  const genuine =
-    expiresAt > ctx.now() &&
-    timingSafeEqual(Buffer.from(token), Buffer.from(tokenFor(ctx, sessionId, expiresAt)));
+  const {sessionId, generation, expiresAt} = readAccessToken(ctx, token) ?? {};
   const user =
-    genuine &&
+    expiresAt > ctx.now() &&
     (await ctx.db
       .selectFrom('sessions')
       .innerJoin('users', 'users.id', 'sessions.userId')
-      .select(['users.id', 'users.email', 'users.displayName'])
+      .select(['users.id', 'users.email', 'users.displayName', 'sessions.usedGeneration'])
       .where('sessions.id', '=', sessionId)
+      .where('sessions.expiresAt', '>', ctx.now())
+      .where('users.suspendedAt', 'is', null)
       .executeTakeFirst());
   if (!user) throw new Refusal('unauthenticated');
+
+  if (generation > user.usedGeneration) {
+    await ctx.transact(tx => notePairUsed(tx, sessionId, generation));
+  }
   return {id: user.id, email: user.email, sessionId, hasProfile: user.displayName !== null};
 }

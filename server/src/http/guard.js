@@ -5,14 +5,15 @@ import {authenticate} from '../accounts/accessTokens.js';
 export const PUBLIC = {access: 'public'};
 export const BEFORE_PROFILE = {access: 'account'};
 
+export const bearerTokenOf = ({headers}) => /^Bearer (.+)/i.exec(headers.authorization ?? '')?.[1];
+
 /** Sets `request.user`, or refuses, before any body is read. */
 export function guardRoutes(app, ctx) {
   app.decorateRequest('user', null);
   app.addHook('onRequest', async request => {
     const {access} = request.routeOptions.config;
     if (access === PUBLIC.access) return;
-    const token = /^Bearer (.+)/i.exec(request.headers.authorization ?? '')?.[1];
-    request.user = await authenticate(ctx, token);
+    request.user = await authenticate(ctx, bearerTokenOf(request));
     if (!request.user.hasProfile && access !== BEFORE_PROFILE.access) {
       throw new Refusal('profile_required');
     }

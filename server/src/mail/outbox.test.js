@@ -4,6 +4,7 @@ import {HOUR, MINUTE} from '#core/time';
 import {eventually} from '../../testing/eventually.js';
 import {startMailbox} from '../../testing/mailbox.js';
 import {startServer} from '../../testing/server.js';
+import {createCourier} from './courier.js';
 import {queueMail} from './outbox.js';
 
 const ANA = 'ana@example.com';
@@ -61,4 +62,20 @@ test('with no mail server, emails are printed', async t => {
   const {ctx, printed} = await startServer(t);
   await queueMail(ctx, notice(ANA, {language: 'en'}));
   assert.match(await eventually(() => printed[0]), /To: ana@example.com\nSubject: Your Local/);
+});
+
+test('two couriers on one database send each email once', async t => {
+  const {ctx, mailbox} = await start(t);
+  const second = createCourier(ctx);
+  second.start();
+  const addresses = Array.from({length: 24}, (_, index) => `member${index}@example.com`);
+  await queueMail(
+    ctx,
+    addresses.map(address => notice(address)),
+  );
+  second.wake();
+
+  await emptied(ctx);
+  await second.stop();
+  for (const address of addresses) assert.equal(mailbox.received(address).length, 1, address);
 });

@@ -1,0 +1,44 @@
+import {unescape} from 'node:querystring';
+import {normalizeIP} from '@fastify/rate-limit';
+import {cleanLine} from '#core/text';
+
+const DEVICE_NAME_LENGTH = 60;
+
+// In order: Edge also says Chrome, Chrome also says Safari, and Android also says Linux.
+const BROWSERS = {
+  Edge: /Edg/,
+  Opera: /OPR\//,
+  'Samsung Internet': /SamsungBrowser/,
+  Firefox: /Firefox|FxiOS/,
+  Chrome: /Chrome|CriOS/,
+  Safari: /Safari/,
+};
+const SYSTEMS = {
+  Android: /Android|okhttp/,
+  iPhone: /iPhone/,
+  iPad: /iPad/,
+  iOS: /CFNetwork/,
+  Windows: /Windows/,
+  macOS: /Macintosh/,
+  ChromeOS: /CrOS/,
+  Linux: /Linux/,
+};
+
+const readAgent = agent =>
+  [BROWSERS, SYSTEMS]
+    .map(table => Object.keys(table).find(name => table[name].test(agent)))
+    .filter(Boolean)
+    .join(' · ');
+
+function deviceOf({'x-device': given = '', 'user-agent': agent = ''}) {
+  const name = cleanLine(unescape(given).replace(/[\p{Cc}\p{Bidi_Control}]/gu, ' '));
+  return [...name].slice(0, DEVICE_NAME_LENGTH).join('') || readAgent(agent);
+}
+
+/** Who is asking: the network that counters know them by, their device's name and its language. */
+export const clientOf = ({ip, headers}) => ({
+  // One subscriber holds a whole IPv6 /64.
+  network: normalizeIP(ip ?? '', 64),
+  device: deviceOf(headers),
+  language: /^(es|gn)\b/i.test(headers['accept-language'] ?? '') ? 'es' : 'en',
+});

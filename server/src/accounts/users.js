@@ -1,0 +1,51 @@
+import {randomUUID} from 'node:crypto';
+import {toIso} from '#core/time';
+
+const userWith = (ctx, match) =>
+  ctx.db
+    .selectFrom('users')
+    .selectAll()
+    .where(eb => eb.and(match));
+
+/** `match` is `{id}` or `{email}`. */
+export const findUser = (ctx, match) => userWith(ctx, match).executeTakeFirst();
+
+/**
+ * Until the transaction ends, nobody else can change the user or add a row that refers to them.
+ * On SQLite every transaction has the database to itself.
+ */
+export const lockUser = (tx, match) =>
+  userWith(tx, match)
+    .$if(Boolean(tx.pool), query => query.forUpdate())
+    .executeTakeFirst();
+
+/** Locks the account of a proved address, which is created if there is none. */
+export async function claimAccount(tx, {email, passwordHash, language}) {
+  const id = randomUUID();
+  const user = await tx.db
+    .insertInto('users')
+    .values({id, email, passwordHash, language, createdAt: tx.now()})
+    .onConflict(conflict =>
+      conflict.column('email').doUpdateSet(eb => ({language: eb.ref('users.language')})),
+    )
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return {user, created: user.id === id};
+}
+
+/** What users see of themselves. Everyone else gets `personOf`. */
+export const accountOf = (ctx, user) => ({
+  id: user.id,
+  email: user.email,
+  displayName: user.displayName,
+  photoUrl: user.photoUrl,
+  interests: JSON.parse(user.interests),
+  homeCity: user.homeCity,
+  homeLat: user.homeLat,
+  homeLng: user.homeLng,
+  language: user.language,
+  createdAt: toIso(user.createdAt),
+  hasProfile: user.displayName !== null,
+  hasPassword: user.passwordHash !== null,
+  isModerator: ctx.settings.moderatorEmails.includes(user.email),
+});

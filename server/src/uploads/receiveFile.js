@@ -1,0 +1,41 @@
+import {createWriteStream} from 'node:fs';
+import {mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {pipeline} from 'node:stream/promises';
+import {MAX_IMAGE_BYTES} from '#core/limits';
+import {Refusal} from '#core/refusals';
+
+const FORM_OVERHEAD = 16 * 1024;
+const LIMITS = {fileSize: MAX_IMAGE_BYTES, files: 1, fields: 8, fieldSize: 1024};
+
+async function save(request, path) {
+  const part = request.isMultipart() && (await request.file({limits: LIMITS}));
+  if (part?.fieldname !== 'file') throw Refusal.fields({file: 'required'});
+
+  const {file} = part;
+  file.once('limit', () => file.destroy(new Refusal('image_too_large')));
+  await pipeline(file, createWriteStream(path));
+  if (file.truncated) throw new Refusal('image_too_large');
+}
+
+function blameSender(error) {
+  // A failed system call on the file is the server's fault. The rest is a form that is broken.
+  const isOurs = ['open', 'write', 'close'].includes(error.syscall);
+  throw error instanceof Refusal || isOurs ? error : new Refusal('malformed_request');
+}
+
+/** Runs `use(path)` on the form's `file`. It waits on disk, so that slow senders hold no memory. */
+export async function receiveFile(request, use) {
+  if (request.headers['content-length'] > MAX_IMAGE_BYTES + FORM_OVERHEAD) {
+    throw new Refusal('image_too_large');
+  }
+  const folder = await mkdtemp(join(tmpdir(), 'local-plans-upload-'));
+  try {
+    const path = join(folder, 'image');
+    await save(request, path).catch(blameSender);
+    return await use(path);
+  } finally {
+    await rm(folder, {recursive: true, force: true});
+  }
+}
