@@ -33,6 +33,7 @@ for (const [typed, first] of [
   ['cde', 'Ciudad del Este'],
   ['mora fernando', 'Fernando de la Mora'],
   ['ita', 'Itá'],
+  ['minga guasu', 'Minga Guazú'],
   ['oleary', "Juan Emilio O'Leary"],
 ]) {
   test(`"${typed}" finds ${first} first`, () => assert.equal(namesFor(typed)[0], first));

@@ -40,6 +40,8 @@ export const nameKey = text => fold(text, /(?<!n)\u0303|(?!\u0303)\p{M}/gu);
 export const searchWords = text =>
   searchKey(text)
     .replace(/'/g, '')
+    // Guaraní for "big" is in many place names, and is written both ways.
+    .replace(/guaz/g, 'guas')
     .match(/[\p{L}\p{N}]+|[%_]/gu) ?? [];
 
 /** Whether each typed word starts one of `words`, in any order. */

@@ -5,6 +5,8 @@ import {OperatorError} from '../OperatorError.js';
 
 const SEPARATORS = ['\t', ';', ',', '|'];
 const HEADER_WITHIN_LINES = 50;
+const HEADER_WITHIN_CHARACTERS = 100_000;
+const MAX_LINES = 200_000;
 
 // As search words, so `@lat`, `addr:city` and `Categoría` fit. Of several, the first filled counts.
 const HEADINGS = {
@@ -54,11 +56,15 @@ const countBreaks = cells => cells.join('').match(/\r\n|\n|\r/g)?.length ?? 0;
  * `values` holds the text of each field; `overflows` says that the row is wider than the header.
  */
 export function forEachRow(text, onRow) {
-  const header = findHeader(text);
+  const header = findHeader(text.slice(0, HEADER_WITHIN_CHARACTERS));
   const columns = Object.entries(columnsOf(header.cells));
   let [line, inTable] = [1, false];
 
   function read(record) {
+    if (line > MAX_LINES) {
+      const limit = MAX_LINES.toLocaleString('en');
+      throw new OperatorError(`The file has over ${limit} lines, counting empty ones. Split it.`);
+    }
     const cells = record.map(cell => cell.trim());
     if (header.cells.every((cell, index) => cell === record[index])) {
       inTable = true;

@@ -65,16 +65,19 @@ export async function findImportedPlaces({db}, typed) {
     .selectFrom('places')
     .where(startsWith('nameWords', spaced(typed)))
     .orderBy('nameWords');
-  const byWord = db
+  const idsByWord = db
     .selectFrom('place_words')
-    .innerJoin('places', 'places.id', 'placeId')
+    .select('placeId')
     .where(startsWith('word', await rarestOf(db, keywords)))
     .where(hasAll(keywords))
     .orderBy('word')
-    .orderBy('weight');
+    .orderBy('weight')
+    .orderBy('placeId')
+    .limit(CANDIDATES);
+  const byWord = db.selectFrom('places').where('id', 'in', idsByWord);
 
   const found = await Promise.all(
-    [byName, byWord].map(query => query.select(COLUMNS).limit(CANDIDATES).execute()),
+    [byName, byWord].map(query => query.select(COLUMNS).orderBy('id').limit(CANDIDATES).execute()),
   );
   return found.flat();
 }

@@ -1,10 +1,9 @@
 import {LIMITS} from '#core/limits';
-import {cleanLine, hasVisibleText, isStorable, textLength} from '#core/text';
+import {cleanLine, hasVisibleText, textLength} from '#core/text';
 import {OperatorError} from '../OperatorError.js';
 import {forEachRow} from './csvTable.js';
 import {LATITUDE, LONGITUDE, parseDegrees} from './parseDegrees.js';
 
-const MAX_PLACES = 200_000;
 const PROBLEMS_SHOWN = 10;
 
 class BadRow extends Error {}
@@ -20,7 +19,7 @@ function decode(bytes) {
 function readText(field, typed = '') {
   const text = cleanLine(typed);
   const {max} = LIMITS.placeName;
-  if (!isStorable(text)) throw new BadRow(`the ${field} holds a NUL character`);
+  if (/\p{Cc}/u.test(text)) throw new BadRow(`the ${field} holds a control character`);
   if (textLength(text) > max) throw new BadRow(`the ${field} is over ${max} characters long`);
   return hasVisibleText(text) ? text : null;
 }
@@ -65,9 +64,6 @@ export function readPlacesCsv(bytes) {
       if (!(error instanceof BadRow)) throw error;
       if (problems.length === PROBLEMS_SHOWN) throw refuse('There are more bad rows below these.');
       problems.push(`Line ${row.line}: ${error.message}.`);
-    }
-    if (places.length > MAX_PLACES) {
-      throw refuse(`The file has over ${MAX_PLACES.toLocaleString('en')} places. Split it.`);
     }
   });
 

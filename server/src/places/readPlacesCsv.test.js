@@ -41,7 +41,8 @@ test('city and kind are optional, and quotation marks inside a name are kept', (
 const BAD_ROWS = [
   [',-25.5,-57.25', /the name is missing/],
   [`${'x'.repeat(121)},-25.5,-57.25`, /the name is over 120 characters/],
-  ['A\0,-25.5,-57.25', /the name holds a NUL/],
+  ['A\0,-25.5,-57.25', /the name holds a control character/],
+  ['A,-25.5,-57.25,\x1b[32mLuque', /the city holds a control character/],
   ['Total', /the latitude is missing/],
   ['A,-25.280.040,-57.25', /the latitude "-25.280.040" is not degrees from -90 to 90/],
   ['A,-25.5,-5725', /the longitude "-5725" is not degrees/],
@@ -80,6 +81,10 @@ test('says what is wrong with a file that is no table of places', () => {
   for (const text of ['', ROW, 'name,lat\nA,1'])
     assert.throws(() => read(text), /names the columns/);
   assert.throws(() => read(`${HEADER}\n`), /no rows below its header/);
+});
+
+test('a file of over 200,000 lines is refused', () => {
+  assert.throws(() => read(`${HEADER}\n${',,,,\n'.repeat(200_000)}`), /over 200,000 lines/);
 });
 
 const SEEDED = {seed: 1811, numRuns: 200};

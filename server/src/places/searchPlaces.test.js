@@ -64,7 +64,7 @@ test('words match by their start, in any order, whatever the case and accents', 
   for (const q of ['ka’aguy', 'PORA kaag', 'cancha de la kaaguy', 'kaaguy, capiata']) {
     assert.deepEqual(await names({q}), ["Cancha Ka'aguy Porã"], q);
   }
-  assert.deepEqual(await names({q: 'guasú ñu'}), ['Parque Ñu Guasu']);
+  assert.deepEqual(await names({q: 'guazú ñu'}), ['Parque Ñu Guasu']);
   assert.deepEqual(await names({q: 'ancha'}), []);
   assert.deepEqual(await names({q: 'kaaguy luque'}), []);
 });
@@ -148,9 +148,9 @@ test('a restart renews the bundled places and keeps the imported ones', async t 
 test('importing adds only what is new, and nothing if the database fails partway', async t => {
   const {ctx, names} = await start(t);
   const places = spread(Array.from({length: 120}, (_, index) => `Yvoty ${index}`));
-  await assert.rejects(
-    importPlaces(ctx, [...places, {name: 'Bad', lat: 1, lng: 1, kind: Symbol()}]),
-  );
+  // SQLite refuses the NaN, and PostgreSQL the NUL.
+  const unstorable = {name: 'Bad', kind: '\0', lat: NaN, lng: 1};
+  await assert.rejects(importPlaces(ctx, [...places, unstorable]));
   assert.deepEqual(await names({q: 'yvoty'}), []);
 
   assert.equal(await importPlaces(ctx, [places[0], places[0]]), 1);

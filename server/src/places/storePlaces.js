@@ -1,4 +1,5 @@
 import {createHash} from 'node:crypto';
+import {sql} from 'kysely';
 import {CITIES} from '#core/cities';
 import {nameKey, searchWords} from '#core/text';
 import {VENUES} from '#core/venues';
@@ -39,6 +40,7 @@ const toWordRows = ({id, nameWords, allWords}) =>
     word,
     weight: nameWords.length + (nameWords.split(' ').includes(word) ? 0 : ONLY_IN_CITY),
     placeId: id,
+    allWords,
   }));
 
 const insertMissing = (db, rows) =>
@@ -69,6 +71,9 @@ export function importPlaces(ctx, places) {
       await db.insertInto('place_words').values(added.flatMap(toWordRows)).execute();
       count += added.length;
     }
+    // Without fresh statistics PostgreSQL would ignore the indexes until it next vacuums.
+    for (const table of ['places', 'place_words'])
+      await sql`analyze ${sql.table(table)}`.execute(db);
     return count;
   });
 }
