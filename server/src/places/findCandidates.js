@@ -1,4 +1,5 @@
 // Each query here reads a bounded number of rows through an index. `searchPlaces` ranks them.
+import {findCommunity, isMember} from '../communities/access.js';
 import {contains} from '../db/contains.js';
 import {keywordsOf, spaced} from './words.js';
 
@@ -15,17 +16,14 @@ const startsWith = (column, prefix) => eb =>
 const hasAll = keywords => eb => eb.and(keywords.map(word => contains('allWords', spaced([word]))));
 
 /** Where the community's latest plans meet, for its active members only. */
-export async function findCommunityPlaces({db}, user, communityId) {
-  if (!communityId) return [];
-  const membership = db
-    .selectFrom('memberships')
-    .select('userId')
-    .where(eb => eb.and({communityId, userId: user.id, status: 'active'}));
+export async function findCommunityPlaces(ctx, user, communityId) {
+  if (!communityId || !isMember(await findCommunity(ctx, user, communityId))) return [];
 
-  const plans = await db
+  const plans = await ctx.db
     .selectFrom('plans')
     .select(['placeName', 'lat', 'lng'])
-    .where(eb => eb.and([eb.and({communityId, status: 'published'}), eb.exists(membership)]))
+    .where('communityId', '=', communityId)
+    .where('removedByModerator', '=', 0)
     .orderBy('endsAt', 'desc')
     .limit(RECENT_PLANS)
     .execute();

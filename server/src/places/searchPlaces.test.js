@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
-import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {CITIES} from '#core/cities';
-import {HOUR} from '#core/time';
+import {DAY} from '#core/time';
 import {VENUES} from '#core/venues';
+import {makeCommunity, makePlan, makeUsers} from '../../testing/fixtures.js';
 import {startServer} from '../../testing/server.js';
 import {importPlaces, storeBundledPlaces} from './storePlaces.js';
 
@@ -20,30 +20,8 @@ async function start(t, imported = []) {
   return {...server, ana, search, names};
 }
 
-/** A community whose plans met at `places`, the last of them most recently. */
-async function communityMeetingAt({db, now}, statusByUser, places) {
-  const insert = (table, row) => db.insertInto(table).values(row).execute();
-  const [communityId, createdAt] = [randomUUID(), now()];
-  const shared = {category: 'sports', description: '', createdAt};
-  const listing = {
-    name: 'Club',
-    searchKey: 'club',
-    rules: '',
-    visibility: 'public',
-    memberCount: 1,
-  };
-  await insert('communities', {...shared, ...listing, id: communityId});
-  for (const [userId, status] of Object.entries(statusByUser)) {
-    await insert('memberships', {communityId, userId, status, role: 'member', joinedAt: createdAt});
-  }
-  for (const [index, {name, lat, lng, status = 'published'}] of places.entries()) {
-    const [id, endsAt] = [randomUUID(), createdAt + (index - places.length) * HOUR];
-    const plan = {title: 'Plan', startsAt: endsAt - HOUR, endsAt, pricePyg: 0, goingCount: 1};
-    const row = {id, shareSlug: id, communityId, status, placeName: name, lat, lng};
-    await insert('plans', {...shared, ...plan, ...row});
-  }
-  return communityId;
-}
+const meetAt = (organizer, community, {name, lat, lng}) =>
+  makePlan(organizer, community, {placeName: name, lat, lng});
 
 test('a new installation finds its cities and venues, for signed-in users', async t => {
   const {search, names, visitor} = await start(t);
@@ -100,11 +78,15 @@ test('a place that two sources have shows once, and a namesake elsewhere shows t
 });
 
 test("a member gets the community's own places first, the latest first and once each", async t => {
-  const {ctx, ana, names} = await start(t);
-  const [home, pitch, hidden] = spread(['Quincho de Ña Rosa', 'Cancha del parque', 'Spam']);
-  const earlier = [home, pitch, VENUES[1], home, {...hidden, status: 'cancelled'}];
-  const communityId = await communityMeetingAt(ctx, {[ana.id]: 'active'}, earlier);
+  const {ana, clock, names} = await start(t);
+  const community = await makeCommunity(ana);
+  const [home, pitch] = spread(['Quincho de Ña Rosa', 'Cancha del parque']);
+  for (const place of [home, pitch, VENUES[1], home]) {
+    await meetAt(ana, community, place);
+    clock.advance(2 * DAY);
+  }
 
+  const communityId = community.id;
   assert.deepEqual(
     await names({communityId, limit: 5}),
     [home, VENUES[1], pitch, VENUES[0], VENUES[2]].map(place => place.name),
@@ -112,16 +94,26 @@ test("a member gets the community's own places first, the latest first and once 
   assert.deepEqual(await names({communityId, q: 'rosa na'}), [home.name]);
 });
 
-test("nobody else, and no other community's search, gets those places", async t => {
-  const {ctx, ana, signUp, names} = await start(t);
-  const [pending, banned, outsider] = await Promise.all(['Pía', 'Beto', 'Oli'].map(n => signUp(n)));
-  const members = {[ana.id]: 'active', [pending.id]: 'pending', [banned.id]: 'banned'};
-  const communityId = await communityMeetingAt(ctx, members, spread(['Quincho']));
-  const otherId = await communityMeetingAt(ctx, {[ana.id]: 'active', [outsider.id]: 'active'}, []);
+test('the place of a plan that a moderator removed is not offered', async t => {
+  const {ctx, ana, names} = await start(t);
+  const community = await makeCommunity(ana);
+  await meetAt(ana, community, ...spread(['Spam']));
+  await ctx.db.updateTable('plans').set({removedByModerator: 1}).execute();
+  assert.deepEqual(await names({communityId: community.id, q: 'spam'}), []);
+});
 
-  const q = 'quincho';
+test("nobody else, and no other community's search, gets those places", async t => {
+  const {ana, names, ...server} = await start(t);
+  const [pending, banned, outsider] = await makeUsers(server, 'Pía', 'Beto', 'Oli');
+  const community = await makeCommunity(ana, [banned], {visibility: 'approval'});
+  const other = await makeCommunity(ana, [outsider]);
+  await pending.post(`/communities/${community.id}/membership`);
+  await ana.put(`/communities/${community.id}/members/${banned.id}`, {status: 'banned'});
+  await meetAt(ana, community, ...spread(['Quincho']));
+
+  const [q, communityId] = ['quincho', community.id];
   assert.deepEqual(await names({q, communityId}), ['Quincho']);
-  assert.deepEqual(await names({q, communityId: otherId}), []);
+  assert.deepEqual(await names({q, communityId: other.id}), []);
   assert.deepEqual(await names({q}), []);
   for (const user of [pending, banned, outsider]) {
     assert.deepEqual(await names({q, communityId}, user), []);
