@@ -12,7 +12,10 @@ async function nodeSucceeds(args, {cwd = ROOT, env} = {}) {
     env: {...process.env, ...env},
     stdio: 'inherit',
   });
+  const stop = () => child.kill();
+  process.once('exit', stop);
   const [status] = await once(child, 'exit');
+  process.off('exit', stop);
   return status === 0;
 }
 
