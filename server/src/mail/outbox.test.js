@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {HOUR, MINUTE} from '#core/time';
 import {eventually} from '../../testing/eventually.js';
+import {makeCommunity, makePlan, makeUsers} from '../../testing/fixtures.js';
 import {startMailbox} from '../../testing/mailbox.js';
 import {startServer} from '../../testing/server.js';
 import {createCourier} from './courier.js';
@@ -78,4 +79,17 @@ test('two couriers on one database send each email once', async t => {
   await emptied(ctx);
   await second.stop();
   for (const address of addresses) assert.equal(mailbox.received(address).length, 1, address);
+});
+
+test("users' words stay text in an email's HTML", async t => {
+  const {mailbox, ...server} = await start(t);
+  const [ana, beto] = await makeUsers(server, 'Ana', 'Beto');
+  const title = '<a href="//example.com">Tú & yo</a>';
+  const plan = await makePlan(ana, await makeCommunity(ana, [beto]), {title}, [beto]);
+  await ana.post(`/plans/${plan.id}/cancel`);
+
+  const {text, html} = await mailbox.next(beto.email);
+  assert.ok(text.includes(title));
+  assert.ok(html.includes('&#60;a href=&#34;//example.com&#34;&#62;Tú &#38; yo'));
+  assert.ok(!html.includes(title));
 });

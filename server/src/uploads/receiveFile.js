@@ -10,6 +10,8 @@ const FORM_OVERHEAD = 16 * 1024;
 const LIMITS = {fileSize: MAX_IMAGE_BYTES, files: 1, fields: 8, fieldSize: 1024};
 
 async function save(request, path) {
+  // The parser would wait for ever on a sender that hung up before it began.
+  if (request.raw.socket.destroyed) throw new Refusal('malformed_request');
   const part = request.isMultipart() && (await request.file({limits: LIMITS}));
   if (part?.fieldname !== 'file') throw Refusal.fields({file: 'required'});
 
@@ -36,6 +38,8 @@ export async function receiveFile(request, use) {
     await save(request, path).catch(blameSender);
     return await use(path);
   } finally {
+    // A sender may not read the reply until the rest of its body has been taken.
+    request.raw.unpipe().resume();
     await rm(folder, {recursive: true, force: true});
   }
 }

@@ -70,7 +70,9 @@ test('the limits are 10 MB, whether or not it is declared, and 50 megapixels', a
 
   const headers = {authorization: `Bearer ${await ana.token()}`};
   const body = formWith(padded(2 * MAX_IMAGE_BYTES));
-  assert.equal((await fetch(`${url}/uploads`, {method: 'POST', headers, body})).status, 413);
+  const declared = new Request(`${url}/uploads`, {method: 'POST', headers, body});
+  const chunked = new Request(declared, {body: declared.clone().body, duplex: 'half'});
+  for (const request of [chunked, declared]) assert.equal((await fetch(request)).status, 413);
 
   const huge = Buffer.from(jpeg);
   const heightAndWidth = huge.indexOf('ffc0', 'hex') + 5;
