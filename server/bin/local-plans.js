@@ -3,6 +3,11 @@ import {OperatorError} from '../src/OperatorError.js';
 
 const COMMANDS = {
   serve: {operands: [], summary: 'run the server', load: () => import('../src/commands/serve.js')},
+  demo: {
+    operands: [],
+    summary: 'run it on sample data',
+    load: () => import('../src/commands/demo.js'),
+  },
   'import-places': {
     operands: ['FILE'],
     summary: 'add places from a CSV file',

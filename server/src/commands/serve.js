@@ -2,8 +2,8 @@ import {buildApp} from '../app.js';
 import {openContext} from '../context.js';
 import {readSettings} from '../settings.js';
 
-export async function run() {
-  const settings = readSettings(process.env);
+/** Listens until the process is told to stop. */
+export async function startServing(settings) {
   const app = await buildApp(await openContext(settings));
   await app.listen({host: settings.host, port: settings.port});
 
@@ -14,3 +14,5 @@ export async function run() {
   }
   console.log(`Local Plans is running at ${settings.publicUrl}`);
 }
+
+export const run = () => startServing(readSettings(process.env));

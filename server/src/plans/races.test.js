@@ -3,7 +3,7 @@ import {test} from 'node:test';
 import fc from 'fast-check';
 import {makeCommunity, makePlan, makeUsers, planBody} from '../../testing/fixtures.js';
 import {startServer} from '../../testing/server.js';
-import {withdrawEverywhere} from '../communities/withdrawEverywhere.js';
+import {deleteAccount} from '../accounts/deleteAccount.js';
 
 const makeCrowd = (server, size) =>
   makeUsers(server, ...Array.from({length: size}, (_, index) => `Socio ${index}`));
@@ -67,7 +67,7 @@ test('joins racing bans, departures, deletions and edits leave every count true'
   const ways = [
     user => ana.put(`/communities/${community.id}/members/${user.id}`, {status: 'banned'}),
     user => user.delete(`/communities/${community.id}/membership`),
-    user => ctx.transact(tx => withdrawEverywhere(tx, user.id)),
+    user => ctx.transact(tx => deleteAccount(tx, user.id)),
   ];
   const [leavers, stayers] = [crowd.slice(0, 12), crowd.slice(12)];
   const tryJoins = user =>

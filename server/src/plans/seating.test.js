@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {makeCommunity, makePlan, makeUsers} from '../../testing/fixtures.js';
 import {startServer} from '../../testing/server.js';
-import {withdrawEverywhere} from '../communities/withdrawEverywhere.js';
+import {deleteAccount} from '../accounts/deleteAccount.js';
 
 const lineOf = async (user, plan) =>
   (await user.get(`/plans/${plan.id}/attendees`)).items.map(
@@ -31,11 +31,7 @@ const WAYS_OUT = {
   'is removed': ({ana, betoInPlan}) => ana.delete(betoInPlan),
   'is banned': ({ana, betoInCommunity}) => ana.put(betoInCommunity, {status: 'banned'}),
   'leaves the community': ({beto, membership}) => beto.delete(membership),
-  'deletes the account': ({ctx, beto}) =>
-    ctx.transact(async tx => {
-      await withdrawEverywhere(tx, beto.id);
-      await tx.db.deleteFrom('users').where('id', '=', beto.id).execute();
-    }),
+  'deletes the account': ({ctx, beto}) => ctx.transact(tx => deleteAccount(tx, beto.id)),
 };
 
 for (const [way, takeOut] of Object.entries(WAYS_OUT)) {
