@@ -11,12 +11,13 @@ const userWith = (ctx, match) =>
 export const findUser = (ctx, match) => userWith(ctx, match).executeTakeFirst();
 
 /**
- * Until the transaction ends, nobody else can change the user or add a row that refers to them.
- * On SQLite every transaction has the database to itself.
+ * Until the transaction ends, nobody else can change or lock the user. Rows that refer to them can
+ * still be added, or whoever holds a plan and writes them a notice would deadlock with their
+ * deletion. On SQLite every transaction has the database to itself.
  */
 export const lockUser = (tx, match) =>
   userWith(tx, match)
-    .$if(Boolean(tx.pool), query => query.forUpdate())
+    .$if(Boolean(tx.pool), query => query.forNoKeyUpdate())
     .executeTakeFirst();
 
 /** Locks the account of a proved address, which is created if there is none. */

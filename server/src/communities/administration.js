@@ -1,7 +1,7 @@
 import {Refusal} from '#core/refusals';
+import {lockUser} from '../accounts/users.js';
 import {forgetBan, removeBannedMember} from '../plans/departures.js';
 import {assertAdmin, assertCanBan, assertOwner, lockCommunity} from './access.js';
-import {lockUserRow} from './locks.js';
 import {findMember, memberOf} from './records.js';
 import {approve, decline, dropMembership, recordBan, setRole} from './roster.js';
 
@@ -15,7 +15,7 @@ async function ban(tx, community, userId, member) {
 /** Bans on behalf of `admin`, who must be allowed to. It also reaches someone who has left. */
 export const banMember = (ctx, admin, communityId, userId) =>
   ctx.transact(async tx => {
-    if (!(await lockUserRow(tx, userId))) throw new Refusal('not_found');
+    if (!(await lockUser(tx, {id: userId}))) throw new Refusal('not_found');
     const community = await lockCommunity(tx, admin, communityId);
     await ban(tx, community, userId, await findMember(tx, communityId, userId));
   });

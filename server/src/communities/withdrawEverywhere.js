@@ -1,6 +1,7 @@
+import {lockUser} from '../accounts/users.js';
 import {releaseAllPlaces} from '../plans/departures.js';
 import {archiveCommunity} from './archive.js';
-import {lockCommunityRow, lockUserRow} from './locks.js';
+import {lockCommunityRow} from './locks.js';
 import {dropMembership, setRole} from './roster.js';
 
 const selectMemberships = (tx, userId) =>
@@ -30,7 +31,7 @@ async function passOn(tx, community) {
  * is archived. Its bans stay.
  */
 export async function withdrawEverywhere(tx, userId) {
-  await lockUserRow(tx, userId);
+  await lockUser(tx, {id: userId});
   const owned = [];
   for (const {communityId} of await selectMemberships(tx, userId).execute()) {
     const community = await lockCommunityRow(tx, communityId);

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import {makeCommunity, makePlan, makeUsers, planBody} from '../../testing/fixtures.js';
 import {startServer} from '../../testing/server.js';
 import {deleteAccount} from '../accounts/deleteAccount.js';
+import {lockUser} from '../accounts/users.js';
 
 const makeCrowd = (server, size) =>
   makeUsers(server, ...Array.from({length: size}, (_, index) => `Socio ${index}`));
@@ -103,6 +104,24 @@ test('joins racing bans, departures, deletions and edits leave every count true'
     assert.equal(items.length, latestSeq);
   }
 });
+
+// SQLite runs one transaction at a time, so this cannot arise there.
+if (process.env.TEST_DATABASE_URL) {
+  test('a plan can be cancelled while a guest is being deleted', {timeout: 30_000}, async t => {
+    const server = await startServer(t);
+    const [ana, beto] = await makeCrowd(server, 2);
+    const plan = await makePlan(ana, await makeCommunity(ana, [beto]), {}, [beto]);
+
+    await server.ctx.transact(async tx => {
+      await lockUser(tx, {id: beto.id});
+      await ana.post(`/plans/${plan.id}/cancel`);
+      await deleteAccount(tx, beto.id);
+    });
+
+    const {status, goingCount} = await ana.get(`/plans/${plan.id}`);
+    assert.deepEqual([status, goingCount], ['cancelled', 1]);
+  });
+}
 
 /** The rules as two lists, to hold the server against. */
 function createModel(organizerId, capacity) {
