@@ -1,0 +1,54 @@
+import {useMemo, useState} from 'react';
+import {FlatList, StyleSheet} from 'react-native';
+import {useBottomSpace} from '../hooks/useBottomSpace';
+import {isDenial} from '../store/api';
+import {space} from '../theme';
+import {LoadFailure} from './LoadFailure';
+import {Placeholders} from './Placeholders';
+import {SavedCopyBanner} from './SavedCopyBanner';
+
+/**
+ * A virtualised list over a `pagedList` endpoint's result, with its loading, failed and offline
+ * states. `empty` shows when the list has nothing; `header` scrolls with it.
+ */
+export function PagedList({query, header, empty, contentStyle, ...list}) {
+  const {currentData, error, isFetching, isFetchingNextPage, hasNextPage} = query;
+  const [isPulled, setPulled] = useState(false);
+  const paddingBottom = useBottomSpace() + space.lg;
+
+  const pages = isDenial(error) ? undefined : currentData?.pages;
+  const items = useMemo(() => pages?.flatMap(page => page.items), [pages]);
+  const absent = error ? <LoadFailure query={query} /> : <Placeholders />;
+
+  async function pull() {
+    setPulled(true);
+    await query.refetch();
+    setPulled(false);
+  }
+
+  return (
+    <FlatList
+      data={items}
+      ListHeaderComponent={
+        <>
+          {header}
+          {pages && <SavedCopyBanner query={query} />}
+        </>
+      }
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={pages ? empty : absent}
+      ListFooterComponent={isFetchingNextPage && <Placeholders count={1} />}
+      onEndReached={() => hasNextPage && !isFetching && !error && query.fetchNextPage()}
+      refreshing={isPulled}
+      onRefresh={pull}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, {paddingBottom}, contentStyle]}
+      {...list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {gap: space.ms, paddingHorizontal: space.md, paddingTop: space.xs},
+  header: {gap: space.ms},
+});

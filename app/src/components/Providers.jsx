@@ -1,0 +1,42 @@
+import {StyleSheet, View} from 'react-native';
+import {PaperProvider} from 'react-native-paper';
+import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
+import {Provider} from 'react-redux';
+import '../i18n';
+import {colors, paperTheme, sizes} from '../theme';
+import {ConfirmHost} from './ConfirmHost';
+import {CrashGuard} from './CrashGuard';
+import {Icon} from './Icon';
+import {ToastHost} from './ToastHost';
+
+const PAPER_SETTINGS = {icon: Icon};
+
+/** All that a screen needs around it. On a wide window the app is a centred column. */
+export function Providers({store, children}) {
+  return (
+    <Provider store={store}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.window}>
+        <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+          <View style={styles.column}>
+            <CrashGuard>
+              <ConfirmHost>{children}</ConfirmHost>
+            </CrashGuard>
+          </View>
+          <ToastHost />
+        </PaperProvider>
+      </SafeAreaProvider>
+    </Provider>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: {backgroundColor: colors.text},
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: sizes.column,
+    alignSelf: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.primary,
+  },
+});

@@ -1,0 +1,58 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {lazy, Suspense, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch, useSelector} from 'react-redux';
+import {selectWaitingSlug, slugKept} from '../store/device';
+import {selectStage} from '../store/launch';
+import {colors} from '../theme';
+import {GuestStack} from './GuestStack';
+import {LINKING} from './links';
+
+// A browser downloads what members need only once someone has signed in.
+const STACKS = {
+  guest: GuestStack,
+  setup: lazy(() => import('./SetupStack').then(({SetupStack}) => ({default: SetupStack}))),
+  member: lazy(() => import('./MemberStack').then(({MemberStack}) => ({default: MemberStack}))),
+};
+
+const THEME = {...DefaultTheme, colors: {...DefaultTheme.colors, background: colors.page}};
+
+const routes = (...list) => ({routes: list, index: list.length - 1});
+
+const DISCOVER = routes({
+  name: 'Tabs',
+  state: routes({name: 'Communities', state: routes({name: 'MyCommunities'}, {name: 'Discover'})}),
+});
+
+/** Where a member lands: on a shared link that is waiting, else a newcomer on Discover. */
+function landing(slug, previousStage) {
+  if (slug) return routes({name: 'Tabs'}, {name: 'Plan', params: {slug}});
+  return previousStage === 'setup' ? DISCOVER : undefined;
+}
+
+export function RootNavigator() {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const stage = useSelector(selectStage);
+  const slug = useSelector(selectWaitingSlug);
+
+  const [stages, setStages] = useState({current: stage, previous: null});
+  if (stages.current !== stage) setStages({current: stage, previous: stages.current});
+  if (!stage) return null;
+
+  const isMember = stage === 'member';
+  const StageStack = STACKS[stage];
+  return (
+    <Suspense>
+      <NavigationContainer
+        key={stage}
+        theme={THEME}
+        linking={LINKING[stage]}
+        documentTitle={{formatter: () => t('common.appName')}}
+        initialState={isMember ? landing(slug, stages.previous) : undefined}
+        onReady={() => isMember && dispatch(slugKept(null))}>
+        <StageStack />
+      </NavigationContainer>
+    </Suspense>
+  );
+}

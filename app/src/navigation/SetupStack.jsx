@@ -1,0 +1,10 @@
+import {ProfileSetup} from '../screens/auth/ProfileSetup';
+import {Stack, STACK_OPTIONS} from './Stack';
+
+export function SetupStack() {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="Setup" component={ProfileSetup} />
+    </Stack.Navigator>
+  );
+}

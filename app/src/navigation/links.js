@@ -1,0 +1,40 @@
+import {linkOrigin} from '../services/settings';
+
+/** The slug of a share link, or undefined for any other address. */
+export const slugIn = url => /^\w+:\/\/[^/]+\/p\/([^/?#]+)/.exec(url ?? '')?.[1];
+
+const linkingOf = config => ({
+  prefixes: [linkOrigin],
+  config,
+  // The link that launched the app is kept in the store, where it survives registration.
+  getInitialURL: () => null,
+});
+
+/** Each stage's screens by address. In a browser these are the address bar's paths. */
+export const LINKING = {
+  guest: linkingOf({
+    initialRouteName: 'Welcome',
+    screens: {
+      Welcome: '',
+    },
+  }),
+
+  setup: linkingOf({screens: {Setup: 'app/setup'}}),
+
+  member: linkingOf({
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Map: '',
+          Communities: {
+            initialRouteName: 'MyCommunities',
+            screens: {MyCommunities: 'app/communities', Discover: 'app/discover'},
+          },
+          Calendar: 'app/calendar',
+          Profile: 'app/profile',
+        },
+      },
+    },
+  }),
+};

@@ -1,0 +1,12 @@
+import {useTranslation} from 'react-i18next';
+import {Header} from '../../components/Header';
+import {Page} from '../../components/Page';
+
+export function PlanMap() {
+  const {t} = useTranslation();
+  return (
+    <Page>
+      <Header back={false} title={t('common.tabs.Map')} />
+    </Page>
+  );
+}

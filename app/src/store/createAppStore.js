@@ -1,0 +1,51 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {combineSlices, configureStore} from '@reduxjs/toolkit';
+import {persistReducer, persistStore} from 'redux-persist';
+import {serverApi} from './api';
+import {deviceSlice} from './device';
+import {launchSlice} from './launch';
+import {keepOfflineReplies, offlineCacheTransform} from './offlineCache';
+import {accountChanged, sessionSlice} from './session';
+
+/** Raise this, and add a `migrate`, whenever what is stored changes shape. */
+const STORAGE_VERSION = 1;
+
+const combined = combineSlices(
+  serverApi,
+  deviceSlice,
+  launchSlice,
+  sessionSlice,
+  // one line a slice
+);
+
+function rootReducer(state, action) {
+  if (!accountChanged.match(action)) return combined(state, action);
+  const {device, launch, api} = state;
+  return combined({device, launch, api: {...api, queries: {}}}, action);
+}
+
+// One entry holds the user and their cache, so the two can never be of different accounts.
+const persistence = {
+  key: 'local-plans',
+  version: STORAGE_VERSION,
+  storage: AsyncStorage,
+  blacklist: [launchSlice.name],
+  transforms: [offlineCacheTransform],
+  // RTK Query takes in its own part.
+  stateReconciler: ({api, ...stored}, initial, reduced) => ({...reduced, ...stored}),
+  // By default a slow read counts as an empty one, which the next write would make true.
+  timeout: 0,
+};
+
+export function createAppStore() {
+  const store = configureStore({
+    reducer: persistReducer(persistence, rootReducer),
+    middleware: defaults =>
+      defaults({serializableCheck: false, immutableCheck: false}).concat(
+        keepOfflineReplies,
+        serverApi.middleware,
+      ),
+  });
+  const restored = new Promise(resolve => persistStore(store, null, resolve));
+  return {store, restored};
+}

@@ -1,0 +1,57 @@
+// Dates and money in the current language. A component that calls these also calls
+// `useTranslation`, which redraws it when the language changes.
+import {formatGuaranies} from '@local-plans/core/money';
+import {DAY, HOUR, MINUTE, shiftDay} from '@local-plans/core/time';
+import {format} from 'date-fns/format';
+import {enUS} from 'date-fns/locale/en-US';
+import {es} from 'date-fns/locale/es';
+import {parseISO} from 'date-fns/parseISO';
+import i18next, {t} from 'i18next';
+import {deviceClock} from '../services/time';
+
+const {dayOf, timeOf} = deviceClock;
+
+/** Words a `YYYY-MM-DD` with a date-fns pattern, starting with a capital. */
+export function wordDate(day, pattern) {
+  const locale = i18next.language === 'es' ? es : enUS;
+  const text = format(parseISO(`${day}T12:00`), pattern, {locale});
+  return text[0].toUpperCase() + text.slice(1);
+}
+
+/** `Today`, `Tomorrow`, `Yesterday`, or `Tue 15 Jun`, with the year when it is another. */
+export function wordDay(day, now) {
+  const today = dayOf(now);
+  const near = {
+    [shiftDay(today, -1)]: 'yesterday',
+    [today]: 'today',
+    [shiftDay(today, 1)]: 'tomorrow',
+  };
+  if (near[day]) return t(`common.${near[day]}`);
+  return wordDate(day, day.slice(0, 4) === today.slice(0, 4) ? 'EEE d MMM' : 'EEE d MMM y');
+}
+
+/** `Tomorrow 20:00` */
+export function wordMoment(iso, now) {
+  const instant = Date.parse(iso);
+  return `${wordDay(dayOf(instant), now)} ${timeOf(instant)}`;
+}
+
+/** `Tue 15 Jun · 20:00–21:30`, or both moments in full when the span lasts a day or more. */
+export function wordSpan({startsAt, endsAt}, now) {
+  const [start, end] = [Date.parse(startsAt), Date.parse(endsAt)];
+  return end - start < DAY
+    ? `${wordDay(dayOf(start), now)} · ${timeOf(start)}–${timeOf(end)}`
+    : `${wordMoment(startsAt, now)} – ${wordMoment(endsAt, now)}`;
+}
+
+/** `5 min ago`, for a duration in milliseconds. */
+export function wordAge(age) {
+  const [name, unit] = Object.entries({days: DAY, hours: HOUR, minutes: MINUTE}).find(
+    ([, length]) => age >= length,
+  ) ?? ['now', Infinity];
+  return t(`common.age.${name}`, {count: Math.floor(age / unit)});
+}
+
+export const wordPrice = pricePyg => (pricePyg ? formatGuaranies(pricePyg) : t('common.free'));
+
+export const wordName = person => person?.displayName ?? t('common.deletedUser');
