@@ -1,0 +1,34 @@
+/**
+ * A `where` condition that drops rows whose author the viewer blocks. Rows with no author, as a
+ * deleted account leaves them, stay.
+ */
+export const notBlockedBy = (viewerId, authorColumn) => eb =>
+  eb.not(
+    eb.exists(
+      eb
+        .selectFrom('blocks')
+        .select('blocks.blockedId')
+        .where('blocks.blockerId', '=', viewerId)
+        .whereRef('blocks.blockedId', '=', authorColumn),
+    ),
+  );
+
+/** The ids of everyone who blocks this author, and so must not be sent their words. */
+export async function blockersOf(ctx, authorId) {
+  const rows = await ctx.db
+    .selectFrom('blocks')
+    .select('blockerId')
+    .where('blockedId', '=', authorId)
+    .execute();
+  return rows.map(row => row.blockerId);
+}
+
+export async function isBlocking(ctx, blockerId, blockedId) {
+  const row = await ctx.db
+    .selectFrom('blocks')
+    .select('blockerId')
+    .where('blockerId', '=', blockerId)
+    .where('blockedId', '=', blockedId)
+    .executeTakeFirst();
+  return row !== undefined;
+}
