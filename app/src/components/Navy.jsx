@@ -1,6 +1,8 @@
 import {Image, StyleSheet, View} from 'react-native';
 import {colors} from '../theme';
 
+const TILE = 336;
+
 /** The navy ground with its faint doodles. */
 export function Navy({style, children, ...props}) {
   return (
@@ -18,5 +20,14 @@ export function Navy({style, children, ...props}) {
 
 const styles = StyleSheet.create({
   ground: {overflow: 'hidden', backgroundColor: colors.primary},
-  doodles: {position: 'absolute', top: 0, left: 0, width: '100%', height: '100%'},
+  // A repeated image shrinks to fit a box that is smaller than its tile.
+  doodles: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    width: '100%',
+    height: '100%',
+    minWidth: TILE,
+    minHeight: TILE,
+  },
 });
