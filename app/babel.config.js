@@ -1,5 +1,8 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Metro does not shake trees, so Paper's imports are rewritten to single components.
-  env: {production: {plugins: ['react-native-paper/babel']}},
+  env: {
+    // Metro does not shake trees, so Paper's imports are rewritten to single components.
+    production: {plugins: ['react-native-paper/babel']},
+    test: {plugins: [require.resolve('./testing/importAsRequire')]},
+  },
 };

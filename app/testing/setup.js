@@ -28,3 +28,7 @@ jest.mock('react-native-image-picker', () => ({
 }));
 jest.mock('react-native-keychain', () => require('./fakeKeychain'));
 jest.mock('react-native-maps', () => require('./fakeMaps'));
+jest.mock('react-native-screens', () =>
+  Object.create(jest.requireActual('react-native-screens'), {enableScreens: {value: jest.fn()}}),
+);
+jest.mock('socket.io-client', () => require('./fakeSocket'));

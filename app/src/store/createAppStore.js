@@ -46,6 +46,7 @@ export function createAppStore() {
         serverApi.middleware,
       ),
   });
-  const restored = new Promise(resolve => persistStore(store, null, resolve));
-  return {store, restored};
+  let persistor;
+  const restored = new Promise(resolve => (persistor = persistStore(store, null, resolve)));
+  return {store, persistor, restored};
 }

@@ -1,0 +1,70 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {NavigationContainer} from '@react-navigation/native';
+import {act, configure, render} from '@testing-library/react-native';
+import {Providers} from '../src/components/Providers';
+import {RootNavigator} from '../src/navigation/RootNavigator';
+import {Stack, STACK_OPTIONS} from '../src/navigation/Stack';
+import {abandonRequests} from '../src/services/http';
+import {vault} from '../src/services/vault';
+import {serverApi} from '../src/store/api';
+import {createAppStore} from '../src/store/createAppStore';
+import {enterSession} from '../src/store/sessionFlow';
+import {startApp} from '../src/store/startApp';
+import {network} from './network';
+
+configure({asyncUtilTimeout: 20_000});
+
+let running;
+
+/** Closes the app as a phone would. What it stored stays for the next launch. */
+export async function quitApp() {
+  if (!running) return;
+  const {store, persistor, stop, view} = running;
+  running = null;
+  view?.unmount();
+  stop();
+  await persistor.flush();
+  persistor.pause();
+  abandonRequests();
+  store.dispatch(serverApi.util.resetApiState());
+}
+
+afterEach(async () => {
+  await quitApp();
+  await AsyncStorage.clear();
+  await vault.clear();
+  network.reset();
+});
+
+/** Launches the app's store on what the device holds, then signs `user` in on `server`, if given. */
+export async function launchStore({server, user} = {}) {
+  await quitApp();
+  const {store, persistor, restored} = createAppStore();
+  await restored;
+  running = {store, persistor, stop: await startApp(store)};
+  if (user) await store.dispatch(enterSession({user, ...(await server.openSession(user))}));
+  return store;
+}
+
+async function draw(children, options) {
+  const store = await launchStore(options);
+  running.view = render(<Providers store={store}>{children}</Providers>);
+  await act(async () => {});
+  return store;
+}
+
+/** Launches the whole app and gives its store. Call it again for a restart. */
+export const renderApp = options => draw(<RootNavigator />, options);
+
+/** Draws one element or screen component inside the real providers and a navigator. */
+export const renderScreen = (Subject, {params, ...options} = {}) =>
+  draw(
+    <NavigationContainer>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name="Subject" initialParams={params}>
+          {props => (typeof Subject === 'function' ? <Subject {...props} /> : Subject)}
+        </Stack.Screen>
+      </Stack.Navigator>
+    </NavigationContainer>,
+    options,
+  );
