@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {openSession} from '../../server/src/accounts/sessions.js';
+import {watchPolicy} from './watchPolicy.js';
 
 const LOCALES = {en: 'en-US', es: 'es-PY'};
 
@@ -53,7 +54,8 @@ async function wireConnection(context) {
 
 /**
  * A page at phone size in Asunción, open at `path` and signed in as `user` if there is one. Other
- * options go to Playwright's context. An uncaught error in the page fails the test.
+ * options go to Playwright's context. The test fails on an uncaught error in the page, a breach of
+ * its content security policy, or a request to another host.
  *
  * The page gains `button(name)`, `field(label)` and `text(words)`, which find what is visible;
  * `see(words)` and `gone(words)`, which wait; and `cutOff()` and `reconnect()`.
@@ -72,9 +74,10 @@ export async function openPhone(t, browser, server, options = {}) {
 
   const errors = [];
   context.on('weberror', webError => errors.push(webError.error()));
+  const breaches = await watchPolicy(context, server);
   t.after(async () => {
     await context.close();
-    assert.deepEqual(errors, []);
+    assert.deepEqual([...errors, ...breaches], []);
   });
 
   const connection = await wireConnection(context);

@@ -5,6 +5,7 @@ import {communityRoutes} from './communities/routes.js';
 import {browserBuild} from './http/browserBuild.js';
 import {sendRefusal} from './http/errors.js';
 import {guardRoutes} from './http/guard.js';
+import {protectPages} from './http/protectPages.js';
 import {serviceRoutes} from './http/serviceRoutes.js';
 import {validateWithCore} from './http/validation.js';
 import {serveSockets} from './live/sockets.js';
@@ -21,20 +22,27 @@ const ROUTES = [
   placeRoutes,
   communityRoutes,
   planRoutes,
-  linkRoutes,
   noticeRoutes,
   // one line a feature
 ];
 
 const SOCKET_EVENTS = {};
 
+const API_HEADERS = {'cache-control': 'no-store', 'x-content-type-options': 'nosniff'};
+
 async function api(app, {ctx}) {
   app.addHook('onRequest', async (request, reply) => {
     // The app sets its clock by this one, which decides what is in the future and what has ended.
-    reply.header('date', new Date(ctx.now()).toUTCString()).header('cache-control', 'no-store');
+    reply.header('date', new Date(ctx.now()).toUTCString()).headers(API_HEADERS);
   });
   guardRoutes(app, ctx);
   for (const routes of ROUTES) await app.register(routes, {ctx});
+}
+
+async function pages(app, {ctx}) {
+  await protectPages(app, ctx.settings);
+  await app.register(linkRoutes, {ctx});
+  await app.register(browserBuild);
 }
 
 /** The whole server, not yet listening. Closing it closes `ctx`. */
@@ -54,7 +62,7 @@ export async function buildApp(ctx) {
   validateWithCore(app);
 
   await app.register(api, {ctx});
-  await app.register(browserBuild);
+  await app.register(pages, {ctx});
   serveSockets(app, ctx, SOCKET_EVENTS);
   return app;
 }

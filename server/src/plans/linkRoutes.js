@@ -1,10 +1,9 @@
 import {Refusal} from '#core/refusals';
 import {sendAppPage} from '../http/browserBuild.js';
-import {PUBLIC} from '../http/guard.js';
 import {previewTags} from './preview.js';
 
 const APP_ID = 'app.localplans';
-const OPTIONS = {config: PUBLIC, schema: {hide: true}};
+const OPTIONS = {schema: {hide: true}};
 
 /** A shared link's page, and the two files that let the phone apps claim such links. */
 export async function linkRoutes(app, {ctx}) {
