@@ -1,6 +1,8 @@
 import Fastify from 'fastify';
 import {Refusal} from '#core/refusals';
 import {accountRoutes} from './accounts/routes.js';
+import {chatEvents} from './chat/events.js';
+import {chatRoutes} from './chat/routes.js';
 import {communityRoutes} from './communities/routes.js';
 import {browserBuild} from './http/browserBuild.js';
 import {sendRefusal} from './http/errors.js';
@@ -23,10 +25,11 @@ const ROUTES = [
   communityRoutes,
   planRoutes,
   noticeRoutes,
+  chatRoutes,
   // one line a feature
 ];
 
-const SOCKET_EVENTS = {};
+const SOCKET_EVENTS = {...chatEvents};
 
 const API_HEADERS = {'cache-control': 'no-store', 'x-content-type-options': 'nosniff'};
 
