@@ -1,6 +1,6 @@
-import {SECOND} from '@local-plans/core/time';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import {TOAST_TIME} from '../services/toasts';
 import {space} from '../theme';
 import {ToastCard} from './ToastCard';
 
@@ -18,6 +18,6 @@ const CONFIG = {notice: drawToast};
 export function ToastHost() {
   const {top} = useSafeAreaInsets();
   return (
-    <Toast type="notice" config={CONFIG} topOffset={top + space.ms} visibilityTime={3 * SECOND} />
+    <Toast type="notice" config={CONFIG} topOffset={top + space.ms} visibilityTime={TOAST_TIME} />
   );
 }

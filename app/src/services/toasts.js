@@ -1,6 +1,9 @@
+import {SECOND} from '@local-plans/core/time';
 import i18next from 'i18next';
 import {AccessibilityInfo} from 'react-native';
 import Toast from 'react-native-toast-message';
+
+export const TOAST_TIME = 3 * SECOND;
 
 /** `tone` is `success`, `error` or `info`. */
 export function toast(tone, text, onPress) {

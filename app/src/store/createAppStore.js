@@ -4,7 +4,9 @@ import {persistReducer, persistStore} from 'redux-persist';
 import {serverApi} from './api';
 import {deviceSlice} from './device';
 import {launchSlice} from './launch';
+import {noticesSlice} from './notices';
 import {keepOfflineReplies, offlineCacheTransform} from './offlineCache';
+import {spreadPlanAnswers} from './planCopies';
 import {accountChanged, sessionSlice} from './session';
 
 /** Raise this, and add a `migrate`, whenever what is stored changes shape. */
@@ -14,6 +16,7 @@ const combined = combineSlices(
   serverApi,
   deviceSlice,
   launchSlice,
+  noticesSlice,
   sessionSlice,
   // one line a slice
 );
@@ -43,6 +46,7 @@ export function createAppStore() {
     middleware: defaults =>
       defaults({serializableCheck: false, immutableCheck: false}).concat(
         keepOfflineReplies,
+        spreadPlanAnswers,
         serverApi.middleware,
       ),
   });

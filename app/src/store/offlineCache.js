@@ -4,6 +4,7 @@ import {isDenial, serverApi} from './api';
 /** The endpoints whose replies are stored on the device. */
 const KEPT = new Set([
   'config',
+  'plan',
   // one line an endpoint
 ]);
 

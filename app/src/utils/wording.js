@@ -11,10 +11,14 @@ import {deviceClock} from '../services/time';
 
 const {dayOf, timeOf} = deviceClock;
 
+const dateLocale = () => (i18next.language === 'es' ? es : enUS);
+
+/** `2nd` */
+export const wordOrdinal = number => dateLocale().localize.ordinalNumber(number);
+
 /** Words a `YYYY-MM-DD` with a date-fns pattern, starting with a capital. */
 export function wordDate(day, pattern) {
-  const locale = i18next.language === 'es' ? es : enUS;
-  const text = format(parseISO(`${day}T12:00`), pattern, {locale});
+  const text = format(parseISO(`${day}T12:00`), pattern, {locale: dateLocale()});
   return text[0].toUpperCase() + text.slice(1);
 }
 

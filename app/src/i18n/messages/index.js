@@ -3,4 +3,6 @@
 export * as auth from './auth';
 export * as common from './common';
 export * as fields from './fields';
+export * as notices from './notices';
+export * as plans from './plans';
 export * as refusals from './refusals';

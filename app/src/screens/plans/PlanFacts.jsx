@@ -1,0 +1,32 @@
+import {placesLeft} from '@local-plans/core/planRules';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Badge} from '../../components/Badge';
+import {space} from '../../theme';
+import {wordMoment, wordPrice} from '../../utils/wording';
+import {wordGoing} from './standing';
+import {StateBadges} from './StateBadges';
+import {usePhase} from './usePhase';
+
+/** A card's pills: time, place, price, places left, the plan's phase and my place in it. */
+export function PlanFacts({plan}) {
+  const {t} = useTranslation();
+  const {now, phase} = usePhase(plan);
+  const count = placesLeft(plan);
+  const room = count ? t('plans.left', {count}) : t('plans.full');
+  const people = plan.capacity ? `${plan.goingCount}/${plan.capacity} · ${room}` : wordGoing(plan);
+
+  return (
+    <View style={styles.pills}>
+      <Badge icon="time-outline" label={wordMoment(plan.startsAt, now)} />
+      {plan.placeName !== '' && <Badge icon="location-outline" label={plan.placeName} />}
+      <Badge icon="cash-outline" label={wordPrice(plan.pricePyg)} />
+      <Badge icon="people-outline" label={people} />
+      <StateBadges plan={plan} phase={phase} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pills: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
+});
