@@ -50,6 +50,7 @@ export const REFUSALS = {
   cannot_message: [403, "This message couldn't be sent."],
   chat_archived: [409, 'This chat is archived.'],
   already_reported: [409, "You've already reported this."],
+  report_closed: [409, 'This report has already been handled.'],
 };
 
 /** Thrown by server code to turn a request or socket event down. */

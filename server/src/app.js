@@ -1,6 +1,7 @@
 import Fastify from 'fastify';
 import {Refusal} from '#core/refusals';
 import {accountRoutes} from './accounts/routes.js';
+import {blockRoutes} from './blocks/routes.js';
 import {chatEvents} from './chat/events.js';
 import {chatRoutes} from './chat/routes.js';
 import {communityRoutes} from './communities/routes.js';
@@ -26,6 +27,7 @@ const ROUTES = [
   planRoutes,
   noticeRoutes,
   chatRoutes,
+  blockRoutes,
   // one line a feature
 ];
 

@@ -4,11 +4,12 @@ import {Modal, StyleSheet, View} from 'react-native';
 import {Dialog} from 'react-native-paper';
 import {colors, radius, sizes, space} from '../theme';
 import {Button} from './Button';
+import {Halo} from './Halo';
 import {Text} from './Text';
 
 const ConfirmContext = createContext(null);
 
-/** Gives `confirm({title, message, action, stay?, destructive?})`, which resolves to the answer. */
+/** `await confirm({title, message, action, icon?, stay?, destructive?})` is the user's answer. */
 export const useConfirm = () => use(ConfirmContext);
 
 export function ConfirmHost({children}) {
@@ -38,6 +39,7 @@ export function ConfirmHost({children}) {
           onRequestClose={decline}>
           <Dialog visible onDismiss={decline} style={styles.dialog}>
             <View style={styles.content}>
+              {question.icon && <Halo icon={question.icon} alarming={question.destructive} />}
               <Text role="heading" variant="heading" align="center">
                 {question.title}
               </Text>

@@ -35,6 +35,8 @@ export const LINKING = {
           Profile: 'app/profile',
         },
       },
+      Blocked: 'app/blocked',
+      Moderation: 'app/moderation/:communityId?',
     },
   }),
 };

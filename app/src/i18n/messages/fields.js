@@ -2,6 +2,7 @@
 export const en = {
   required: 'Fill this in.',
   required_category: 'Choose a category.',
+  required_reason: 'Choose a reason.',
   invalid: "This isn't valid.",
   invalid_code: 'The code has 6 digits.',
   blank: 'Type something that can be seen.',
@@ -29,6 +30,7 @@ export const en = {
 export const es = {
   required: 'Completá este campo.',
   required_category: 'Elegí una categoría.',
+  required_reason: 'Elegí un motivo.',
   invalid: 'Esto no es válido.',
   invalid_code: 'El código tiene 6 dígitos.',
   blank: 'Escribí algo que se pueda ver.',

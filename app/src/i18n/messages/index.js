@@ -6,3 +6,4 @@ export * as fields from './fields';
 export * as notices from './notices';
 export * as plans from './plans';
 export * as refusals from './refusals';
+export * as safety from './safety';

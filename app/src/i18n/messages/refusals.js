@@ -54,4 +54,5 @@ export const es = {
   cannot_message: 'No se pudo enviar este mensaje.',
   chat_archived: 'Este chat está archivado.',
   already_reported: 'Ya reportaste esto.',
+  report_closed: 'Este reporte ya fue atendido.',
 };

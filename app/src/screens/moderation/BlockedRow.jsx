@@ -1,0 +1,42 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Avatar} from '../../components/Avatar';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {Text} from '../../components/Text';
+import {toast} from '../../services/toasts';
+import {useLiftBlockMutation} from '../../store/blocksApi';
+import {space} from '../../theme';
+
+export function BlockedRow({person}) {
+  const {t} = useTranslation();
+  const [liftBlock, {isLoading}] = useLiftBlockMutation();
+  const name = person.displayName;
+
+  async function unblock() {
+    const {error} = await liftBlock(person.id);
+    if (!error) toast('success', t('safety.blocked.lifted', {name}));
+  }
+
+  return (
+    <Card style={styles.row}>
+      <Avatar person={person} />
+      <Text variant="link" numberOfLines={2} style={styles.name}>
+        {name}
+      </Text>
+      <Button
+        small
+        kind="outline"
+        label={t('safety.blocked.lift')}
+        aria-label={t('safety.blocked.liftName', {name})}
+        busy={isLoading}
+        onPress={unblock}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: space.ms, padding: space.ms},
+  name: {flex: 1},
+});

@@ -1,0 +1,63 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
+import {useConfirm} from '../../components/ConfirmHost';
+import {toast} from '../../services/toasts';
+import {useResolveReportMutation} from '../../store/reportsApi';
+import {space} from '../../theme';
+import {wordName} from '../../utils/wording';
+
+const KINDS = {dismiss: 'outline', remove: 'solid', ban: 'danger'};
+const ICONS = {remove: 'trash-outline', ban: 'ban'};
+
+/** A button for each action that the server offers on this report. */
+export function ReportActions({report, isCentral}) {
+  const {t} = useTranslation();
+  const confirm = useConfirm();
+  const [resolveReport, {isLoading, originalArgs}] = useResolveReportMutation();
+
+  function word(action, part) {
+    const effect = action === 'ban' && isCentral ? 'suspend' : action;
+    return t(`safety.${effect}.${part}`, {
+      name: wordName(report.author),
+      context: report.targetType,
+    });
+  }
+
+  const isSure = action =>
+    confirm({
+      icon: ICONS[action],
+      title: word(action, 'title'),
+      message: word(action, 'message'),
+      action: word(action, 'action'),
+      destructive: true,
+    });
+
+  async function resolve(action) {
+    if (action !== 'dismiss' && !(await isSure(action))) return;
+    const {error} = await resolveReport({id: report.id, action});
+    if (!error) toast('success', word(action, 'done'));
+  }
+
+  return (
+    <View style={styles.actions}>
+      {report.actions.map(action => (
+        <Button
+          key={action}
+          small
+          kind={KINDS[action]}
+          label={word(action, 'action')}
+          busy={isLoading && originalArgs.action === action}
+          disabled={isLoading && originalArgs.action !== action}
+          onPress={() => resolve(action)}
+          style={styles.action}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
+  action: {flexGrow: 1},
+});

@@ -1,0 +1,59 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Avatar} from '../../components/Avatar';
+import {Badge} from '../../components/Badge';
+import {Card} from '../../components/Card';
+import {Photo} from '../../components/Photo';
+import {Text} from '../../components/Text';
+import {colors, radius, space} from '../../theme';
+import {wordAge, wordName} from '../../utils/wording';
+import {ReportActions} from './ReportActions';
+
+export function ReportCard({report, isCentral, now}) {
+  const {t} = useTranslation();
+  const facts = [isCentral && report.communityName, wordAge(now - Date.parse(report.createdAt))];
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.author}>
+        <Avatar person={report.author} />
+        <View style={styles.names}>
+          <Text variant="strong" numberOfLines={2}>
+            {wordName(report.author)}
+          </Text>
+          <Text variant="caption" color="muted">
+            {facts.filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+      </View>
+      <View style={styles.badges}>
+        <Badge tone="warning" icon="flag" label={t(`safety.reasons.${report.reason}`)} />
+        <Badge label={t(`safety.queue.targets.${report.targetType}`)} />
+        {report.targetGone && <Badge label={t('safety.queue.gone')} />}
+      </View>
+      <View style={styles.copy}>
+        <Text>{report.text}</Text>
+        {report.imageUrls.map(url => (
+          <Photo
+            key={url}
+            url={url}
+            label={t('safety.queue.image')}
+            contentFit="contain"
+            style={styles.image}
+          />
+        ))}
+      </View>
+      {report.note && <Text color="muted">{t('safety.queue.note', {note: report.note})}</Text>}
+      <ReportActions report={report} isCentral={isCentral} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: space.ms},
+  author: {flexDirection: 'row', alignItems: 'center', gap: space.ms},
+  names: {flex: 1},
+  badges: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
+  copy: {gap: space.sm, padding: space.ms, borderRadius: radius.md, backgroundColor: colors.page},
+  image: {height: 180},
+});
