@@ -54,7 +54,7 @@ export default [
     },
   },
   {
-    files: ['app/**/*.web.{js,jsx}', 'e2e/**', 'bench/**'],
+    files: ['app/**/*.web.{js,jsx}', 'app/src/components/map/leaflet/**', 'e2e/**', 'bench/**'],
     languageOptions: {globals: globals.browser},
   },
   {

@@ -41,6 +41,25 @@ export const categoryLooks = {
   other: {color: '#5A6478', icon: 'sparkles'},
 };
 
+/** The browser's bundled outline. */
+export const mapColors = {
+  land: '#E9ECE4',
+  country: '#E4EFDA',
+  urban: '#F5F2EB',
+  department: '#CFCBD6',
+  border: '#A9A3B8',
+  shore: '#D2E6EC',
+  water: '#B3D4E8',
+  road: '#F7DFA8',
+  roadEdge: '#DFC287',
+  grain: 'rgba(30, 43, 79, 0.09)',
+  halo: '#F7F6F1',
+  cityInk: '#41547A',
+  venueInk: '#6A6470',
+  parkInk: '#3F7445',
+  waterInk: '#2F6C94',
+};
+
 export const space = {xs: 4, sm: 8, ms: 12, md: 16, lg: 24, xl: 32};
 
 export const radius = {sm: 8, field: 10, md: 12, row: 14, lg: 16, xl: 20, panel: 32, round: 999};
@@ -75,6 +94,7 @@ export const typography = {
   chip: {fontFamily: fonts.medium, fontSize: 13, lineHeight: 18},
   caption: {fontFamily: fonts.regular, fontSize: 13, lineHeight: 18},
   tiny: {fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16},
+  credit: {fontFamily: fonts.regular, fontSize: 10, lineHeight: 14},
 };
 
 export const paperTheme = {

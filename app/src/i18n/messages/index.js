@@ -5,5 +5,6 @@ export * as common from './common';
 export * as fields from './fields';
 export * as notices from './notices';
 export * as plans from './plans';
+export * as map from './map';
 export * as refusals from './refusals';
 export * as safety from './safety';

@@ -1,0 +1,118 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {useConfigQuery} from '../../store/api';
+import {colors, mapColors, radius, space} from '../../theme';
+import {LoadFailure} from '../LoadFailure';
+import {Text} from '../Text';
+import {NO_INSET, SPOT_ZOOM} from './geometry';
+import {mapCredits} from './mapCredits';
+
+/** The credit stands below the inset here, so only a margin is left above it. */
+export const LOGO_SPACE = space.ms;
+
+const NO_PINS = [];
+const CONFIG_LASTS_SECONDS = 300;
+
+// One import for Leaflet and the outline: a module that two lazy chunks share would move into what
+// every visitor loads. It starts with the first screens that could show a map.
+const loadLeaflet = () => import('./leaflet/createMap').catch(() => null);
+loadLeaflet();
+
+function useLeaflet() {
+  const isOnline = useSelector(state => state.api.config.online);
+  const [leaflet, setLeaflet] = useState();
+  const load = () => loadLeaflet().then(setLeaflet);
+  useEffect(() => {
+    load();
+  }, [isOnline]);
+  return {createMap: leaflet?.createMap, hasFailed: leaflet === null, load};
+}
+
+/** The browser's twin of MapCanvas.jsx, which describes the props. */
+export function MapCanvas({
+  ref,
+  center,
+  zoom = SPOT_ZOOM,
+  pins = NO_PINS,
+  inset = NO_INSET,
+  ...props
+}) {
+  const {still, here, label, style, onPinPress, onPress, onMove} = props;
+  const {t} = useTranslation();
+  const {createMap, hasFailed, load} = useLeaflet();
+  const config = useConfigQuery(undefined, {refetchOnMountOrArgChange: CONFIG_LASTS_SECONDS});
+  const element = useRef(null);
+  const [map, setMap] = useState(null);
+  const [moved, setMoved] = useState(null);
+
+  useImperativeHandle(ref, () => ({moveTo: (center, zoom) => setMoved({center, zoom})}), []);
+
+  const pinPressed = useEffectEvent(pin => onPinPress?.(pin));
+  const pressed = useEffectEvent(point => onPress?.(point));
+  const settled = useEffectEvent(view => onMove?.(view));
+  const opening = useEffectEvent(() => ({center, zoom, inset, still, ...moved}));
+
+  useEffect(() => {
+    if (!createMap) return;
+    const created = createMap(element.current, opening(), {pinPressed, pressed, settled});
+    setMap(created);
+    return created.remove;
+  }, [createMap]);
+
+  const tilesUrl = config.data?.mapTilesUrl;
+  const isGroundKnown = Boolean(config.data || config.error);
+  useEffect(() => {
+    if (isGroundKnown) map?.setGround(tilesUrl);
+  }, [map, isGroundKnown, tilesUrl]);
+
+  const {top, bottom} = inset;
+  useEffect(() => map?.setInset({top, bottom}), [map, top, bottom]);
+  useEffect(() => map?.setHere(here), [map, here]);
+  useLayoutEffect(() => map?.setPins(pins), [map, pins]);
+
+  useEffect(() => {
+    if (moved) map?.moveTo(moved.center, moved.zoom);
+  }, [map, moved]);
+
+  const {lat, lng} = center;
+  useEffect(() => {
+    if (still) map?.moveTo({lat, lng}, zoom);
+  }, [map, still, lat, lng, zoom]);
+
+  const credit = tilesUrl ? config.data.mapAttribution : mapCredits;
+  return (
+    <View style={[styles.map, still && styles.still, style]}>
+      <div ref={element} role="group" aria-label={label ?? t('common.tabs.Map')} />
+      {hasFailed && <LoadFailure query={{error: {code: 'offline'}, refetch: load}} />}
+      {map && credit && (
+        <Text variant="credit" color="muted" style={styles.credit}>
+          {credit}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: {flex: 1, justifyContent: 'center', overflow: 'hidden', backgroundColor: mapColors.land},
+  still: {pointerEvents: 'none'},
+  credit: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: 6,
+    paddingVertical: 1,
+    borderTopLeftRadius: radius.sm,
+    backgroundColor: colors.white,
+    opacity: 0.95,
+  },
+});

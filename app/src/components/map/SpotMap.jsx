@@ -1,0 +1,71 @@
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {findDevice} from '../../services/location';
+import {toast} from '../../services/toasts';
+import {radius, space} from '../../theme';
+import {Button} from '../Button';
+import {Icon} from '../Icon';
+import {RoundButton} from '../RoundButton';
+import {Text} from '../Text';
+import {CITY_ZOOM, SPOT_ZOOM} from './geometry';
+import {MapCanvas} from './MapCanvas';
+
+const MARK_SIZE = 44;
+
+/** To about ten centimetres. */
+const rounded = degrees => Number(degrees.toFixed(6));
+
+/** A map that moves under a fixed mark, so that a finger, a tap and the arrow keys all place it. */
+export function SpotMap({center, zoom = CITY_ZOOM + 1, onPick}) {
+  const {t} = useTranslation();
+  const {height} = useWindowDimensions();
+  const map = useRef(null);
+  const [view, setView] = useState({center, zoom});
+
+  function moveTo(point, level = view.zoom) {
+    setView({center: point, zoom: level});
+    map.current?.moveTo(point, level);
+  }
+
+  async function locate() {
+    const {point, problem} = await findDevice();
+    if (point) moveTo(point, SPOT_ZOOM);
+    else toast('info', t(`map.location.${problem}`));
+  }
+
+  const zoomBy = steps => () => moveTo(view.center, view.zoom + steps);
+  const pick = () => onPick({lat: rounded(view.center.lat), lng: rounded(view.center.lng)});
+
+  return (
+    <>
+      <Text color="muted">{t('map.spot.hint')}</Text>
+      <View style={[styles.frame, {height: Math.min(height / 2, 420)}]}>
+        <MapCanvas ref={map} center={center} zoom={zoom} onMove={setView} onPress={moveTo} />
+        <Icon name="location" size={MARK_SIZE} color="error" style={styles.mark} />
+        <View style={styles.tools}>
+          <RoundButton kind="floating" icon="add" label={t('map.zoomIn')} onPress={zoomBy(1)} />
+          <RoundButton
+            kind="floating"
+            icon="remove"
+            label={t('map.zoomOut')}
+            onPress={zoomBy(-1)}
+          />
+          <RoundButton
+            kind="floating"
+            icon="locate-outline"
+            label={t('map.locate')}
+            onPress={locate}
+          />
+        </View>
+      </View>
+      <Button label={t('map.spot.use')} onPress={pick} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {overflow: 'hidden', borderRadius: radius.lg},
+  mark: {position: 'absolute', bottom: '50%', alignSelf: 'center', pointerEvents: 'none'},
+  tools: {position: 'absolute', top: space.sm, right: space.sm, gap: space.sm},
+});

@@ -1,0 +1,125 @@
+import L from 'leaflet';
+import 'leaflet/dist/leaflet.css';
+import {colors, fonts, mapColors, shadows} from '../../../theme';
+import {MAX_ZOOM, MIN_ZOOM, wrapLongitude} from '../geometry';
+import {createLabels} from './createLabels';
+import {createPins} from './createPins';
+import './map.css';
+import {OutlineLayer} from './OutlineLayer';
+
+const TOKENS = {
+  '--ink': colors.primary,
+  '--white': colors.white,
+  '--here': colors.info,
+  '--halo': mapColors.halo,
+  '--shadow': shadows.floating,
+  '--bold': fonts.bold,
+  '--medium': fonts.medium,
+};
+
+const GESTURES = ['wheel', 'dblclick', 'keydown', 'touchmove'];
+
+const pointOf = ({lat, lng}) => ({lat, lng: wrapLongitude(lng)});
+
+/** A Leaflet map in `element`, driven by the functions that this gives. */
+export function createMap(element, {center, zoom, inset, still}, {pinPressed, pressed, settled}) {
+  element.classList.add('map');
+  Object.entries(TOKENS).forEach(([name, value]) => element.style.setProperty(name, value));
+
+  const map = L.map(element, {
+    minZoom: MIN_ZOOM,
+    maxZoom: MAX_ZOOM,
+    zoomControl: false,
+    attributionControl: false,
+    worldCopyJump: true,
+    trackResize: false,
+    fadeAnimation: false,
+    keyboard: !still,
+  });
+  const pins = createPins(map, {onPress: still ? null : pinPressed, onFocus: bringIntoView});
+  const labels = createLabels(map);
+  const here = L.marker([0, 0], {
+    icon: L.divIcon({className: 'map-here', iconSize: [18, 18]}),
+    interactive: false,
+    keyboard: false,
+    zIndexOffset: -1000,
+  });
+  let ground;
+  let byUser = false;
+
+  const insetShift = () => [0, (inset.top - inset.bottom) / 2];
+
+  function moveTo(point, level, animate = !still) {
+    const target = Math.min(Math.max(Math.round(level), MIN_ZOOM), MAX_ZOOM);
+    byUser = false;
+    map.setView(map.unproject(map.project(point, target).subtract(insetShift()), target), target, {
+      animate,
+    });
+  }
+
+  function bringIntoView(point) {
+    const margins = {
+      paddingTopLeft: [32, inset.top + 32],
+      paddingBottomRight: [32, inset.bottom + 32],
+    };
+    map.panInside(point, margins);
+  }
+
+  function report() {
+    const size = map.getSize();
+    if (!size.x) return;
+    const at = spot => map.containerPointToLatLng(spot);
+    const [topLeft, bottomRight] = [at([0, inset.top]), at([size.x, size.y - inset.bottom])];
+    settled({
+      center: pointOf(at(size.divideBy(2).add(insetShift()))),
+      zoom: map.getZoom(),
+      bounds: [topLeft.lng, bottomRight.lat, bottomRight.lng, topLeft.lat],
+      byUser,
+    });
+    byUser = false;
+  }
+
+  const touched = () => (byUser = true);
+  GESTURES.forEach(name => element.addEventListener(name, touched, {capture: true, passive: true}));
+  map.on({dragstart: touched, moveend: report, click: ({latlng}) => pressed(pointOf(latlng))});
+
+  // A hidden tab has no size. Leaflet keeps its last one, and so its place, until it shows again.
+  const resizes = new ResizeObserver(() => element.clientWidth && map.invalidateSize());
+  resizes.observe(element);
+  moveTo(center, zoom, false);
+
+  return {
+    moveTo,
+
+    setInset(covered) {
+      inset = covered;
+      report();
+    },
+
+    /** The operator's tiles, or else the bundled outline with its labels. */
+    setGround(tilesUrl) {
+      ground?.remove();
+      ground = tilesUrl ? L.tileLayer(tilesUrl, {referrerPolicy: 'origin'}) : new OutlineLayer();
+      ground.addTo(map);
+      labels.show(!tilesUrl);
+    },
+
+    setHere(point) {
+      if (point) here.setLatLng(point).addTo(map);
+      else here.remove();
+    },
+
+    setPins(list) {
+      pins.set(list);
+      labels.avoid(list);
+    },
+
+    remove() {
+      resizes.disconnect();
+      labels.stop();
+      // Leaflet ends a zoom animation from a timer, which throws on a map that is gone.
+      map._animatingZoom = false;
+      map.remove();
+    },
+  };
+}
