@@ -16,6 +16,7 @@ import {noticeRoutes} from './notices/routes.js';
 import {placeRoutes} from './places/routes.js';
 import {linkRoutes} from './plans/linkRoutes.js';
 import {planRoutes} from './plans/routes.js';
+import {postRoutes} from './posts/routes.js';
 import {uploadRoutes} from './uploads/routes.js';
 
 const ROUTES = [
@@ -24,6 +25,7 @@ const ROUTES = [
   uploadRoutes,
   placeRoutes,
   communityRoutes,
+  postRoutes,
   planRoutes,
   noticeRoutes,
   chatRoutes,
