@@ -5,6 +5,7 @@ import {isDenial, serverApi} from './api';
 const KEPT = new Set([
   'config',
   'plan',
+  'myCommunities',
   // one line an endpoint
 ]);
 

@@ -2,6 +2,7 @@
 // stands for every other number, Spanish's "many" included.
 export * as auth from './auth';
 export * as common from './common';
+export * as communities from './communities';
 export * as fields from './fields';
 export * as notices from './notices';
 export * as plans from './plans';

@@ -1,0 +1,16 @@
+import {useTranslation} from 'react-i18next';
+import {Badge} from '../../components/Badge';
+
+const LOOKS = {
+  member: {tone: 'success', icon: 'checkmark'},
+  moderator: {tone: 'info'},
+  admin: {tone: 'info'},
+  pending: {tone: 'warning'},
+  banned: {tone: 'error'},
+};
+
+export function MembershipBadge({membership: {role, status}}) {
+  const {t} = useTranslation();
+  const standing = status === 'active' ? role : status;
+  return <Badge label={t(`communities.standing.${standing}`)} {...LOOKS[standing]} />;
+}
