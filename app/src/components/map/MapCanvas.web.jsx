@@ -13,7 +13,7 @@ import {useConfigQuery} from '../../store/api';
 import {colors, mapColors, radius, space} from '../../theme';
 import {LoadFailure} from '../LoadFailure';
 import {Text} from '../Text';
-import {NO_INSET, SPOT_ZOOM} from './geometry';
+import {CITY_ZOOM, NO_INSET, SPOT_ZOOM} from './geometry';
 import {mapCredits} from './mapCredits';
 
 /** The credit stands below the inset here, so only a margin is left above it. */
@@ -83,10 +83,12 @@ export function MapCanvas({
     if (moved) map?.moveTo(moved.center, moved.zoom);
   }, [map, moved]);
 
+  // Close up the outline is blank, and a still map cannot be zoomed out.
+  const stillZoom = tilesUrl ? zoom : Math.min(zoom, CITY_ZOOM);
   const {lat, lng} = center;
   useEffect(() => {
-    if (still) map?.moveTo({lat, lng}, zoom);
-  }, [map, still, lat, lng, zoom]);
+    if (still) map?.moveTo({lat, lng}, stillZoom);
+  }, [map, still, lat, lng, stillZoom]);
 
   const credit = tilesUrl ? config.data.mapAttribution : mapCredits;
   return (

@@ -99,7 +99,7 @@ export function createMap(element, {center, zoom, inset, still}, {pinPressed, pr
     /** The operator's tiles, or else the bundled outline with its labels. */
     setGround(tilesUrl) {
       ground?.remove();
-      ground = tilesUrl ? L.tileLayer(tilesUrl, {referrerPolicy: 'origin'}) : new OutlineLayer();
+      ground = tilesUrl ? L.tileLayer(tilesUrl) : new OutlineLayer();
       ground.addTo(map);
       labels.show(!tilesUrl);
     },

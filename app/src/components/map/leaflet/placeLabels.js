@@ -40,6 +40,7 @@ const LABELS = [
   ...CITIES.map((city, rank) =>
     labelOf(city, {
       isCity: true,
+      isCapital: rank === 0,
       ink: mapColors.cityInk,
       size: (rank === 0 && 17) || (rank < 20 ? 13 : 12),
       from: Math.floor(3 + Math.log2(rank + 1) * 0.8),
@@ -55,8 +56,8 @@ const boxAround = ({x, y}, width, height = width) => ({x, y, width, height});
 const collide = (a, b) =>
   Math.abs(a.x - b.x) < (a.width + b.width) / 2 && Math.abs(a.y - b.y) < (a.height + b.height) / 2;
 
-/** Where a label may stand, best first: by its dot, then clear of a pin on that dot. */
-function offsetsFor({width, height, isCity}) {
+/** Where a label may stand, best first: by its dot, then clear of a pin on that dot, or of several. */
+function offsetsFor({width, height, isCapital}) {
   const around = reach => {
     const [across, up] = [reach + GAP + width / 2, reach + GAP + height / 2];
     return [
@@ -66,7 +67,11 @@ function offsetsFor({width, height, isCity}) {
       [-across, 0],
     ];
   };
-  return [...around(DOT_REACH), ...around(PIN_REACH), ...(isCity ? around(2.5 * PIN_REACH) : [])];
+  return [
+    ...around(DOT_REACH),
+    ...around(PIN_REACH),
+    ...(isCapital ? around(2.5 * PIN_REACH) : []),
+  ];
 }
 
 /** The labels that fit in `bounds`, each with the `offset` of its centre. None touches another or a pin. */

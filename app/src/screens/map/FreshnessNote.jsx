@@ -1,0 +1,29 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Banner} from '../../components/Banner';
+import {SavedCopyBanner} from '../../components/SavedCopyBanner';
+import {shadows} from '../../theme';
+
+/** Warns that the plans in view are old, or are not all that there are. */
+export function FreshnessNote({found: {query, isCutHere, failedSearch}}) {
+  const {t} = useTranslation();
+  const retry = failedSearch && {label: t('common.retry'), onPress: failedSearch.refetch};
+  return (
+    <>
+      <SavedCopyBanner query={query} style={styles.note} />
+      {(isCutHere || failedSearch) && (
+        <Banner
+          tone="info"
+          icon="layers-outline"
+          text={t('map.truncated')}
+          action={retry}
+          style={styles.note}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {boxShadow: shadows.card},
+});

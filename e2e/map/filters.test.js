@@ -1,0 +1,130 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {MAX_MAP_PLANS} from '#core/limits';
+import {eventually} from '../../server/testing/eventually.js';
+import {
+  dragMap,
+  ENCARNACION,
+  june,
+  pinOf,
+  seePins,
+  SPOTS,
+  startScene,
+  watchPlanRequests,
+} from './scene.js';
+
+const inSheet = (page, name) => page.getByRole('dialog').getByRole('button', {name, exact: true});
+
+test('check 6: filtering to sports leaves one pin', async t => {
+  const scene = await startScene(t);
+  await scene.plan({title: 'Fútbol', category: 'sports', startsAt: june(16, '08:00')});
+  await scene.plan({
+    ...SPOTS.costanera,
+    title: 'Peña',
+    category: 'music',
+    startsAt: june(16, '21:00'),
+  });
+  const page = await scene.open();
+  await seePins(page, ['Fútbol', 'Peña']);
+  const requests = watchPlanRequests(page);
+
+  await page.button('Filters').click();
+  await inSheet(page, 'Show 2 plans').waitFor();
+  await inSheet(page, 'Sports').click();
+  await inSheet(page, 'Show 1 plan').click();
+
+  await seePins(page, ['Fútbol']);
+  await page.button('Filters · 1').waitFor();
+  assert.deepEqual(
+    requests.filter(query => Object.keys(query).length),
+    [],
+  );
+});
+
+test('days, a chosen date and bands narrow the map and the list alike', async t => {
+  const scene = await startScene(t);
+  await scene.plan({title: 'Hoy', startsAt: june(15, '12:00')});
+  await scene.plan({...SPOTS.costanera, title: 'Mañana', startsAt: june(16, '06:00')});
+  await scene.plan({...SPOTS.olimpia, title: 'Trasnoche', startsAt: june(19, '01:00')});
+  await scene.plan({...SPOTS.defensores, title: 'Lunes', startsAt: june(21, '18:00')});
+  const page = await scene.open();
+
+  const days = {Today: ['Hoy'], Tomorrow: ['Mañana'], 'This week': ['Hoy', 'Mañana', 'Trasnoche']};
+  for (const [chip, titles] of Object.entries(days)) {
+    await page.button(chip).click();
+    await seePins(page, titles);
+  }
+
+  await page.button('Filters · 1').click();
+  await inSheet(page, 'Pick a date').click();
+  await page.field('Date').fill('2027-06-18');
+  await inSheet(page, 'No plans match').waitFor();
+  await inSheet(page, 'Night 18–06').click();
+  await inSheet(page, 'Show 1 plan').click();
+  await seePins(page, ['Trasnoche']);
+
+  await page.button('Show as a list').click();
+  await page.see('1 plan');
+  await page.button('Fri 18 Jun').click();
+  await page.see('2 plans');
+  const rows = await page.getByText(/^(Trasnoche|Lunes)$/).allTextContents();
+  assert.deepEqual(rows, ['Trasnoche', 'Lunes']);
+});
+
+/** Makes the page's Date put Asunción at UTC-4, as zone data from before October 2024 does in June. */
+function believeOldZoneData() {
+  Date.prototype.getTimezoneOffset = () => 240;
+  for (const part of ['FullYear', 'Month', 'Date', 'Day', 'Hours']) {
+    Date.prototype[`get${part}`] = function () {
+      return new Date(this - 4 * 3_600_000)[`getUTC${part}`]();
+    };
+  }
+}
+
+test('old zone data: a plan at 21:00 UTC is at 18:00, and at night', async t => {
+  const scene = await startScene(t);
+  await scene.plan({startsAt: '2027-06-15T21:00:00Z'});
+  const page = await scene.open();
+  await page.addInitScript(believeOldZoneData);
+  await page.reload();
+  assert.equal(await page.evaluate(() => new Date('2027-06-15T21:00:00Z').getHours()), 17);
+
+  await pinOf(page, 'Fútbol 5').click();
+  await page.see('Today 18:00');
+  await page.button('Filters').click();
+  await inSheet(page, 'Afternoon 12–18').click();
+  await inSheet(page, 'No plans match').waitFor();
+  await inSheet(page, 'Clear').click();
+  await inSheet(page, 'Night 18–06').click();
+  await inSheet(page, 'Show 1 plan').waitFor();
+});
+
+test('past the limit of one reply, a filter or a move asks the server again', async t => {
+  const scene = await startScene(t);
+  for (let count = 0; count < MAX_MAP_PLANS; count++) {
+    await scene.plan({...ENCARNACION, startsAt: june(16, '08:00')});
+  }
+  const far = {lat: SPOTS.costanera.lat, lng: -57.74, startsAt: june(18, '20:00')};
+  await scene.plan({title: 'Cerca', startsAt: june(17, '20:00')});
+  await scene.plan({...far, title: 'Al oeste', category: 'music'});
+  const page = await scene.open();
+  const requests = watchPlanRequests(page);
+
+  await seePins(page, ['Cerca']);
+  await dragMap(page, 200, 0);
+  await pinOf(page, 'Al oeste').waitFor();
+
+  await page.button('Filters').click();
+  await inSheet(page, 'Music').click();
+  await inSheet(page, 'This week').click();
+  await inSheet(page, 'Show 1 plan').click();
+  await seePins(page, ['Al oeste']);
+  await eventually(() => requests.some(query => query.to));
+  assert.deepEqual(
+    requests.find(query => query.to),
+    {category: 'music', from: june(15, '00:00'), to: june(21, '00:00')},
+  );
+
+  const stored = await page.evaluate(() => localStorage['persist:local-plans']);
+  assert.ok(stored.includes('mapPlans') && !stored.includes('Al oeste'));
+});
