@@ -6,8 +6,6 @@ export const PROVIDER_GOOGLE = 'google';
 /** What the app asks of any map through its ref. */
 export const mapCommands = {
   animateCamera: jest.fn(),
-  animateToRegion: jest.fn(),
-  fitToCoordinates: jest.fn(),
 };
 
 export const Marker = props => <View testID="map-marker" {...props} />;

@@ -3,7 +3,8 @@ import {test} from 'node:test';
 import {MINUTE} from '#core/time';
 import {eventually} from '../../server/testing/eventually.js';
 import {inspect} from '../support/inspect.js';
-import {isMapReply, june, pinOf, seePins, SPOTS, startScene} from './scene.js';
+import {isMapReply, pinOf, seePins} from './mapPage.js';
+import {june, SPOTS, startScene} from './scene.js';
 
 test('a plan that is created, changed, filled or cancelled shows so by itself', async t => {
   const scene = await startScene(t);

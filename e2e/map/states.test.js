@@ -5,7 +5,8 @@ import {test} from 'node:test';
 import {eventually} from '../../server/testing/eventually.js';
 import {makeCommunity} from '../../server/testing/fixtures.js';
 import {inspect} from '../support/inspect.js';
-import {dragMap, ENCARNACION, isMapReply, pinOf, seePins, startScene} from './scene.js';
+import {dragMap, isMapReply, pinOf, seePins} from './mapPage.js';
+import {ENCARNACION, startScene} from './scene.js';
 
 const IN_ENCARNACION = {latitude: ENCARNACION.lat, longitude: ENCARNACION.lng};
 const ALLOWED = {permissions: ['geolocation'], geolocation: IN_ENCARNACION};

@@ -5,7 +5,7 @@ import {watchPolicy} from './watchPolicy.js';
 const LOCALES = {en: 'en-US', es: 'es-PY'};
 
 /** What a browser holds after `user` has signed in: the cookie, and the user's own record. */
-async function signedInState({ctx, url}, user) {
+export async function signedInState({ctx, url}, user) {
   const {refreshToken} = await openSession(ctx, user.id);
   const stored = {session: JSON.stringify({user: await user.get('/me')})};
   return {

@@ -1,7 +1,7 @@
-import {useEffect, useImperativeHandle, useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useImperativeHandle, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import MapView, {PROVIDER_GOOGLE} from 'react-native-maps';
-import {MAX_ZOOM, MIN_ZOOM, NO_INSET, SPOT_ZOOM, worldSize} from './geometry';
+import {boundsAround, MAX_ZOOM, MIN_ZOOM, NO_INSET, SPOT_ZOOM, worldSize} from './geometry';
 import {MapPin} from './MapPin';
 
 /** What to leave uncovered above the bottom inset, for Google's logo. */
@@ -15,15 +15,10 @@ const MAP_STYLE = ['poi.business', 'transit'].map(featureType => ({
 
 const cameraAt = ({lat, lng}, zoom) => ({center: {latitude: lat, longitude: lng}, zoom});
 
-function viewOf({latitude: lat, longitude: lng, latitudeDelta, longitudeDelta}, width) {
-  // Across the antimeridian the difference comes negative.
-  const across = longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta;
-  const up = latitudeDelta;
-  return {
-    center: {lat, lng},
-    zoom: Math.round(100 * Math.log2((360 * width) / (across * worldSize(0)))) / 100,
-    bounds: [lng - across / 2, lat - up / 2, lng + across / 2, lat + up / 2],
-  };
+/** Across the antimeridian a region's width comes negative. */
+function zoomOf({longitudeDelta}, width) {
+  const share = ((longitudeDelta + 360) % 360 || 360) / 360;
+  return Math.round(100 * Math.log2(width / share / worldSize(0))) / 100;
 }
 
 /**
@@ -37,7 +32,7 @@ function viewOf({latitude: lat, longitude: lng, latitudeDelta, longitudeDelta}, 
 export function MapCanvas({ref, center, zoom = SPOT_ZOOM, pins = [], inset = NO_INSET, ...props}) {
   const {still, here, label, style, onPinPress, onPress, onMove} = props;
   const map = useRef(null);
-  const [width, setWidth] = useState(0);
+  const [size, setSize] = useState(null);
   const [isReady, setReady] = useState(false);
   const [moved, setMoved] = useState(null);
 
@@ -48,20 +43,27 @@ export function MapCanvas({ref, center, zoom = SPOT_ZOOM, pins = [], inset = NO_
     if (isReady && moved) map.current.animateCamera(moved, {duration: 300});
   }, [isReady, moved]);
 
+  function report(middle, level, byUser = false) {
+    const bounds = boundsAround(middle, level, size.width, size.height - inset.top - inset.bottom);
+    onMove?.({center: middle, zoom: level, bounds, byUser});
+  }
+
+  // The first view is known before Google has drawn it, so pins need not wait for its report.
+  const isMeasured = Boolean(size);
+  const reportOpening = useEffectEvent(() => report(center, zoom));
+  useEffect(() => {
+    if (isMeasured) reportOpening();
+  }, [isMeasured]);
+
   function pressMap({nativeEvent: {action, coordinate}}) {
     // Android tells the map of a marker's press too.
     if (action !== 'marker-press') onPress?.({lat: coordinate.latitude, lng: coordinate.longitude});
   }
 
-  function pressPin({nativeEvent}) {
-    const pin = pins.find(({id}) => id === nativeEvent.id);
-    if (pin) onPinPress?.(pin);
-  }
-
   const camera = {...cameraAt(center, zoom), heading: 0, pitch: 0};
   return (
     <View
-      onLayout={({nativeEvent}) => nativeEvent.layout.width && setWidth(nativeEvent.layout.width)}
+      onLayout={({nativeEvent: {layout}}) => layout.width && setSize(layout)}
       style={[styles.map, still && styles.still, style]}>
       <MapView
         ref={map}
@@ -83,14 +85,20 @@ export function MapCanvas({ref, center, zoom = SPOT_ZOOM, pins = [], inset = NO_
         showsUserLocation={Boolean(here)}
         onMapReady={() => setReady(true)}
         onPress={pressMap}
-        onMarkerPress={pressPin}
+
         onRegionChangeComplete={(region, {isGesture}) =>
-          width && onMove?.({...viewOf(region, width), byUser: Boolean(isGesture)})
+          size &&
+          report(
+            {lat: region.latitude, lng: region.longitude},
+            zoomOf(region, size.width),
+            isGesture,
+          )
         }>
-        {pins.map(({id, lat, lng, category, count, label, selected}) => (
+        {pins.map(pin => (
           <MapPin
-            key={count ? `${id} ${count} ${selected}` : id}
-            {...{id, lat, lng, category, count, label, selected}}
+            key={pin.count ? `${pin.id} ${pin.count} ${pin.selected}` : pin.id}
+            pin={pin}
+            onPress={() => onPinPress?.(pin)}
           />
         ))}
       </MapView>

@@ -1,4 +1,4 @@
-import {memo, useState} from 'react';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Marker} from 'react-native-maps';
 import {colors, radius, sizes} from '../../theme';
@@ -9,12 +9,12 @@ const CENTRE = {x: 0.5, y: 0.5};
 const DRAWING_TIME = 300;
 
 /** A marker on the phone's map. Give it a new key when its count or selection changes. */
-export const MapPin = memo(function MapPin({id, lat, lng, category, count, label, selected}) {
+export function MapPin({pin: {lat, lng, category, count, label, selected}, onPress}) {
   // Google copies a marker's view into a bitmap, on every frame for as long as it is tracked.
   const [isDrawn, setDrawn] = useState(!count);
   return (
     <Marker
-      identifier={id}
+      onPress={onPress}
       coordinate={{latitude: lat, longitude: lng}}
       anchor={CENTRE}
       accessibilityLabel={label}
@@ -33,7 +33,7 @@ export const MapPin = memo(function MapPin({id, lat, lng, category, count, label
       )}
     </Marker>
   );
-});
+}
 
 const styles = StyleSheet.create({
   count: {

@@ -28,6 +28,13 @@ export function unproject({x, y}, zoom) {
   };
 }
 
+export function boundsAround(center, zoom, width, height) {
+  const {x, y} = project(center, zoom);
+  const southWest = unproject({x: x - width / 2, y: y + height / 2}, zoom);
+  const northEast = unproject({x: x + width / 2, y: y - height / 2}, zoom);
+  return [southWest.lng, southWest.lat, northEast.lng, northEast.lat];
+}
+
 export const wrapLongitude = lng => lng - 360 * Math.round(lng / 360);
 
 /** West may lie below -180 and east above 180, so that west is always the smaller. */

@@ -6,7 +6,7 @@ import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {RoundButton} from '../../components/RoundButton';
 import {Text} from '../../components/Text';
-import {categoryLooks, shadows, space} from '../../theme';
+import {categoryLooks, shadows, sizes, space} from '../../theme';
 import {JoinButton} from '../plans/JoinButton';
 import {PlanFacts} from '../plans/PlanFacts';
 
@@ -37,7 +37,7 @@ export function PlanCard({plan, onClose}) {
           onPress={() => navigation.navigate('Plan', {id: plan.id})}
           style={styles.action}
         />
-        <JoinButton key={plan.id} plan={plan} style={styles.action} />
+        <JoinButton key={plan.id} plan={plan} style={[styles.action, styles.join]} />
       </View>
       <RoundButton
         kind="plain"
@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
   community: {flexDirection: 'row', alignItems: 'center', gap: 6},
   name: {flexShrink: 1},
   actions: {flexDirection: 'row', gap: space.sm},
-  action: {flex: 1, minHeight: 48, paddingHorizontal: space.sm},
+  action: {flexGrow: 1, minWidth: 96, minHeight: sizes.control, paddingHorizontal: space.sm},
+  join: {flexShrink: 1},
   close: {position: 'absolute', top: space.xs, right: space.xs},
 });

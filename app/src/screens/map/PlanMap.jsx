@@ -50,6 +50,11 @@ export function PlanMap({navigation}) {
     selection.choose(id);
   }
 
+  function locate() {
+    selection.choose(null);
+    goToDevice();
+  }
+
   function showNearest() {
     const {center, zoom} = frameNearest(found.plans, view);
     camera.moveTo(center, zoom);
@@ -112,7 +117,7 @@ export function PlanMap({navigation}) {
                 kind="floating"
                 icon="locate-outline"
                 label={t('map.locate')}
-                onPress={goToDevice}
+                onPress={locate}
               />
               {create}
             </View>

@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {CITY_ZOOM} from '../../components/map/geometry';
 
 /** The map's view. It follows `start`, the device or else the home city, until the user takes over. */
@@ -8,9 +8,12 @@ export function useCamera(start) {
   const [view, setView] = useState({center: start, zoom: CITY_ZOOM});
 
   const {lat, lng} = start;
-  useEffect(() => {
-    if (!isHeld.current) ref.current?.moveTo({lat, lng}, CITY_ZOOM);
-  }, [lat, lng]);
+  const follow = useEffectEvent(() => {
+    // Until the map has reported a view, it is still opening at `view.center`.
+    const isThere = !view.bounds && view.center.lat === lat && view.center.lng === lng;
+    if (!isHeld.current && !isThere) ref.current.moveTo({lat, lng}, CITY_ZOOM);
+  });
+  useEffect(() => follow(), [lat, lng]);
 
   function hold() {
     isHeld.current = true;

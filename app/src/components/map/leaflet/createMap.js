@@ -46,15 +46,24 @@ export function createMap(element, {center, zoom, inset, still}, {pinPressed, pr
   });
   let ground;
   let byUser = false;
+  let destination = null;
+  let isZooming = false;
 
   const insetShift = () => [0, (inset.top - inset.bottom) / 2];
 
   function moveTo(point, level, animate = !still) {
     const target = Math.min(Math.max(Math.round(level), MIN_ZOOM), MAX_ZOOM);
     byUser = false;
-    map.setView(map.unproject(map.project(point, target).subtract(insetShift()), target), target, {
-      animate,
-    });
+    // Leaflet ignores a move that comes while it is zooming.
+    if (isZooming) {
+      map.once('moveend', () => moveTo(point, level));
+      return;
+    }
+    const middle = map.unproject(map.project(point, target).subtract(insetShift()), target);
+    // Stopping the last move reports its end, which must not be taken for this one's.
+    if (destination) map.stop();
+    destination = [point, level];
+    map.setView(middle, target, {animate});
   }
 
   function bringIntoView(point) {
@@ -79,12 +88,32 @@ export function createMap(element, {center, zoom, inset, still}, {pinPressed, pr
     byUser = false;
   }
 
-  const touched = () => (byUser = true);
-  GESTURES.forEach(name => element.addEventListener(name, touched, {capture: true, passive: true}));
-  map.on({dragstart: touched, moveend: report, click: ({latlng}) => pressed(pointOf(latlng))});
+  function touched() {
+    byUser = true;
+  }
 
-  // A hidden tab has no size. Leaflet keeps its last one, and so its place, until it shows again.
-  const resizes = new ResizeObserver(() => element.clientWidth && map.invalidateSize());
+  /** A hidden tab has no size. Leaflet keeps its last one, and so its place, until it shows again. */
+  function resize() {
+    if (!element.clientWidth) return;
+    const unreached = destination;
+    map.invalidateSize();
+    // A move under way was aimed by the old size.
+    if (unreached) moveTo(...unreached, false);
+  }
+
+  GESTURES.forEach(name => element.addEventListener(name, touched, {capture: true, passive: true}));
+  map.on({
+    dragstart: touched,
+    zoomanim: () => (isZooming = true),
+    zoomend: () => (isZooming = false),
+    moveend() {
+      destination = null;
+      report();
+    },
+    click: ({latlng}) => pressed(pointOf(latlng)),
+  });
+
+  const resizes = new ResizeObserver(resize);
   resizes.observe(element);
   moveTo(center, zoom, false);
 

@@ -57,7 +57,7 @@ const collide = (a, b) =>
   Math.abs(a.x - b.x) < (a.width + b.width) / 2 && Math.abs(a.y - b.y) < (a.height + b.height) / 2;
 
 /** Where a label may stand, best first: by its dot, then clear of a pin on that dot, or of several. */
-function offsetsFor({width, height, isCapital}) {
+function offsetsFor({width, height, isCity, isCapital}, isUnderPin) {
   const around = reach => {
     const [across, up] = [reach + GAP + width / 2, reach + GAP + height / 2];
     return [
@@ -69,14 +69,15 @@ function offsetsFor({width, height, isCapital}) {
   };
   return [
     ...around(DOT_REACH),
-    ...around(PIN_REACH),
+    ...(isUnderPin || isCity ? around(PIN_REACH) : []),
     ...(isCapital ? around(2.5 * PIN_REACH) : []),
   ];
 }
 
-/** The labels that fit in `bounds`, each with the `offset` of its centre. None touches another or a pin. */
+/** The labels in `bounds` that touch no pin and no other label, each with its centre's `offset`. */
 export function placeLabels({bounds, zoom}, pins) {
-  const taken = pins.map(pin => boxAround(project(pin, zoom), 2 * PIN_REACH));
+  const spots = pins.map(pin => project(pin, zoom));
+  const taken = spots.map(spot => boxAround(spot, 2 * PIN_REACH));
   const placed = [];
 
   for (const label of LABELS) {
@@ -86,10 +87,14 @@ export function placeLabels({bounds, zoom}, pins) {
       boxAround({x: x + across, y: y + down}, label.width + GAP, label.height + GAP);
     const isFree = box => !taken.some(other => collide(box, other));
 
-    // A dot may hide under a pin, but not under another label's words.
+    // A dot may hide under a pin, but a venue's does not peep from its edge, and none lies in words.
     const dot = boxAround({x, y}, 2 * DOT_REACH);
+    const isUnderPin = spots.some(
+      spot => Math.hypot(spot.x - x, spot.y - y) < PIN_REACH - DOT_REACH,
+    );
+    if (!isUnderPin && !label.isCity && !isFree(dot)) continue;
     if (taken.slice(pins.length).some(other => collide(dot, other))) continue;
-    const offset = offsetsFor(label).find(candidate => isFree(boxAt(candidate)));
+    const offset = offsetsFor(label, isUnderPin).find(candidate => isFree(boxAt(candidate)));
     if (!offset) continue;
     taken.push(boxAt(offset), dot);
     placed.push({...label, offset});

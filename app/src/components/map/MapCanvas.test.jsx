@@ -1,0 +1,89 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {createRef} from 'react';
+import {mapCommands} from '../../../testing/fakeMaps';
+import {renderScreen} from '../../../testing/render';
+import {MapCanvas} from './MapCanvas';
+import {PIN_IMAGES} from './pinImages';
+import {SpotPicker} from './SpotPicker';
+
+const CENTER = {lat: -25.28, lng: -57.6};
+const PINS = [
+  {id: 'a', ...CENTER, category: 'music', label: 'Peña', selected: true},
+  {id: 'b', lat: -25.3, lng: -57.6, count: 3, label: '3 plans'},
+];
+
+const map = () => screen.getByTestId('map-view');
+const measure = () =>
+  fireEvent(map(), 'layout', {nativeEvent: {layout: {width: 390, height: 844}}});
+const tap = (latitude, longitude, action) =>
+  fireEvent.press(map(), {nativeEvent: {action, coordinate: {latitude, longitude}}});
+
+beforeEach(() => mapCommands.animateCamera.mockClear());
+
+test("Google draws a category's image, and a view that keeps its size for a count", async () => {
+  await renderScreen(<MapCanvas center={CENTER} pins={PINS} />);
+
+  expect(map().props.provider).toBe('google');
+  expect(screen.getByLabelText('Peña').props.image).toBe(PIN_IMAGES.music[1]);
+  const [face] = screen.getByLabelText('3 plans').children;
+  expect(face.props.collapsable).toBe(false);
+  expect(screen.getByText('3')).toBeTruthy();
+});
+
+test("a marker's press is not also a press on the map", async () => {
+  const [onPinPress, onPress] = [jest.fn(), jest.fn()];
+  await renderScreen(<MapCanvas center={CENTER} pins={PINS} {...{onPinPress, onPress}} />);
+
+  fireEvent.press(screen.getByLabelText('3 plans'));
+  tap(-25.3, -57.6, 'marker-press');
+  tap(-25.1, -57.2);
+  expect(onPinPress.mock.calls).toEqual([[PINS[1]]]);
+  expect(onPress.mock.calls).toEqual([[{lat: -25.1, lng: -57.2}]]);
+});
+
+test("a move and the padding that lifts Google's logo wait until the map is ready", async () => {
+  const ref = createRef();
+  await renderScreen(<MapCanvas ref={ref} center={CENTER} inset={{top: 56, bottom: 84}} />);
+
+  act(() => ref.current.moveTo({lat: -27.3, lng: -55.9}, 12));
+  expect(mapCommands.animateCamera).not.toHaveBeenCalled();
+  fireEvent(map(), 'mapReady');
+  expect(mapCommands.animateCamera.mock.lastCall[0]).toEqual({
+    center: {latitude: -27.3, longitude: -55.9},
+    zoom: 12,
+  });
+  expect(map().props.mapPadding).toMatchObject({top: 56, bottom: 84});
+});
+
+test('the view is reported once measured, and after a gesture with the zoom of its width', async () => {
+  const onMove = jest.fn();
+  await renderScreen(<MapCanvas center={CENTER} zoom={12} onMove={onMove} />);
+
+  measure();
+  const [
+    {
+      bounds: [west, , east],
+      ...opening
+    },
+  ] = onMove.mock.lastCall;
+  expect(opening).toEqual({center: CENTER, zoom: 12, byUser: false});
+  expect(east - west).toBeCloseTo(0.1339, 4);
+
+  const region = {latitude: -17, longitude: 180, longitudeDelta: (east - west) / 2 - 360};
+  fireEvent(map(), 'regionChangeComplete', region, {isGesture: true});
+  expect(onMove.mock.lastCall[0]).toMatchObject({
+    center: {lat: -17, lng: 180},
+    zoom: 13,
+    byUser: true,
+  });
+});
+
+test('the spot picker gives the point that was tapped, and closes', async () => {
+  const [onPick, onClose] = [jest.fn(), jest.fn()];
+  await renderScreen(<SpotPicker visible center={CENTER} {...{onPick, onClose}} />);
+
+  tap(-25.31234567, -57.5);
+  fireEvent.press(screen.getByRole('button', {name: 'Use this spot'}));
+  expect(onPick).toHaveBeenCalledWith({lat: -25.312346, lng: -57.5});
+  expect(onClose).toHaveBeenCalled();
+});

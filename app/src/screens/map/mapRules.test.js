@@ -1,0 +1,70 @@
+import {mapQuery} from '@local-plans/core/schemas/plans';
+import fc from 'fast-check';
+import {boundsAround, isWithin, project} from '../../components/map/geometry';
+import {centerToReveal, frameNearest} from './framing';
+import {groupPlans} from './groupPlans';
+import {bboxOf, withSearches} from './mapSearch';
+
+const SEEDED = {seed: 1};
+const near = middle => fc.integer({min: -3000, max: 3000}).map(step => middle + step / 10_000);
+const point = fc.record({lat: near(-25.3), lng: near(-57.6)});
+const points = fc.array(point, {minLength: 1, maxLength: 80, size: 'max'});
+const zooms = fc.integer({min: 3, max: 18});
+const viewAt = (center, zoom) => ({center, zoom, bounds: boundsAround(center, zoom, 390, 700)});
+
+test('every plan is under exactly one pin, in start order, and no pin covers another', () => {
+  fc.assert(
+    fc.property(points, zooms, (spots, zoom) => {
+      const plans = spots.map((spot, order) => ({...spot, order}));
+      const groups = groupPlans(plans, zoom);
+      const inOrder = list => [...list].sort((a, b) => a.order - b.order);
+      expect(inOrder(groups.flat())).toEqual(plans);
+      expect(groups.map(inOrder)).toEqual(groups);
+
+      const pins = groups.map(([first]) => project(first, zoom));
+      const gaps = pins.flatMap((a, index) =>
+        pins.slice(0, index).map(b => Math.hypot(a.x - b.x, a.y - b.y)),
+      );
+      expect(Math.min(...gaps)).toBeGreaterThan(44);
+    }),
+    SEEDED,
+  );
+});
+
+test('one move brings a pin clear of its card', () => {
+  fc.assert(
+    fc.property(point, point, zooms, fc.integer({min: 0, max: 600}), (pin, from, zoom, covered) => {
+      const view = viewAt(centerToReveal(pin, viewAt(from, zoom), covered) ?? from, zoom);
+      const bottom = project({lat: view.bounds[1], lng: 0}, zoom).y;
+      expect(project(pin, zoom).y).toBeLessThan(bottom - covered - 30);
+      expect(centerToReveal(pin, view, covered)).toBeNull();
+    }),
+    SEEDED,
+  );
+});
+
+test('showing the nearest plans always brings one into view', () => {
+  fc.assert(
+    fc.property(points, zooms, (plans, zoom) => {
+      const frame = frameNearest(plans, viewAt({lat: 40.4, lng: -3.7}, zoom));
+      const {bounds} = viewAt(frame.center, frame.zoom);
+      expect(plans.some(plan => isWithin(plan, bounds))).toBe(true);
+    }),
+    SEEDED,
+  );
+});
+
+test.each([
+  [[170, -20, 190, -10], '168.0000,-21.0000,-168.0000,-9.0000'],
+  [[-300, -89, 200, 89], '-180.0000,-90.0000,180.0000,90.0000'],
+])('the view %j is a box that the server accepts', (bounds, bbox) => {
+  expect(bboxOf(bounds)).toBe(bbox);
+  expect(mapQuery.isValidSync({bbox})).toBe(true);
+});
+
+test('an older search neither brings back a dropped plan nor undoes a change', () => {
+  const plan = (id, day, title = 'old') => ({id, title, startsAt: `2027-06-${day}T12:00:00.000Z`});
+  const soonest = [plan('changed', 17, 'new')];
+  const older = {items: [plan('cancelled', 16), plan('changed', 17), plan('later', 18)]};
+  expect(withSearches(soonest, [older, undefined, older])).toEqual([...soonest, plan('later', 18)]);
+});
