@@ -6,6 +6,12 @@ export const CITIES = cities;
 
 export const ASUNCION = CITIES.find(city => city.name === 'Asunción');
 
+// Smallest first, so that the larger of two namesakes is the one that stays.
+const BY_NAME = new Map([...CITIES].reverse().map(city => [searchKey(city.name), city]));
+
+/** The listed city of that name, whatever its case and accents. */
+export const cityNamed = name => BY_NAME.get(searchKey(name));
+
 // Best first. Initials are how people write `cde` and `pjc`.
 const WAYS_TO_MATCH = [
   (typed, {words}) => words.join(' ') === typed.join(' '),

@@ -4,7 +4,7 @@ import {act, configure, render} from '@testing-library/react-native';
 import {Providers} from '../src/components/Providers';
 import {RootNavigator} from '../src/navigation/RootNavigator';
 import {Stack, STACK_OPTIONS} from '../src/navigation/Stack';
-import {abandonRequests} from '../src/services/http';
+import {actFor} from '../src/services/http';
 import {vault} from '../src/services/vault';
 import {serverApi} from '../src/store/api';
 import {createAppStore} from '../src/store/createAppStore';
@@ -25,7 +25,7 @@ export async function quitApp() {
   stop();
   await persistor.flush();
   persistor.pause();
-  abandonRequests();
+  actFor(null);
   store.dispatch(serverApi.util.resetApiState());
 }
 
@@ -33,6 +33,7 @@ afterEach(async () => {
   await quitApp();
   await AsyncStorage.clear();
   await vault.clear();
+  vault.forgetRetired();
   network.reset();
 });
 

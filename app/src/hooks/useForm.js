@@ -60,6 +60,14 @@ export function useForm({schema, initialValues, check, onSubmit}) {
     /** Changes several fields at once. */
     merge: changes => formik.setValues(current => ({...current, ...changes})),
 
+    /** One field's cleaned value, for an action that needs no other. If it is wrong, shows why. */
+    demand(name) {
+      const {value, fields} = validate(schema.pick([name]), values);
+      setFieldTouched(name);
+      focusFirst(fields ?? {});
+      return value?.[name];
+    },
+
     async submit() {
       if (isSending.current) return;
       isSending.current = true;

@@ -2,6 +2,10 @@ import {useLiveUpdates} from '../hooks/useLiveUpdates';
 import {Blocked} from '../screens/moderation/Blocked';
 import {Moderation} from '../screens/moderation/Moderation';
 import {SafetyHost} from '../screens/moderation/SafetyHost';
+import {DeleteAccount} from '../screens/profile/DeleteAccount';
+import {Devices} from '../screens/profile/Devices';
+import {EditProfile} from '../screens/profile/EditProfile';
+import {Password} from '../screens/profile/Password';
 import {HomeTabs} from './HomeTabs';
 import {Stack, STACK_OPTIONS} from './Stack';
 
@@ -12,6 +16,10 @@ export function MemberStack() {
     <SafetyHost>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={HomeTabs} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccount} />
+        <Stack.Screen name="Devices" component={Devices} />
+        <Stack.Screen name="EditProfile" component={EditProfile} />
+        <Stack.Screen name="Password" component={Password} />
         <Stack.Screen name="Blocked" component={Blocked} />
         <Stack.Screen name="Moderation" component={Moderation} />
       </Stack.Navigator>

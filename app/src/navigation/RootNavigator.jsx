@@ -1,18 +1,23 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {lazy, Suspense, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useSelector} from 'react-redux';
+import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 import {selectWaitingSlug, slugKept} from '../store/device';
 import {selectStage} from '../store/launch';
+import {selectGuestTrail} from '../store/registration';
+import {selectUser} from '../store/session';
 import {colors} from '../theme';
 import {GuestStack} from './GuestStack';
 import {LINKING} from './links';
 
-// A browser downloads what members need only once someone has signed in.
+// A browser downloads these only once someone has signed in. They load as one piece, because what
+// two lazy pieces share is moved into a file that every visitor downloads.
+const later = name => lazy(async () => ({default: (await import('./signedInStacks'))[name]}));
+
 const STACKS = {
   guest: GuestStack,
-  setup: lazy(() => import('./SetupStack').then(({SetupStack}) => ({default: SetupStack}))),
-  member: lazy(() => import('./MemberStack').then(({MemberStack}) => ({default: MemberStack}))),
+  setup: later('SetupStack'),
+  member: later('MemberStack'),
 };
 
 const THEME = {...DefaultTheme, colors: {...DefaultTheme.colors, background: colors.page}};
@@ -35,21 +40,27 @@ export function RootNavigator() {
   const dispatch = useDispatch();
   const stage = useSelector(selectStage);
   const slug = useSelector(selectWaitingSlug);
+  const guestTrail = useSelector(selectGuestTrail, shallowEqual);
+  const userId = useSelector(state => selectUser(state)?.id);
 
   const [stages, setStages] = useState({current: stage, previous: null});
   if (stages.current !== stage) setStages({current: stage, previous: stages.current});
   if (!stage) return null;
 
   const isMember = stage === 'member';
+  const starts = {
+    guest: guestTrail && routes(...guestTrail.map(name => ({name}))),
+    member: landing(slug, stages.previous),
+  };
   const StageStack = STACKS[stage];
   return (
     <Suspense>
       <NavigationContainer
-        key={stage}
+        key={`${stage} ${userId}`}
         theme={THEME}
         linking={LINKING[stage]}
         documentTitle={{formatter: () => t('common.appName')}}
-        initialState={isMember ? landing(slug, stages.previous) : undefined}
+        initialState={starts[stage]}
         onReady={() => isMember && dispatch(slugKept(null))}>
         <StageStack />
       </NavigationContainer>

@@ -16,6 +16,11 @@ export const LINKING = {
     initialRouteName: 'Welcome',
     screens: {
       Welcome: '',
+      SignUp: 'app/sign-up',
+      SignIn: 'app/sign-in',
+      CodeSignIn: 'app/sign-in-with-code',
+      ForgotPassword: 'app/forgot-password',
+      Code: 'app/code',
     },
   }),
 
@@ -35,6 +40,10 @@ export const LINKING = {
           Profile: 'app/profile',
         },
       },
+      EditProfile: 'app/profile/edit',
+      Password: 'app/profile/password',
+      Devices: 'app/profile/devices',
+      DeleteAccount: 'app/profile/delete',
       Blocked: 'app/blocked',
       Moderation: 'app/moderation/:communityId?',
     },

@@ -15,7 +15,7 @@ const client = axios.create({
 });
 
 /** What belongs to whoever is signed in now, so that nothing of theirs outlives them. */
-const newTenancy = () => ({requests: new AbortController(), renewal: null});
+const newTenancy = userId => ({userId, requests: new AbortController(), renewal: null});
 let tenancy = newTenancy();
 let sessionRefused = () => {};
 
@@ -23,10 +23,13 @@ export function onSessionRefused(listener) {
   sessionRefused = listener;
 }
 
-/** Drops every request under way. None of them is answered, retried or renewed afterwards. */
-export function abandonRequests() {
+/**
+ * From now on requests are this user's, or nobody's. Those under way are dropped: none of them is
+ * answered, retried or renewed afterwards.
+ */
+export function actFor(userId) {
   tenancy.requests.abort();
-  tenancy = newTenancy();
+  tenancy = newTenancy(userId);
 }
 
 async function send(config, {requests: {signal}}) {
@@ -45,11 +48,16 @@ async function send(config, {requests: {signal}}) {
 
 async function renew(owner) {
   try {
-    const data = vault.credentials();
-    await vault.save(await send({method: 'POST', url: '/auth/refresh', data}, owner));
+    const pair = await vault.inTurn(() =>
+      send({method: 'POST', url: '/auth/refresh', data: vault.credentials()}, owner),
+    );
+    if (owner !== tenancy) throw {code: 'abandoned'};
+    // A browser's tabs share one cookie, which another tab may have given to another account.
+    if (pair.userId !== owner.userId) throw {code: 'unauthenticated', status: 401};
+    await vault.save(pair);
   } catch (error) {
     // Only a refusal ends the session: never a timeout, a server fault or being offline.
-    if (error.status === 401) sessionRefused();
+    if (error.status === 401 && owner === tenancy) sessionRefused();
     throw error;
   } finally {
     owner.renewal = null;
@@ -59,6 +67,7 @@ async function renew(owner) {
 /** An access token other than `refused`. Callers that ask together share one refresh. */
 export async function accessToken(refused) {
   const owner = tenancy;
+  if (!owner.userId) throw {code: 'abandoned'};
   const held = vault.accessToken();
   if (!held || held === refused) owner.renewal ??= renew(owner);
   await owner.renewal;

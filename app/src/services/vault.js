@@ -11,6 +11,7 @@ const ENTRY = {service: 'app.localplans.session'};
 const READ_TRIES = 3;
 
 let tokens = null;
+let retired = null;
 
 async function readKeychain(triesLeft = READ_TRIES) {
   try {
@@ -37,23 +38,38 @@ export const vault = {
   /** The body that proves the session to `/auth/refresh` and `/auth/signout`. */
   credentials: () => ({refreshToken: tokens?.refreshToken}),
 
-  /** Whether a session was stored. Throws when the keychain cannot be read. */
-  async load() {
+  /** Whether a session of this user was stored. Throws when the keychain cannot be read. */
+  async load(userId) {
     const entry = await readKeychain();
     tokens = entry ? JSON.parse(entry.password) : null;
-    return Boolean(tokens);
+    return tokens?.userId === userId;
   },
 
-  async save({accessToken, refreshToken}) {
-    tokens = {accessToken, refreshToken};
+  /** If the keychain refuses the write, the session lasts for this run of the app only. */
+  async save({userId, accessToken, refreshToken}) {
+    tokens = {userId, accessToken, refreshToken};
     await setGenericPassword('session', JSON.stringify(tokens), {
       ...ENTRY,
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-    });
+    }).catch(() => {});
   },
 
+  /** Tokens that the keychain will not drop now are dropped at the next launch. */
   async clear() {
     tokens = null;
-    await resetGenericPassword(ENTRY);
+    await resetGenericPassword(ENTRY).catch(() => {});
   },
+
+  /** Notes that the server is still to be told that this session is over. */
+  retire() {
+    retired = vault.credentials();
+  },
+  /** The credentials of the session that was retired, until `forgetRetired`. */
+  retired: () => retired,
+  forgetRetired() {
+    retired = null;
+  },
+
+  /** Runs a request that opens, renews or ends a session. Here each carries its own token. */
+  inTurn: task => task(),
 };

@@ -4,7 +4,6 @@ import {request} from '../services/http';
 import {toastRefusal} from '../services/toasts';
 
 export const TAGS = [
-  'Me',
   'Devices',
   'Communities',
   'Community',

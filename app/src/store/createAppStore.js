@@ -7,6 +7,7 @@ import {launchSlice} from './launch';
 import {noticesSlice} from './notices';
 import {keepOfflineReplies, offlineCacheTransform} from './offlineCache';
 import {spreadPlanAnswers} from './planCopies';
+import {registrationSlice} from './registration';
 import {accountChanged, sessionSlice} from './session';
 
 /** Raise this, and add a `migrate`, whenever what is stored changes shape. */
@@ -17,6 +18,7 @@ const combined = combineSlices(
   deviceSlice,
   launchSlice,
   noticesSlice,
+  registrationSlice,
   sessionSlice,
   // one line a slice
 );

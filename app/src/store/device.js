@@ -8,8 +8,6 @@ export const deviceSlice = createSlice({
     language: null,
     /** The slug of a shared link that is waiting for its opener to finish registering. */
     waitingSlug: null,
-    /** A browser signed out while offline, so its cookie is still to be revoked. */
-    owesSignOut: false,
   },
   reducers: {
     languageChosen(state, {payload}) {
@@ -18,12 +16,9 @@ export const deviceSlice = createSlice({
     slugKept(state, {payload}) {
       state.waitingSlug = payload;
     },
-    signOutOwed(state, {payload}) {
-      state.owesSignOut = payload;
-    },
   },
   selectors: {selectWaitingSlug: state => state.waitingSlug},
 });
 
-export const {languageChosen, slugKept, signOutOwed} = deviceSlice.actions;
+export const {languageChosen, slugKept} = deviceSlice.actions;
 export const {selectWaitingSlug} = deviceSlice.selectors;

@@ -1,59 +1,104 @@
-import {abandonRequests, request} from '../services/http';
+import {t} from 'i18next';
+import {actFor, request} from '../services/http';
+import {tellOtherTabs} from '../services/otherTabs';
+import {toast, toastRefusal} from '../services/toasts';
 import {vault} from '../services/vault';
 import {serverApi} from './api';
-import {signOutOwed} from './device';
 import {launched} from './launch';
-import {accountChanged, selectUser} from './session';
+import {sessionLost} from './registration';
+import {accountChanged, selectUser, userSaved} from './session';
+import {syncLanguage} from './syncAccount';
+
+const post = (url, data) => request({method: 'POST', url, data, anonymous: true});
 
 const changeAccount = user => dispatch => {
+  actFor(user?.id);
   dispatch(accountChanged(user));
   dispatch(serverApi.util.resetApiState());
 };
 
 /** Takes the reply of any route that signs in. */
-export const enterSession = session => async dispatch => {
-  abandonRequests();
-  await vault.save(session);
-  // The new cookie has replaced the old one, so revoking now would end the wrong session.
-  dispatch(signOutOwed(false));
-  dispatch(changeAccount(session.user));
+export const enterSession =
+  ({user, ...tokens}) =>
+  async dispatch => {
+    actFor(null);
+    await vault.save({userId: user.id, ...tokens});
+    dispatch(changeAccount(user));
+    tellOtherTabs(user);
+  };
+
+/** Calls a route that signs in. Like a mutation, it shows a refusal and gives `{data}` or `{error}`. */
+export const signInAt = (url, body) => async dispatch => {
+  try {
+    const data = await vault.inTurn(async () => {
+      const session = await post(url, body);
+      // A browser's new cookie has replaced the retired one, whose session the server has ended.
+      vault.forgetRetired();
+      return session;
+    });
+    await dispatch(enterSession(data));
+    dispatch(syncLanguage());
+    return {data};
+  } catch (error) {
+    toastRefusal(error);
+    return {error};
+  }
 };
 
-/** Forgets a session that the server has already ended. */
-export const forgetSession = () => async dispatch => {
-  abandonRequests();
+const switchTo = user => async dispatch => {
   const cleared = vault.clear();
-  dispatch(changeAccount(null));
+  dispatch(changeAccount(user));
   await cleared;
 };
 
-export const settleSignOut =
-  (data = vault.credentials()) =>
-  async (dispatch, getState) => {
-    if (!getState().device.owesSignOut) return;
-    try {
-      await request({method: 'POST', url: '/auth/signout', data, anonymous: true});
-      dispatch(signOutOwed(false));
-    } catch {
-      // Still owed: the next connection or launch tries again.
-    }
-  };
+/** Forgets the session on this device, without telling the server. */
+export const forgetSession = () => dispatch => {
+  tellOtherTabs(null);
+  return dispatch(switchTo(null));
+};
+
+/** The server has refused to renew the session, so its owner is taken to Sign in. */
+export const loseSession = () => (dispatch, getState) => {
+  const {email} = selectUser(getState());
+  dispatch(switchTo(null));
+  dispatch(sessionLost(email));
+  toast('info', t('refusals.unauthenticated'));
+};
+
+/** Another tab has said who is signed in now. The shared cookie is already theirs. */
+export const followOtherTab = user => (dispatch, getState) => {
+  const isSame = selectUser(getState())?.id === user?.id;
+  if (!isSame) dispatch(switchTo(user));
+  else if (user) dispatch(userSaved(user));
+};
+
+/** Tells the server of a sign-out that it has not heard of. A failure leaves it for the next try. */
+export const settleSignOut = () =>
+  vault
+    .inTurn(async () => {
+      const credentials = vault.retired();
+      if (!credentials) return;
+      await post('/auth/signout', credentials);
+      vault.forgetRetired();
+    })
+    .catch(() => {});
 
 /** Works offline too: the device forgets first, and the server is told when it can be. */
 export const signOut = () => async dispatch => {
-  const credentials = vault.credentials();
-  dispatch(signOutOwed(true));
+  vault.retire();
   await dispatch(forgetSession());
-  await dispatch(settleSignOut(credentials));
+  await settleSignOut();
 };
 
 /** Squares the stored user with the stored tokens, once the store has been read back. */
 export const resumeSession = () => async (dispatch, getState) => {
+  const user = selectUser(getState());
   let isVaultShut = false;
   try {
     // An iPhone's keychain outlives an uninstall, so tokens with no user are a stranger's.
-    if (!selectUser(getState())) await vault.clear();
-    else if (!(await vault.load())) dispatch(changeAccount(null));
+    if (!user) await vault.clear();
+    else if (await vault.load(user.id)) actFor(user.id);
+    else await dispatch(switchTo(null));
   } catch {
     // The keychain may open at the next launch, so nothing is wiped.
     isVaultShut = true;

@@ -4,11 +4,12 @@ import {deviceLanguage} from '../i18n';
 import {slugIn} from '../navigation/links';
 import {watchConnection} from '../services/connectivity';
 import {onSessionRefused} from '../services/http';
-import {toast} from '../services/toasts';
+import {watchOtherTabs} from '../services/otherTabs';
 import {serverApi} from './api';
 import {slugKept} from './device';
 import {selectStage} from './launch';
-import {forgetSession, resumeSession, settleSignOut} from './sessionFlow';
+import {followOtherTab, loseSession, resumeSession, settleSignOut} from './sessionFlow';
+import {syncAccount} from './syncAccount';
 
 function followLanguage({getState}) {
   const language = getState().device.language ?? deviceLanguage();
@@ -25,10 +26,7 @@ export async function startApp(store) {
     if (slug) dispatch(slugKept(slug));
   }
 
-  onSessionRefused(() => {
-    toast('info', i18next.t('refusals.unauthenticated'));
-    dispatch(forgetSession());
-  });
+  onSessionRefused(() => dispatch(loseSession()));
   followLanguage(store);
   keepSlug(await Linking.getInitialURL());
   await dispatch(resumeSession());
@@ -40,9 +38,12 @@ export async function startApp(store) {
   const stops = [
     () => links.remove(),
     store.subscribe(() => followLanguage(store)),
+    watchOtherTabs(user => dispatch(followOtherTab(user))),
     watchConnection(isOnline => {
       if (isOnline !== getState().api.config.online) dispatch(isOnline ? onOnline() : onOffline());
-      if (isOnline) dispatch(settleSignOut());
+      if (!isOnline) return;
+      settleSignOut();
+      dispatch(syncAccount());
     }),
   ];
   return () => stops.forEach(stop => stop());

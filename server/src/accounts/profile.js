@@ -1,17 +1,13 @@
-import {CITIES} from '#core/cities';
+import {cityNamed} from '#core/cities';
 import {Refusal} from '#core/refusals';
-import {searchKey} from '#core/text';
 import {assertOwnUploads} from '../uploads/assertOwnUploads.js';
 import {accountOf, findUser} from './users.js';
-
-// Smallest first, so that the larger of two namesakes is the one that stays.
-const CITY_BY_NAME = new Map(CITIES.toReversed().map(city => [searchKey(city.name), city]));
 
 function homeOf({homeCity, homeLat = null, homeLng = null}) {
   if (homeLat !== null && homeLng !== null) return {homeCity, homeLat, homeLng};
   if (homeLat !== null) throw Refusal.fields({homeLng: 'required'});
   if (homeLng !== null) throw Refusal.fields({homeLat: 'required'});
-  const city = CITY_BY_NAME.get(searchKey(homeCity));
+  const city = cityNamed(homeCity);
   return {homeCity, homeLat: city?.lat ?? null, homeLng: city?.lng ?? null};
 }
 

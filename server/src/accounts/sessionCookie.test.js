@@ -29,7 +29,7 @@ test('a browser holds its refresh token only as a cookie', async t => {
   ]);
 
   const refreshed = await post('/auth/refresh');
-  assert.deepEqual(Object.keys(refreshed.body), ['accessToken']);
+  assert.deepEqual(Object.keys(refreshed.body), ['userId', 'accessToken']);
   assert.notEqual(refreshed.headers['set-cookie'], opened.headers['set-cookie']);
   // Without the header, the cookie would be traded for a token that a script can read.
   assert.equal((await post('/auth/refresh', {}, {'x-session': ''})).status, 401);

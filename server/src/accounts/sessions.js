@@ -60,7 +60,7 @@ async function renew(tx, id, token) {
     .set({lastUsedAt: now})
     .where('id', '=', id)
     .where('expiresAt', '>', now)
-    .returning('createdAt')
+    .returning(['userId', 'createdAt'])
     .executeTakeFirst();
   const next = session && (await rotateRefreshToken(tx, id, token));
   if (!next) {
@@ -71,7 +71,8 @@ async function renew(tx, id, token) {
 
   const expiresAt = Math.min(now + IDLE_LIMIT, session.createdAt + SESSION_LIMIT);
   await tx.db.updateTable('sessions').set({expiresAt}).where('id', '=', id).execute();
-  return {accessToken: issueAccessToken(tx, id, next.generation), refreshToken: next.refreshToken};
+  const accessToken = issueAccessToken(tx, id, next.generation);
+  return {userId: session.userId, accessToken, refreshToken: next.refreshToken};
 }
 
 export async function refreshSession(ctx, token) {

@@ -7,5 +7,6 @@ export * as fields from './fields';
 export * as notices from './notices';
 export * as plans from './plans';
 export * as map from './map';
+export * as profile from './profile';
 export * as refusals from './refusals';
 export * as safety from './safety';

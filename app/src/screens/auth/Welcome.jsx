@@ -1,12 +1,60 @@
 import {useTranslation} from 'react-i18next';
-import {Header} from '../../components/Header';
-import {Page} from '../../components/Page';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSelector} from 'react-redux';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Navy} from '../../components/Navy';
+import {Text} from '../../components/Text';
+import {selectWaitingSlug} from '../../store/device';
+import {colors, radius, space} from '../../theme';
+import {Brand} from './Brand';
 
-export function Welcome() {
+export function Welcome({navigation}) {
   const {t} = useTranslation();
+  const {top, bottom} = useSafeAreaInsets();
+  const hasWaitingLink = Boolean(useSelector(selectWaitingSlug));
+  const open = name => () => navigation.navigate(name);
+
   return (
-    <Page>
-      <Header back={false} title={t('auth.welcome.headline')} />
-    </Page>
+    <Navy style={styles.page}>
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <View style={[styles.pitch, {marginTop: top}]}>
+          <Brand />
+          <Text
+            role="heading"
+            variant="display"
+            color="white"
+            align="center"
+            style={styles.headline}>
+            {t('auth.welcome.headline')}
+          </Text>
+          <Text color="mutedOnNavy" align="center">
+            {t('auth.welcome.pitch')}
+          </Text>
+        </View>
+        <View style={[styles.panel, {paddingBottom: bottom + space.lg}]}>
+          {hasWaitingLink && <Banner tone="info" icon="link" text={t('auth.welcome.linkWaits')} />}
+          <Button label={t('auth.createAccount')} onPress={open('SignUp')} />
+          <Button kind="outline" label={t('auth.signIn.action')} onPress={open('SignIn')} />
+          <Button kind="text" label={t('auth.withCode')} onPress={open('CodeSignIn')} />
+        </View>
+      </ScrollView>
+    </Navy>
   );
 }
+
+const styles = StyleSheet.create({
+  page: {flex: 1},
+  content: {flexGrow: 1},
+  pitch: {flexGrow: 1, justifyContent: 'center', gap: space.md, padding: space.lg},
+  headline: {marginTop: space.md},
+  panel: {
+    gap: space.ms,
+    padding: space.lg,
+    paddingTop: 28,
+    borderTopLeftRadius: radius.panel,
+    borderTopRightRadius: radius.panel,
+    backgroundColor: colors.white,
+  },
+});

@@ -1,0 +1,2 @@
+export {MemberStack} from './MemberStack';
+export {SetupStack} from './SetupStack';

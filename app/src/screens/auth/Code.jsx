@@ -1,0 +1,49 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch, useSelector} from 'react-redux';
+import {toast} from '../../services/toasts';
+import {attemptChanged, resumeAtChanged, selectAttempt} from '../../store/registration';
+import {signInAt} from '../../store/sessionFlow';
+import {AuthPage} from './AuthPage';
+import {CodeForm} from './CodeForm';
+
+export function Code({navigation}) {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const attempt = useSelector(selectAttempt);
+  const hasAttempt = Boolean(attempt);
+
+  useEffect(() => {
+    // A browser can open this screen's address directly.
+    if (!hasAttempt) return void navigation.goBack();
+    dispatch(resumeAtChanged('Code'));
+    return navigation.addListener('beforeRemove', () => dispatch(resumeAtChanged(null)));
+  }, [hasAttempt, navigation, dispatch]);
+
+  if (!attempt) return null;
+  const isReset = attempt.purpose === 'reset';
+
+  async function finish({newPassword, ...proof}) {
+    const url = isReset ? '/auth/password/reset' : '/auth/code/verify';
+    const {data, error} = await dispatch(signInAt(url, {...proof, password: newPassword}));
+    if (error)
+      return {error: {...error, fields: error.fields && {newPassword: error.fields.password}}};
+
+    if (isReset && !data.created) toast('success', t('auth.password.changed'));
+    if (attempt.from === 'SignUp' && !data.created) toast('info', t('auth.signUp.known'));
+  }
+
+  return (
+    <AuthPage title={t('auth.code.title')}>
+      <CodeForm
+        key={attempt.attemptId}
+        attempt={attempt}
+        asksNewPassword={isReset}
+        action={{label: t(isReset ? 'auth.password.save' : 'auth.code.confirm')}}
+        onAttempt={changes => dispatch(attemptChanged(changes))}
+        onChangeAddress={() => navigation.goBack()}
+        onSubmit={finish}
+      />
+    </AuthPage>
+  );
+}

@@ -1,0 +1,15 @@
+import {useNavigation, useRoute} from '@react-navigation/native';
+import {useDispatch} from 'react-redux';
+import {attemptChanged} from '../../store/registration';
+import {useNewAttempt} from './useNewAttempt';
+
+/** Like `useNewAttempt`, and goes on to the code screen. */
+export function useGuestAttempt() {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const {name} = useRoute();
+  return useNewAttempt(attempt => {
+    dispatch(attemptChanged({...attempt, from: name}));
+    navigation.navigate('Code');
+  });
+}

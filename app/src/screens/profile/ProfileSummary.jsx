@@ -1,0 +1,30 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Avatar} from '../../components/Avatar';
+import {Navy} from '../../components/Navy';
+import {Text} from '../../components/Text';
+import {space} from '../../theme';
+
+export function ProfileSummary({user}) {
+  const {t} = useTranslation();
+  const interests = user.interests.map(category => t(`common.categories.${category}`));
+  return (
+    <Navy style={styles.summary}>
+      <Avatar person={user} size={100} style={styles.avatar} />
+      <Text role="heading" variant="header" color="white" align="center">
+        {user.displayName}
+      </Text>
+      <Text color="mutedOnNavy" align="center">
+        {user.email}
+      </Text>
+      <Text variant="chip" color="accent" align="center">
+        {`${user.homeCity} · ${interests.join(', ')}`}
+      </Text>
+    </Navy>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {gap: space.xs, marginHorizontal: -space.md, padding: space.lg, paddingBottom: space.md},
+  avatar: {alignSelf: 'center', marginBottom: space.sm},
+});
