@@ -15,12 +15,13 @@ export function PhotoButton({form: {values, photo, set}}) {
   const pick = () => photo.pick();
 
   return (
-    <>
+    <View>
+      <Avatar person={values} preview={photo.uploading?.preview} size={76} />
       <Tap
         aria-label={label}
+        style={StyleSheet.absoluteFill}
         disabled={Boolean(photo.uploading)}
         onPress={values.photoUrl ? () => setChoosing(true) : pick}>
-        <Avatar person={values} preview={photo.uploading?.preview} size={76} />
         <View style={styles.badge}>
           <Icon name="camera" size={14} color="white" />
         </View>
@@ -39,7 +40,7 @@ export function PhotoButton({form: {values, photo, set}}) {
           },
         ]}
       />
-    </>
+    </View>
   );
 }
 

@@ -1,0 +1,48 @@
+import {ANA, PASSWORD} from '../../server/testing/registration.js';
+
+export const codeField = page => page.field('6-digit code');
+
+/** Types the next code that reaches the address. */
+export const enterCode = async (page, {mailbox}, email = ANA) =>
+  codeField(page).fill(await mailbox.nextCode(email));
+
+/** From Welcome to the code screen. */
+export async function startSignUp(page, email = ANA, password = PASSWORD) {
+  await page.button('Create account').click();
+  await page.field('Email').fill(email);
+  await page.field('Password').fill(password);
+  await page.button('Continue').click();
+  await page.see('Check your email');
+}
+
+export async function fillProfile(page, name = 'Ana Benítez') {
+  await page.field('Name').fill(name);
+  await page.button('Sports').click();
+  await page.field('Home city').fill('luq');
+  await page.button('Luque Central').click();
+}
+
+/** On the Sign in screen. */
+export async function signIn(page, email = ANA, password = PASSWORD) {
+  await page.field('Email').fill(email);
+  await page.field('Password').fill(password);
+  await page.button('Sign in').click();
+}
+
+export const inDialog = (page, name) =>
+  page.getByRole('dialog').getByRole('button', {name, exact: true});
+
+export async function signOut(page) {
+  await page.tab('Profile').click();
+  await page.button('Sign out').click();
+  await inDialog(page, 'Sign out').click();
+  await page.button('Create account').waitFor();
+}
+
+export const storedText = page => page.evaluate(() => JSON.stringify({...localStorage}));
+
+/** Restarts the app, once it has stored something that holds `words`. */
+export async function restartAfterStoring(page, words) {
+  await page.waitForFunction(text => JSON.stringify({...localStorage}).includes(text), words);
+  await page.goto('/');
+}
