@@ -12,12 +12,15 @@ function nodeTests(folder, {leaveOut, concurrency = CORES, env} = {}) {
   return runNodeTests(files, {concurrency, env});
 }
 
+const serverTests = cluster =>
+  nodeTests('server', {leaveOut: ['hosting'], env: {TEST_DATABASE_URL: cluster}});
+
 async function serverTestsOnPostgres() {
   const cluster = await startPostgres();
   // The cluster is a daemon, which Ctrl-C would otherwise leave running.
   process.once('exit', cluster.stop);
   try {
-    return await nodeTests('server', {env: {TEST_DATABASE_URL: cluster.url}});
+    return await serverTests(cluster.url);
   } finally {
     process.off('exit', cluster.stop);
     await cluster.stop();
@@ -34,12 +37,19 @@ export const STAGES = {
   server: [
     {
       name: 'Server on SQLite',
-      run: () => nodeTests('server', {env: {TEST_DATABASE_URL: undefined}}),
+      run: () => serverTests(),
     },
     {
       name: 'Server on PostgreSQL',
       lacks: () => !findPostgres() && 'PostgreSQL',
       run: serverTestsOnPostgres,
+    },
+  ],
+  hosting: [
+    {
+      name: 'Faults and hosting',
+      lacks: () => !findPostgres() && 'PostgreSQL',
+      run: () => nodeTests('server/hosting', {env: {TEST_DATABASE_URL: undefined}}),
     },
   ],
   app: [{name: 'App in Jest', run: runJest}],

@@ -8,6 +8,16 @@ const COMMANDS = {
     summary: 'run it on sample data',
     load: () => import('../src/commands/demo.js'),
   },
+  backup: {
+    operands: ['FILE'],
+    summary: 'save the database, even while serving',
+    load: () => import('../src/commands/backup.js'),
+  },
+  copy: {
+    operands: ['POSTGRES_URL'],
+    summary: 'move from SQLite to an empty PostgreSQL database',
+    load: () => import('../src/commands/copy.js'),
+  },
   'import-places': {
     operands: ['FILE'],
     summary: 'add places from a CSV file',

@@ -1,16 +1,22 @@
 import Fastify from 'fastify';
 import {Refusal} from '#core/refusals';
+import {MINUTE} from '#core/time';
 import {accountRoutes} from './accounts/routes.js';
 import {blockRoutes} from './blocks/routes.js';
 import {chatEvents} from './chat/events.js';
 import {chatRoutes} from './chat/routes.js';
 import {communityRoutes} from './communities/routes.js';
+import {limitWaits} from './db/outages.js';
 import {browserBuild} from './http/browserBuild.js';
+import {drainOnClose} from './http/drainOnClose.js';
 import {sendRefusal} from './http/errors.js';
 import {guardRoutes} from './http/guard.js';
+import {limitRoutes} from './http/limitRoutes.js';
+import {describeRoutes} from './http/openApi.js';
 import {protectPages} from './http/protectPages.js';
 import {serviceRoutes} from './http/serviceRoutes.js';
 import {validateWithCore} from './http/validation.js';
+import {joinOtherServers} from './live/joinOtherServers.js';
 import {serveSockets} from './live/sockets.js';
 import {noticeRoutes} from './notices/routes.js';
 import {placeRoutes} from './places/routes.js';
@@ -33,7 +39,7 @@ const ROUTES = [
   // one line a feature
 ];
 
-const SOCKET_EVENTS = {...chatEvents};
+export const SOCKET_EVENTS = {...chatEvents};
 
 const API_HEADERS = {'cache-control': 'no-store', 'x-content-type-options': 'nosniff'};
 
@@ -43,6 +49,7 @@ async function api(app, {ctx}) {
     reply.header('date', new Date(ctx.now()).toUTCString()).headers(API_HEADERS);
   });
   guardRoutes(app, ctx);
+  await describeRoutes(app, ctx.settings);
   for (const routes of ROUTES) await app.register(routes, {ctx});
 }
 
@@ -54,10 +61,15 @@ async function pages(app, {ctx}) {
 
 /** The whole server, not yet listening. Closing it closes `ctx`. */
 export async function buildApp(ctx) {
+  const {trustedProxies} = ctx.settings;
   const app = Fastify({
     loggerInstance: ctx.log,
-    trustProxy: ctx.settings.trustProxy,
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
     bodyLimit: 64 * 1024,
+    // Long enough for a photo on a slow link.
+    requestTimeout: 5 * MINUTE,
+    // A request that arrives while the server drains is answered, and its connection then closed.
+    return503OnClosing: false,
     frameworkErrors: sendRefusal,
   });
   app.addHook('onReady', async () => ctx.courier.start());
@@ -67,6 +79,14 @@ export async function buildApp(ctx) {
     throw new Refusal('not_found');
   });
   validateWithCore(app);
+  limitRoutes(app, ctx);
+  drainOnClose(app);
+
+  if (ctx.pool) {
+    limitWaits(ctx.pool);
+    const leave = await joinOtherServers(ctx);
+    app.addHook('onClose', () => leave());
+  }
 
   await app.register(api, {ctx});
   await app.register(pages, {ctx});

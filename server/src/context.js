@@ -1,9 +1,9 @@
 import pino from 'pino';
-import {connect} from './db/connect.js';
-import {migrate} from './db/migrate.js';
+import {openDatabase} from './db/openDatabase.js';
 import {transact} from './db/transact.js';
 import {createLive} from './live/createLive.js';
 import {createCourier} from './mail/courier.js';
+import {createRateLimits} from './rateLimits.js';
 import {createSigner} from './secret.js';
 
 /**
@@ -14,8 +14,8 @@ export async function openContext(
   settings,
   {now = Date.now, log = pino({level: 'warn'}), print = console.log} = {},
 ) {
-  const {db, pool} = connect(settings, log);
-  await migrate(db, pool ? 'postgres' : 'sqlite');
+  const sign = createSigner(settings);
+  const {db, pool} = await openDatabase(settings, log);
 
   const ctx = {
     settings,
@@ -24,7 +24,8 @@ export async function openContext(
     db,
     /** The PostgreSQL pool, or null on SQLite. */
     pool,
-    sign: createSigner(settings),
+    sign,
+    limits: createRateLimits(settings),
     live: createLive(),
     transact: work => transact(ctx, work),
     afterCommit: effect => effect(),

@@ -1,6 +1,6 @@
 import {unescape} from 'node:querystring';
-import {normalizeIP} from '@fastify/rate-limit';
 import {cleanLine} from '#core/text';
+import {networkOf} from '../rateLimits.js';
 
 const DEVICE_NAME_LENGTH = 60;
 
@@ -37,8 +37,7 @@ function deviceOf({'x-device': given = '', 'user-agent': agent = ''}) {
 
 /** Who is asking: the network that counters know them by, their device's name and its language. */
 export const clientOf = ({ip, headers}) => ({
-  // One subscriber holds a whole IPv6 /64.
-  network: normalizeIP(ip ?? '', 64),
+  network: networkOf(ip),
   device: deviceOf(headers),
   language: /^(es|gn)\b/i.test(headers['accept-language'] ?? '') ? 'es' : 'en',
 });

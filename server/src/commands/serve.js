@@ -1,13 +1,32 @@
 import {buildApp} from '../app.js';
 import {openContext} from '../context.js';
-import {readSettings} from '../settings.js';
+import {startHousekeeping} from '../housekeeping.js';
+import {OperatorError} from '../OperatorError.js';
+import {assertMailCanArrive, readSettings} from '../settings.js';
+
+function explain(error, {host, port}) {
+  if (!['listen', 'bind', 'getaddrinfo'].includes(error.syscall)) return error;
+  const reasons = {
+    EADDRINUSE: `PORT ${port} is taken by another program. Stop that, or set another PORT.`,
+    EACCES: `This user may not listen on PORT ${port}. Set one above 1023.`,
+  };
+  return new OperatorError(reasons[error.code] ?? `HOST ${host} is not an address of this machine.`);
+}
 
 /** Listens until the process is told to stop. */
 export async function startServing(settings) {
-  const app = await buildApp(await openContext(settings));
-  await app.listen({host: settings.host, port: settings.port});
+  const ctx = await openContext(settings);
+  const app = await buildApp(ctx);
+  await app.listen({host: settings.host, port: settings.port}).catch(error => {
+    throw explain(error, settings);
+  });
+  const stopHousekeeping = startHousekeeping(ctx);
 
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => app.close());
+  // Not `once`: under npm, one Ctrl-C arrives twice, from the terminal and from npm.
+  let stopping;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => (stopping ??= stopHousekeeping().then(() => app.close())));
+  }
 
   if (!settings.moderatorEmails.length) {
     console.warn('MODERATOR_EMAILS is not set, so nobody reads the central moderation queue.');
@@ -15,4 +34,8 @@ export async function startServing(settings) {
   console.log(`Local Plans is running at ${settings.publicUrl}`);
 }
 
-export const run = () => startServing(readSettings(process.env));
+export function run() {
+  const settings = readSettings(process.env);
+  assertMailCanArrive(settings);
+  return startServing(settings);
+}

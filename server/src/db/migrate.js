@@ -3,20 +3,25 @@ import {Migrator, sql} from 'kysely';
 
 const FOLDER = new URL('migrations/', import.meta.url);
 
+/** The steps that make this release's schema, which are also its version. */
+export const MIGRATIONS = readdirSync(FOLDER)
+  .map(file => file.replace('.js', ''))
+  .sort();
+
 // The column types that differ. A `key` is text that sorts by its bytes on both engines.
 const TYPES = {
   sqlite: {key: 'text', bytes: 'blob'},
   postgres: {key: 'text collate "C"', bytes: 'bytea'},
 };
 
-/** A migration's default export takes the engine's column types and gives its statements. */
+/** A migration's default export takes the engine and its column types, and gives its statements. */
 async function loadMigrations(engine) {
   const migrations = {};
-  for (const file of readdirSync(FOLDER)) {
-    const {default: statements} = await import(new URL(file, FOLDER));
-    migrations[file.replace('.js', '')] = {
+  for (const name of MIGRATIONS) {
+    const {default: statements} = await import(new URL(`${name}.js`, FOLDER));
+    migrations[name] = {
       async up(db) {
-        for (const statement of statements(TYPES[engine])) await sql.raw(statement).execute(db);
+        for (const statement of statements({engine, ...TYPES[engine]})) await sql.raw(statement).execute(db);
       },
     };
   }

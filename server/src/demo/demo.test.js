@@ -1,28 +1,16 @@
 import assert from 'node:assert/strict';
-import {spawn} from 'node:child_process';
-import {once} from 'node:events';
-import {mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync} from 'node:fs';
-import {tmpdir} from 'node:os';
+import {mkdirSync, readdirSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {test} from 'node:test';
-import {fileURLToPath} from 'node:url';
 import {planPhase} from '#core/planRules';
 import {DAY} from '#core/time';
 import {createClient} from '../../testing/client.js';
 import {eventually} from '../../testing/eventually.js';
-import {freePort} from '../../testing/freePort.js';
+import {scratchFolder, startProcess} from '../../testing/process.js';
 import {startServer} from '../../testing/server.js';
 import {resetDemoFolder} from './folder.js';
 import {VISITOR} from './samples.js';
 import {seedDemo} from './seed.js';
-
-const COMMAND = fileURLToPath(new URL('../../bin/local-plans.js', import.meta.url));
-
-function scratchFolder(t) {
-  const folder = mkdtempSync(join(tmpdir(), 'local-plans-demo-'));
-  t.after(() => rmSync(folder, {recursive: true}));
-  return folder;
-}
 
 test('the sample account has communities to join, plans to find and a calendar', async t => {
   const {app, ctx, clock, visitor} = await startServer(t, {time: '2027-06-14T23:55:00-03:00'});
@@ -64,34 +52,12 @@ test('the demo empties its own folder and no other', t => {
 
 test("the command prints a sign-in that works, and ignores a real installation's settings", async t => {
   const cwd = scratchFolder(t);
-  const env = {
-    PORT: String(await freePort()),
-    DATA_DIR: 'real',
-    DATABASE_URL: 'not an address',
-    SMTP_URL: 'not an address',
-  };
-  const demo = spawn(process.execPath, [COMMAND, 'demo'], {
-    cwd,
-    env,
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const exited = once(demo, 'exit');
-  let printed = '';
-  demo.stdout.on('data', chunk => (printed += chunk));
+  const env = {DATA_DIR: 'real', DATABASE_URL: 'not an address', SMTP_URL: 'not an address'};
+  const {visitor, output} = await startProcess(t, {env, cwd, name: 'demo'});
 
-  try {
-    const [, url, email, password] = await eventually(() =>
-      /(http:\S+)[^]*Email: +(\S+)\s+Password: (\S+)\n/.exec(printed),
-    );
-    const reply = await fetch(`${url}/auth/signin`, {
-      method: 'POST',
-      headers: {'content-type': 'application/json'},
-      body: JSON.stringify({email, password}),
-    });
-    assert.equal((await reply.json()).user.hasProfile, true);
-    assert.deepEqual(readdirSync(cwd), ['data-demo']);
-  } finally {
-    demo.kill();
-    await exited;
-  }
+  const [, email, password] = await eventually(() =>
+    /Email: +(\S+)\s+Password: (\S+)\n/.exec(output()),
+  );
+  assert.equal((await visitor.post('/auth/signin', {email, password})).user.hasProfile, true);
+  assert.deepEqual(readdirSync(cwd), ['data-demo']);
 });

@@ -7,6 +7,10 @@ export async function serviceRoutes(app, {ctx}) {
     return {ok: true};
   });
 
+  app.get('/openapi.json', {config: PUBLIC, schema: {summary: 'Describe the API'}}, () =>
+    app.swagger(),
+  );
+
   app.get('/config', {config: PUBLIC, schema: {summary: 'Read what the app must know'}}, () => ({
     mapTilesUrl: ctx.settings.mapTilesUrl,
     mapAttribution: ctx.settings.mapAttribution,

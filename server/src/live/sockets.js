@@ -1,86 +1,16 @@
-import {Refusal} from '#core/refusals';
-import {validate} from '#core/schemas/validate';
-import {authenticate, readAccessToken} from '../accounts/accessTokens.js';
+import {setImmediate} from 'node:timers/promises';
+import {readAccessToken} from '../accounts/accessTokens.js';
 import {refusalFor} from '../http/errors.js';
-import {rooms} from './createLive.js';
+import {callerOf} from './callerOf.js';
+import {createAnswerer} from './createAnswerer.js';
+import {enterRooms} from './enterRooms.js';
+import {handshakeError} from './handshakeError.js';
 
-const MAX_UNANSWERED = 100;
-
-async function callerOf(ctx, socket) {
-  const user = await authenticate(ctx, socket.handshake.auth.token);
-  if (!user.hasProfile) throw new Refusal('profile_required');
-  return user;
-}
-
-async function communityRoomsOf(ctx, userId) {
-  const memberships = await ctx.db
-    .selectFrom('memberships')
-    .select('communityId')
-    .where('userId', '=', userId)
-    .where('status', '=', 'active')
-    .execute();
-  return memberships.map(({communityId}) => rooms.community(communityId));
-}
-
-/** An eviction misses a room that is entered just after it, so this reads until nothing changes. */
-async function enterCommunities(ctx, socket, entered = []) {
-  const due = await communityRoomsOf(ctx, socket.data.user.id);
-  const lost = entered.filter(room => !due.includes(room));
-  if (!lost.length && due.length === entered.length) return;
-  for (const room of lost) socket.leave(room);
-  socket.join(due);
-  await enterCommunities(ctx, socket, due);
-}
-
-async function enterRooms(ctx, socket) {
-  const {id, sessionId} = socket.data.user;
-  // Its own rooms first, and the checks after, so that no eviction can fall in between.
-  socket.join([rooms.user(id), rooms.session(sessionId)]);
-  await enterCommunities(ctx, socket);
-  await callerOf(ctx, socket);
-  socket.emit('ready');
-}
-
-/** Listening needs a live token too. This also bounds an eviction that another server never heard. */
+/** Listening needs a live token too. */
 function dropAtExpiry(ctx, socket) {
   const {expiresAt} = readAccessToken(ctx, socket.handshake.auth.token);
   const timer = setTimeout(() => socket.disconnect(true), expiresAt - ctx.now());
   socket.on('disconnect', () => clearTimeout(timer));
-}
-
-const refusing = (ctx, error) => ({ok: false, ...refusalFor(error, ctx.log).toJSON()});
-
-async function answer(ctx, socket, {schema, handle}, payload) {
-  try {
-    const user = await callerOf(ctx, socket);
-    const {value, fields} = validate(schema, payload);
-    if (fields) throw Refusal.fields(fields);
-    return {ok: true, ...(await handle(ctx, user, value, socket))};
-  } catch (error) {
-    return refusing(ctx, error);
-  }
-}
-
-/** One event at a time, so that a sender's messages are stored in the order they were written. */
-function answerInTurn(ctx, socket, events) {
-  let last = Promise.resolve();
-  let unanswered = 0;
-
-  function enqueue(event, payload) {
-    if (unanswered >= MAX_UNANSWERED) {
-      return refusing(ctx, new Refusal('rate_limited', {retryAfter: 1}));
-    }
-    unanswered += 1;
-    last = last.then(() => answer(ctx, socket, event, payload)).finally(() => (unanswered -= 1));
-    return last;
-  }
-
-  for (const [name, event] of Object.entries(events)) {
-    socket.on(name, async (...received) => {
-      const acknowledge = typeof received.at(-1) === 'function' ? received.pop() : () => {};
-      acknowledge(await enqueue(event, received[0]));
-    });
-  }
 }
 
 /**
@@ -88,28 +18,45 @@ function answerInTurn(ctx, socket, events) {
  * `{schema, handle(ctx, user, payload, socket)}`. A socket hears `ready` once it is in its rooms.
  */
 export function serveSockets(app, ctx, events) {
-  ctx.live.attach(app.server);
+  const answerer = createAnswerer(ctx, events);
+  let isClosing = false;
+
+  function allowRequest(request, decide) {
+    try {
+      ctx.limits.spendAddress('connections', request);
+    } catch (error) {
+      return decide(refusalFor(error, ctx.log).code, false);
+    }
+    decide(null, !isClosing);
+  }
+  ctx.live.attach(app.server, {allowRequest});
 
   ctx.live.use(async (socket, next) => {
     try {
       socket.data.user = await callerOf(ctx, socket);
+      ctx.limits.spend('handshakes', socket.data.user.id);
       next();
     } catch (error) {
-      const refusal = refusalFor(error, ctx.log);
-      next(Object.assign(new Error(refusal.message), {data: refusal.toJSON()}));
+      next(handshakeError(refusalFor(error, ctx.log)));
     }
   });
 
   ctx.live.on('connection', socket => {
     dropAtExpiry(ctx, socket);
-    answerInTurn(ctx, socket, events);
+    answerer.serve(socket);
     enterRooms(ctx, socket).catch(error => {
-      if (!(error instanceof Refusal)) ctx.log.error(error.stack);
-      socket.disconnect(true);
+      if (isClosing) return;
+      // A client reconnects by itself, after a pause, when only its connection is closed.
+      if (refusalFor(error, ctx.log).status >= 500) socket.conn.close();
+      else socket.disconnect(true);
     });
   });
 
   app.addHook('preClose', async () => {
+    isClosing = true;
+    await answerer.finish();
+    // The last acknowledgements leave before their connections close.
+    await setImmediate();
     ctx.live.engine.close();
   });
 }
