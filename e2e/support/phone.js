@@ -6,7 +6,7 @@ const LOCALES = {en: 'en-US', es: 'es-PY'};
 
 /** What a browser holds after `user` has signed in: the cookie, and the user's own record. */
 export async function signedInState({ctx, url}, user) {
-  const {refreshToken} = await openSession(ctx, user.id);
+  const {refreshToken} = user.session ?? (await openSession(ctx, user.id));
   const stored = {session: JSON.stringify({user: await user.get('/me')})};
   return {
     cookies: [

@@ -18,7 +18,7 @@ const peakMegabytes = pid =>
   /VmHWM:\s+(\d+)/.exec(readFileSync(`/proc/${pid}/status`, 'utf8'))[1] / 1024;
 
 /** Posts a body of undeclared length that stops only when refused. Gives the reply's status. */
-async function flood({url}, {accessToken}, path, type, opening) {
+async function flood({url}, {session: {accessToken}}, path, type, opening) {
   const chunk = text => `${text.length.toString(16)}\r\n${text}\r\n`;
   function* pieces() {
     yield `POST ${path} HTTP/1.1\r\nHost: test\r\nAuthorization: Bearer ${accessToken}\r\n`;

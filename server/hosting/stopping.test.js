@@ -13,7 +13,7 @@ import {scratchFolder, startProcess} from '../testing/process.js';
 const cluster = ownCluster();
 
 /** A request that the server has begun, and whose body is still to come. */
-async function beginRequest({url}, {accessToken}) {
+async function beginRequest({url}, {session: {accessToken}}) {
   const headers = {
     authorization: `Bearer ${accessToken}`,
     'content-type': 'application/json',

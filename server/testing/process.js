@@ -73,8 +73,8 @@ export async function startProcess(t, {env, mailbox, cwd, command = COMMAND, nam
   const visitor = createClient(overHttp(url));
   const as = user => ({
     ...user,
-    ...createClient(overHttp(url), () => ({authorization: `Bearer ${user.accessToken}`})),
-    connect: () => connectSocket(t, url, user.accessToken),
+    ...createClient(overHttp(url), () => ({authorization: `Bearer ${user.session.accessToken}`})),
+    connect: () => connectSocket(t, url, user.session.accessToken),
   });
   const printedCode = email =>
     eventually(() => new RegExp(`To: ${email}\\nSubject: (\\d{6})`).exec(output())?.[1]);
@@ -83,8 +83,8 @@ export async function startProcess(t, {env, mailbox, cwd, command = COMMAND, nam
     const email = `${randomUUID()}@example.com`;
     const {attemptId} = await visitor.post('/auth/code/request', {email});
     const code = await (mailbox?.nextCode ?? printedCode)(email);
-    const {user, accessToken} = await visitor.post('/auth/code/verify', {attemptId, code});
-    const client = as({id: user.id, email, accessToken});
+    const session = await visitor.post('/auth/code/verify', {attemptId, code});
+    const client = as({id: session.user.id, email, session});
     await client.put('/me', {displayName, interests: ['sports'], homeCity: 'Luque'});
     return client;
   }

@@ -9,7 +9,6 @@ export const ROUTE_BUDGETS = {
   'POST /communities': 'communities',
   'POST /communities/:id/posts': 'posts',
   'POST /plans': 'plans',
-  'POST /reports': 'reports',
   'GET /plans/by-slug/:slug': 'slugs',
   'GET /p/:slug': 'previews',
 };

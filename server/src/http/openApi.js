@@ -34,7 +34,7 @@ function objectSchema(fields) {
 }
 
 /** Takes a yup schema's description, whose `meta` holds JSON Schema keywords. */
-function jsonSchemaOf({type, meta, nullable, default: fallback, fields, innerType}) {
+export function jsonSchemaOf({type, meta, nullable, default: fallback, fields, innerType}) {
   if (fields) return objectSchema(fields);
   return {
     type,

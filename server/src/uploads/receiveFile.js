@@ -6,7 +6,7 @@ import {pipeline} from 'node:stream/promises';
 import {MAX_IMAGE_BYTES} from '#core/limits';
 import {Refusal} from '#core/refusals';
 
-const FORM_OVERHEAD = 16 * 1024;
+const MAX_FORM_BYTES = MAX_IMAGE_BYTES + 16 * 1024;
 const LIMITS = {fileSize: MAX_IMAGE_BYTES, files: 1, fields: 8, fieldSize: 1024};
 
 async function save(request, path) {
@@ -21,6 +21,16 @@ async function save(request, path) {
   if (file.truncated) throw new Refusal('image_too_large');
 }
 
+/** Rejects once too much has come. The parser would skip for ever through what is not the file. */
+const overflowOf = ({raw}) =>
+  new Promise((resolve, reject) => {
+    let received = 0;
+    raw.pause().on('data', ({length}) => {
+      received += length;
+      if (received > MAX_FORM_BYTES) reject(new Refusal('image_too_large'));
+    });
+  });
+
 function blameSender(error) {
   // A failed system call on the file is the server's fault. The rest is a form that is broken.
   const isOurs = ['open', 'write', 'close'].includes(error.syscall);
@@ -29,13 +39,13 @@ function blameSender(error) {
 
 /** Runs `use(path)` on the form's `file`. It waits on disk, so that slow senders hold no memory. */
 export async function receiveFile(request, use) {
-  if (request.headers['content-length'] > MAX_IMAGE_BYTES + FORM_OVERHEAD) {
+  if (request.headers['content-length'] > MAX_FORM_BYTES) {
     throw new Refusal('image_too_large');
   }
   const folder = await mkdtemp(join(tmpdir(), 'local-plans-upload-'));
   try {
     const path = join(folder, 'image');
-    await save(request, path).catch(blameSender);
+    await Promise.race([overflowOf(request), save(request, path)]).catch(blameSender);
     return await use(path);
   } finally {
     // A sender may not read the reply until the rest of its body has been taken.
