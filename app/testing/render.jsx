@@ -14,6 +14,11 @@ import {network} from './network';
 
 configure({asyncUtilTimeout: 20_000});
 
+// Replies from a real server arrive when they will, so no `act` could be wrapped around them.
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 let running;
 
 /** Closes the app as a phone would. What it stored stays for the next launch. */

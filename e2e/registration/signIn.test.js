@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {MINUTE} from '#core/time';
 import {eventually} from '../../server/testing/eventually.js';
 import {ANA, OTHER_PASSWORD, PASSWORD} from '../../server/testing/registration.js';
 import {inspect} from '../support/inspect.js';
@@ -36,6 +37,11 @@ test('a reset takes a code and a new password, and returns other devices to Sign
   await enterCode(page, world);
   await page.field('New password').fill(OTHER_PASSWORD);
   await inspect(page, 'reset-password');
+  world.clock.advance(11 * MINUTE);
+  await page.button('Save password').click();
+  await page.button('Get a new code').click();
+  await enterCode(page, world);
+  assert.equal(await page.field('New password').inputValue(), OTHER_PASSWORD);
   await page.button('Save password').click();
   await page.tab('Map').waitFor();
 

@@ -6,7 +6,7 @@ export const en = {
   codeInstead: 'Use an email code instead',
   form: {
     title: 'Your profile',
-    hint: 'This is how others see you in plans.',
+    hint: 'How others see you in plans.',
     name: 'Name',
     interests: 'Interests',
     atLeastOne: 'choose at least one',

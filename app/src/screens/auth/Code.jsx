@@ -36,7 +36,6 @@ export function Code({navigation}) {
   return (
     <AuthPage title={t('auth.code.title')}>
       <CodeForm
-        key={attempt.attemptId}
         attempt={attempt}
         asksNewPassword={isReset}
         action={{label: t(isReset ? 'auth.password.save' : 'auth.code.confirm')}}

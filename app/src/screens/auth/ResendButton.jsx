@@ -12,7 +12,8 @@ import {space} from '../../theme';
 export function ResendButton({attempt: {attemptId, resendAt}, onAttempt}) {
   const {t} = useTranslation();
   const [sendCode, {isLoading}] = useSendCodeMutation();
-  const wait = Math.ceil((Date.parse(resendAt) - useNow({step: SECOND})) / SECOND);
+  const wait = Date.parse(resendAt) - useNow({step: SECOND});
+  const seconds = Math.max(1, Math.floor(wait / SECOND));
 
   async function resend() {
     const {data, error} = await sendCode({attemptId});
@@ -27,7 +28,7 @@ export function ResendButton({attempt: {attemptId, resendAt}, onAttempt}) {
   }
   return (
     <Text color="muted" align="center" style={styles.countdown}>
-      {t('auth.code.resendIn', {time: `0:${String(wait).padStart(2, '0')}`})}
+      {t('auth.code.resendIn', {time: `0:${String(seconds).padStart(2, '0')}`})}
     </Text>
   );
 }

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 import {Banner} from '../../components/Banner';
@@ -10,9 +10,13 @@ import {selectWaitingSlug} from '../../store/device';
 import {colors, radius, space} from '../../theme';
 import {Brand} from './Brand';
 
+// Below this width the headline's two lines would break into three.
+const ROOMY = 370;
+
 export function Welcome({navigation}) {
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
+  const {width} = useWindowDimensions();
   const hasWaitingLink = Boolean(useSelector(selectWaitingSlug));
   const open = name => () => navigation.navigate(name);
 
@@ -23,7 +27,7 @@ export function Welcome({navigation}) {
           <Brand />
           <Text
             role="heading"
-            variant="display"
+            variant={width < ROOMY ? 'title' : 'display'}
             color="white"
             align="center"
             style={styles.headline}>

@@ -31,9 +31,16 @@ export function useCodeForm({attempt, asksNewPassword, onAttempt, onSubmit}) {
 
   const moveOn = useEffectEvent(() => isWrong || codeField.onSubmitEditing());
   useEffect(() => {
-    if (code.length === CODE_DIGITS) moveOn();
-  }, [code]);
+    if (isComplete) moveOn();
+  }, [code, isComplete]);
 
-  const error = isWrong ? t('auth.code.wrong', {count: attempt.triesLeft}) : codeField.error;
+  // A new attempt has a new code. A password that was typed stays.
+  const clearCode = useEffectEvent(() => form.set('code', ''));
+  useEffect(() => {
+    clearCode();
+  }, [attempt.attemptId]);
+
+  // The empty boxes already show that a code is incomplete.
+  const error = isWrong ? t('auth.code.wrong', {count: attempt.triesLeft}) : undefined;
   return {...form, codeField: {...codeField, error}, canSubmit: isComplete && !isWrong};
 }

@@ -22,6 +22,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.md,
+    paddingVertical: space.sm,
   },
   words: {flex: 1},
 });

@@ -25,7 +25,7 @@ export function ProofPage({title, hint, ...form}) {
       <Scroll>
         <Text color="muted">{hint}</Text>
         {attempt ? (
-          <CodeForm key={attempt.attemptId} attempt={attempt} onAttempt={amend} {...form} />
+          <CodeForm attempt={attempt} onAttempt={amend} {...form} />
         ) : (
           <>
             {hasPassword && <PasswordProof email={email} {...form} />}

@@ -1,0 +1,139 @@
+import {MINUTE} from '@local-plans/core/time';
+import NetInfo from '@react-native-community/netinfo';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {network} from '../../../testing/network';
+import {startServer} from '../../../testing/realServer';
+import {renderApp} from '../../../testing/render';
+import {request} from '../../services/http';
+import {selectUser} from '../../store/session';
+
+const ADDRESS = 'socia.uno@example.com';
+const PASSWORD = 'tereré con yuyos';
+
+// A button comes after any title with the same words.
+const press = async words => fireEvent.press((await screen.findAllByText(words)).at(-1));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+async function startSignUp(email, password) {
+  await press('Create account');
+  await type('Email', email);
+  await type('Password', password);
+  await press('Continue');
+  await screen.findByText('Check your email');
+}
+
+async function finishWith(code, store) {
+  if (code) await type('6-digit code', code);
+  await screen.findByText('Your profile');
+  return selectUser(store.getState());
+}
+
+async function signOut() {
+  fireEvent.press(screen.getByLabelText('Sign out'));
+  await screen.findByText('Sign out?');
+  await press('Sign out');
+}
+
+test('an address is one account however it is typed, across a restart too', async () => {
+  const server = await startServer();
+  await renderApp();
+  await startSignUp('Socia.Uno@Example.com ', PASSWORD);
+  const store = await renderApp();
+  const {id} = await finishWith(await server.nextCode(ADDRESS), store);
+  await signOut();
+
+  await press('Sign in with an email code');
+  await type('Email', ADDRESS);
+  await press('Email me a code');
+  expect((await finishWith(await server.nextCode(ADDRESS), store)).id).toBe(id);
+  await signOut();
+
+  await press('Sign in');
+  await type('Email', ` ${ADDRESS}`);
+  await type('Password', PASSWORD);
+  await press('Sign in');
+  expect((await finishWith(null, store)).id).toBe(id);
+});
+
+test("another device's unconfirmed password never works", async () => {
+  const server = await startServer();
+  const intruder = {email: ADDRESS, password: 'correct horse battery'};
+  await server.call(null, 'post', '/auth/signup', intruder);
+  await server.nextCode(ADDRESS);
+
+  const store = await renderApp();
+  await startSignUp(ADDRESS, PASSWORD);
+  await finishWith(await server.nextCode(ADDRESS), store);
+  await expect(server.call(null, 'post', '/auth/signin', intruder)).rejects.toThrow(
+    'wrong_credentials',
+  );
+});
+
+test('five wrong codes count down, and then a new one is offered', async () => {
+  const server = await startServer();
+  await renderApp();
+  await startSignUp(ADDRESS, PASSWORD);
+  const code = await server.nextCode(ADDRESS);
+  const typeWrong = offset =>
+    type('6-digit code', ((Number(code[0]) + offset) % 10) + code.slice(1));
+
+  for (const left of [4, 3, 2, 1]) {
+    await typeWrong(left);
+    await screen.findByText(new RegExp(`Wrong code. ${left} tr`));
+  }
+  await typeWrong(5);
+  await press('Get a new code');
+  expect(await screen.findByDisplayValue(PASSWORD)).toBeTruthy();
+});
+
+const OUTAGES = {
+  offline: () => network.cutOff(),
+  'with refresh giving 503': () =>
+    network.intercept((route, forward) =>
+      route === 'POST /auth/refresh'
+        ? Response.json({code: 'unavailable'}, {status: 503})
+        : forward(),
+    ),
+};
+
+test.each(Object.keys(OUTAGES))('opened %s on an expired token, the calendar shows', async name => {
+  const server = await startServer();
+  const user = await server.signUp('Ana');
+  const [startsAt, endsAt] = [1, 48 * 60].map(minutes =>
+    new Date(Date.now() + minutes * MINUTE).toISOString(),
+  );
+  await server.makePlan(user, await server.makeCommunity(user), {
+    title: 'Campamento',
+    startsAt,
+    endsAt,
+  });
+  async function seeCalendar() {
+    await press('Calendar');
+    await screen.findAllByText('Campamento');
+  }
+  await renderApp({server, user});
+  await seeCalendar();
+
+  await server.advance(16 * MINUTE);
+  OUTAGES[name]();
+  const store = await renderApp();
+  await expect(request({url: '/me'})).rejects.toBeDefined();
+  await seeCalendar();
+  expect(selectUser(store.getState())).toEqual(user);
+});
+
+test('the stored user is refreshed at launch, and takes the language shown', async () => {
+  const server = await startServer();
+  const user = await server.signUp('Ana');
+  await renderApp({server, user});
+  await server.call(user, 'put', '/me', {...user, displayName: 'Anita', language: 'es'});
+
+  NetInfo.addEventListener.mockImplementationOnce(report => {
+    report({isConnected: true});
+    return () => {};
+  });
+  const store = await renderApp();
+  await waitFor(() =>
+    expect(selectUser(store.getState())).toMatchObject({displayName: 'Anita', language: 'en'}),
+  );
+});
