@@ -96,7 +96,7 @@ test('past the limit of one reply, a filter or a move asks the server again', as
   for (let count = 0; count < MAX_MAP_PLANS; count++) {
     await scene.plan({...ENCARNACION, startsAt: june(16, '08:00')});
   }
-  const far = {lat: SPOTS.costanera.lat, lng: -57.715, startsAt: june(18, '20:00')};
+  const far = {lat: SPOTS.costanera.lat, lng: -57.71, startsAt: june(18, '20:00')};
   await scene.plan({title: 'Cerca', startsAt: june(17, '20:00')});
   await scene.plan({...far, title: 'Al oeste', category: 'music'});
   const page = await scene.open();

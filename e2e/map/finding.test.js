@@ -39,8 +39,8 @@ test('pins hide each other: three plans at one spot are one pin and three cards'
   await scene.plan({title: 'Segundo', startsAt: june(17, '08:00')});
   const page = await scene.open();
 
-  await seePins(page, ['3 plans near Parque de la Salud']);
-  assert.equal(await pinOf(page, '3 plans').getAttribute('data-mark'), '3');
+  await seePins(page, ['3 plans']);
+  assert.equal(await pinOf(page, '3 plans').textContent(), '3');
   await pinOf(page, '3 plans').click();
   for (const [index, title] of ['Primero', 'Segundo', 'Tercero'].entries()) {
     await page.see(`${index + 1} of 3`);

@@ -3,8 +3,8 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {Chip} from '../../components/Chip';
 import {space} from '../../theme';
 import {wordDay} from '../../utils/wording';
-import {DayChips} from './DayChips';
-import {countChoices, isChosenDate, toggleDay} from './filterChoices';
+import {ChoiceChips} from './ChoiceChips';
+import {countChoices, isChosenDate} from './filterChoices';
 
 /** The button for the filter sheet, and the quick days. */
 export function FilterBar({filter, now, ground, onChange, onOpen}) {
@@ -30,10 +30,10 @@ export function FilterBar({filter, now, ground, onChange, onOpen}) {
           on
           ground={ground}
           label={wordDay(filter.day, now)}
-          onPress={() => onChange(toggleDay(filter, filter.day))}
+          onPress={() => onChange({...filter, day: null})}
         />
       )}
-      <DayChips {...{filter, onChange, ground}} />
+      <ChoiceChips name="day" {...{filter, onChange, ground}} />
     </ScrollView>
   );
 }

@@ -1,16 +1,14 @@
-import {CATEGORIES, TIME_BANDS} from '@local-plans/core/choices';
 import {NO_FILTER} from '@local-plans/core/planFilter';
 import {shiftDay} from '@local-plans/core/time';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
-import {CategoryChip} from '../../components/CategoryChip';
 import {Chip} from '../../components/Chip';
 import {ChipGroup} from '../../components/ChipGroup';
 import {DayPicker} from '../../components/DayPicker';
 import {Sheet} from '../../components/Sheet';
 import {deviceClock} from '../../services/time';
-import {DayChips} from './DayChips';
-import {countChoices, isChosenDate, toggleChoice} from './filterChoices';
+import {ChoiceChips} from './ChoiceChips';
+import {countChoices, isChosenDate} from './filterChoices';
 
 /** Each choice takes effect at once, and the button counts what it leaves. */
 export function FilterSheet({visible, filter, found, onChange, onClose}) {
@@ -18,10 +16,6 @@ export function FilterSheet({visible, filter, found, onChange, onClose}) {
   const today = deviceClock.dayOf(found.now);
   const hasDate = isChosenDate(filter.day);
   const setDay = day => onChange({...filter, day});
-  const choice = (name, value) => ({
-    on: filter[name].includes(value),
-    onPress: () => onChange(toggleChoice(filter, name, value)),
-  });
 
   const count = found.plans.length;
   const outcome = (found.isCut && 'showMore') || (count ? 'show' : 'none');
@@ -48,12 +42,10 @@ export function FilterSheet({visible, filter, found, onChange, onClose}) {
         />
       }>
       <ChipGroup label={t('map.filters.category')}>
-        {CATEGORIES.map(category => (
-          <CategoryChip key={category} category={category} {...choice('categories', category)} />
-        ))}
+        <ChoiceChips name="categories" filter={filter} onChange={onChange} />
       </ChipGroup>
       <ChipGroup label={t('map.filters.day')}>
-        <DayChips filter={filter} onChange={onChange} />
+        <ChoiceChips name="day" filter={filter} onChange={onChange} />
         <Chip
           icon="calendar-outline"
           label={t('map.filters.pickDate')}
@@ -65,9 +57,7 @@ export function FilterSheet({visible, filter, found, onChange, onClose}) {
         <DayPicker label={t('map.filters.date')} value={filter.day} min={today} onChange={setDay} />
       )}
       <ChipGroup label={t('map.filters.band')}>
-        {TIME_BANDS.map(band => (
-          <Chip key={band} label={t(`map.filters.bands.${band}`)} {...choice('bands', band)} />
-        ))}
+        <ChoiceChips name="bands" filter={filter} onChange={onChange} />
       </ChipGroup>
     </Sheet>
   );

@@ -6,7 +6,6 @@ import {StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 import {MapCanvas} from '../../components/map/MapCanvas';
-import {RoundButton} from '../../components/RoundButton';
 import {useBottomSpace} from '../../hooks/useBottomSpace';
 import {selectUser} from '../../store/session';
 import {colors, sizes, space} from '../../theme';
@@ -18,6 +17,7 @@ import {frameNearest} from './framing';
 import {FreshnessNote} from './FreshnessNote';
 import {LocationBanner} from './LocationBanner';
 import {MapDock} from './MapDock';
+import {MapTools} from './MapTools';
 import {PlanList} from './PlanList';
 import {useCamera} from './useCamera';
 import {useDeviceLocation} from './useDeviceLocation';
@@ -26,7 +26,7 @@ import {useLocate} from './useLocate';
 import {useMapPlans} from './useMapPlans';
 import {usePins} from './usePins';
 
-export function PlanMap({navigation}) {
+export function PlanMap() {
   const {t} = useTranslation();
   const {top} = useSafeAreaInsets();
   const inset = {top: top + space.ms + sizes.touch, bottom: useBottomSpace()};
@@ -67,22 +67,7 @@ export function PlanMap({navigation}) {
       onShowNearest={showNearest}
     />
   );
-  const toggle = (
-    <RoundButton
-      kind="floating"
-      icon={isList ? 'map-outline' : 'list-outline'}
-      label={t(isList ? 'map.showMap' : 'map.showList')}
-      onPress={() => setList(!isList)}
-    />
-  );
-  const create = (
-    <RoundButton
-      kind="solid"
-      icon="add"
-      label={t('map.create')}
-      onPress={() => navigation.navigate('PlanForm', {})}
-    />
-  );
+  const tools = <MapTools isList={isList} onList={setList} onLocate={locate} />;
 
   return (
     <View style={styles.screen}>
@@ -96,31 +81,13 @@ export function PlanMap({navigation}) {
           onOpen={() => setFiltering(true)}
         />
         {isList ? (
-          <PlanList
-            found={found}
-            empty={empty}
-            tools={
-              <>
-                {create}
-                {toggle}
-              </>
-            }
-          />
+          <PlanList found={found} empty={empty} tools={tools} />
         ) : (
           <View style={styles.row}>
             <View style={styles.notes}>
               <FreshnessNote found={found} />
             </View>
-            <View style={styles.tools}>
-              {toggle}
-              <RoundButton
-                kind="floating"
-                icon="locate-outline"
-                label={t('map.locate')}
-                onPress={locate}
-              />
-              {create}
-            </View>
+            {tools}
           </View>
         )}
       </View>
@@ -168,5 +135,4 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   notes: {flex: 1, gap: space.sm, pointerEvents: 'box-none'},
-  tools: {gap: space.sm},
 });

@@ -1,15 +1,22 @@
-export const QUICK_DAYS = ['today', 'tomorrow', 'week'];
+import {CATEGORIES, TIME_BANDS} from '@local-plans/core/choices';
 
-export const isChosenDate = day => Boolean(day) && !QUICK_DAYS.includes(day);
+export const CHOICES = {
+  categories: CATEGORIES,
+  day: ['today', 'tomorrow', 'week'],
+  bands: TIME_BANDS,
+};
+
+export const isChosenDate = day => Boolean(day) && !CHOICES.day.includes(day);
 
 export const countChoices = ({categories, day, bands}) =>
   categories.length + bands.length + (day ? 1 : 0);
 
-/** Choosing the day that is on turns it off. */
-export const toggleDay = (filter, day) => ({...filter, day: filter.day === day ? null : day});
+export const isOn = (filter, name, choice) => [filter[name]].flat().includes(choice);
 
-/** `name` is `categories` or `bands`. */
+/** A filter has one day at most, and any number of categories and bands. */
 export function toggleChoice(filter, name, choice) {
+  const wasOn = isOn(filter, name, choice);
+  if (name === 'day') return {...filter, day: wasOn ? null : choice};
   const others = filter[name].filter(other => other !== choice);
-  return {...filter, [name]: filter[name].includes(choice) ? others : [...others, choice]};
+  return {...filter, [name]: wasOn ? others : [...others, choice]};
 }

@@ -1,6 +1,6 @@
 import Supercluster from 'supercluster';
 import {worldSize} from '../../components/map/geometry';
-import {sizes} from '../../theme';
+import {sizes, space} from '../../theme';
 
 const WORLD = [-180, -90, 180, 90];
 
@@ -13,7 +13,7 @@ export function groupPlans(plans, zoom) {
     minZoom: zoom,
     maxZoom: zoom,
     extent: worldSize(0),
-    radius: sizes.touch + 4,
+    radius: sizes.touch + space.ms,
   }).load(
     plans.map(({lat, lng}, place) => ({properties: {place}, geometry: {coordinates: [lng, lat]}})),
   );

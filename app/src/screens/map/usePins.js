@@ -5,15 +5,31 @@ import {wordMoment} from '../../utils/wording';
 import {groupPlans} from './groupPlans';
 
 // Pins just outside the view are drawn too, so that a drag does not uncover an empty map.
-const BEYOND_VIEW = 0.3;
+const BEYOND_VIEW = 0.15;
 
-function pinOf(group, t, now) {
-  const {id, lat, lng, category, title, placeName, startsAt} = group[0];
-  const count = group.length;
-  if (count > 1)
-    return {id, lat, lng, count, label: t('map.countedPin', {count, place: placeName})};
-  const label = [title, t(`common.categories.${category}`), wordMoment(startsAt, now)].join(', ');
-  return {id, lat, lng, category, label};
+/** Words recur from pin to pin, and translating them anew is the dearest part of a redraw. */
+function remembering(word) {
+  const known = new Map();
+  return key => known.get(key) ?? known.set(key, word(key)).get(key);
+}
+
+function pinMaker(t, now) {
+  const wordCount = remembering(count => t('map.plans', {count}));
+  const wordCategory = remembering(category => t(`common.categories.${category}`));
+  const wordStart = remembering(startsAt => wordMoment(startsAt, now));
+
+  return group => {
+    const {id, lat, lng, category, title, placeName, startsAt} = group[0];
+    const count = group.length;
+    if (count > 1) return {id, lat, lng, count, label: `${wordCount(count)}, ${placeName}`};
+    return {
+      id,
+      lat,
+      lng,
+      category,
+      label: `${title}, ${wordCategory(category)}, ${wordStart(startsAt)}`,
+    };
+  };
 }
 
 /**
@@ -30,12 +46,11 @@ export function usePins(plans, view, now) {
   const group = chosenId && groups.find(members => members.some(isChosen));
   if (chosenId && !group) choose(null);
 
+  const pinOf = useMemo(() => pinMaker(t, now), [t, now]);
   const inView = useMemo(() => {
     const bounds = view.bounds && widen(view.bounds, BEYOND_VIEW);
-    return groups
-      .filter(([first]) => bounds && isWithin(first, bounds))
-      .map(members => pinOf(members, t, now));
-  }, [groups, view.bounds, t, now]);
+    return groups.filter(([first]) => bounds && isWithin(first, bounds)).map(pinOf);
+  }, [groups, view.bounds, pinOf]);
 
   const pinId = group?.[0].id;
   const pins = useMemo(

@@ -1,9 +1,10 @@
-import L from 'leaflet';
+import {createOverlay} from './createOverlay';
 import {placeLabels} from './placeLabels';
 
-const PANE = 'names';
+// Pins are what the user waits for, so names make way for them in a later frame.
+const AFTER_PINS = 120;
 
-function markerFor({text, lat, lng, size, ink, isCity, offset: [across, down]}) {
+function faceOf({text, size, ink, isCity, offset: [across, down]}) {
   const face = document.createElement('div');
   face.className = `map-name${isCity ? ' city' : ''}`;
   face.dataset.name = text;
@@ -11,20 +12,21 @@ function markerFor({text, lat, lng, size, ink, isCity, offset: [across, down]}) 
   face.style.fontSize = `${size}px`;
   face.style.setProperty('--across', `${across}px`);
   face.style.setProperty('--down', `${down}px`);
-  const icon = L.divIcon({html: face, className: '', iconSize: [0, 0]});
-  return L.marker([lat, lng], {icon, pane: PANE, interactive: false, keyboard: false});
+  return face;
 }
 
 /** The names of cities and venues on the outline, placed again whenever the map or its pins change. */
 export function createLabels(map) {
-  map.createPane(PANE).setAttribute('aria-hidden', true);
+  const pane = map.createPane('names');
+  pane.setAttribute('aria-hidden', true);
+  const overlay = createOverlay(map, pane);
   let drawn = new Map();
   let isShown = false;
   let pins = [];
-  let frame;
+  let timer;
 
   function draw() {
-    const box = map.getBounds().pad(0.5);
+    const box = map.getBounds().pad(0.25);
     const bounds = [box.getWest(), box.getSouth(), box.getEast(), box.getNorth()];
     const labels = isShown ? placeLabels({bounds, zoom: map.getZoom()}, pins) : [];
 
@@ -32,15 +34,16 @@ export function createLabels(map) {
     drawn = new Map();
     for (const label of labels) {
       const key = `${label.id} ${label.offset}`;
-      drawn.set(key, before.get(key) ?? markerFor(label).addTo(map));
+      drawn.set(key, before.get(key) ?? faceOf(label));
+      if (!before.has(key)) overlay.put(drawn.get(key), label);
     }
-    before.forEach((marker, key) => drawn.has(key) || marker.remove());
+    before.forEach((face, key) => drawn.has(key) || overlay.remove(face));
   }
 
-  const stop = () => cancelAnimationFrame(frame);
+  const stop = () => clearTimeout(timer);
   function redraw() {
     stop();
-    frame = requestAnimationFrame(draw);
+    timer = setTimeout(draw, AFTER_PINS);
   }
   map.on('moveend', redraw);
 

@@ -1,65 +1,68 @@
-import L from 'leaflet';
 import Ionicons from 'react-native-vector-icons/Ionicons';
-import {categoryLooks, colors, sizes} from '../../../theme';
+import {categoryLooks, colors} from '../../../theme';
+import {createOverlay} from './createOverlay';
 
 const GLYPHS = Ionicons.getRawGlyphMap();
+const LOOKS = ['category', 'count', 'label', 'selected'];
 
 /** Everything is set as text or as an attribute, so nothing that a user typed is ever markup. */
 function dress(face, {category, count, label, selected}) {
   const {color = colors.primary, icon} = count ? {} : categoryLooks[category];
-  face.className = `map-pin${count ? ' counted' : ''}${selected ? ' selected' : ''}`;
-  face.style.setProperty('--ground', color);
-  face.dataset.mark = count || String.fromCodePoint(GLYPHS[icon]);
+  face.classList.toggle('counted', Boolean(count));
+  face.classList.toggle('selected', Boolean(selected));
+  face.style.backgroundColor = color;
+  face.firstChild.data = count || String.fromCodePoint(GLYPHS[icon]);
   face.setAttribute('aria-label', label ?? '');
   if (face.type) face.setAttribute('aria-expanded', Boolean(selected));
   else face.setAttribute('aria-hidden', !label);
 }
 
-const LOOKS = ['category', 'count', 'label', 'selected'];
-
-/** Keeps the map's markers equal to a list of pins. With `onPress` they are buttons. */
+/** Keeps the map's pins equal to a list. With `onPress` they are buttons. */
 export function createPins(map, {onPress, onFocus}) {
+  const overlay = createOverlay(map, map.getPane('markerPane'));
   const drawn = new Map();
 
-  function add(pin) {
+  function create() {
     const face = document.createElement(onPress ? 'button' : 'div');
-    const icon = L.divIcon({html: face, className: '', iconSize: [sizes.touch, sizes.touch]});
-    const marker = L.marker(pin, {
-      icon,
-      keyboard: false,
-      autoPanOnFocus: false,
-      interactive: Boolean(onPress),
-    });
-    const entry = {face, marker, pin: {lat: pin.lat, lng: pin.lng}};
+    face.className = 'map-pin';
+    face.append('');
+    const entry = {face, pin: {}};
     if (onPress) {
-      marker.on('click', () => onPress(entry.pin));
+      face.addEventListener('click', event => {
+        event.stopPropagation();
+        // A drag that began on the pin ends with a click on it.
+        if (!event.detail || !map.dragging.moved()) onPress(entry.pin);
+      });
       face.addEventListener('focus', () => face.matches(':focus-visible') && onFocus(entry.pin));
     } else {
       face.setAttribute('role', 'img');
     }
-    drawn.set(pin.id, entry);
-    marker.addTo(map);
     return entry;
   }
 
   function update(entry, pin) {
-    const {face, marker, pin: before} = entry;
+    const {face, pin: before} = entry;
     entry.pin = pin;
-    if (pin.lat !== before.lat || pin.lng !== before.lng) marker.setLatLng(pin);
-    if (Boolean(pin.selected) !== Boolean(before.selected))
-      marker.setZIndexOffset(pin.selected ? 1000 : 0);
     if (LOOKS.some(key => pin[key] !== before[key])) dress(face, pin);
+    if (pin.lat !== before.lat || pin.lng !== before.lng) overlay.put(face, pin);
   }
 
   return {
     set(pins) {
       const wanted = new Set(pins.map(pin => pin.id));
-      for (const [id, {marker}] of drawn) {
+      // Redressing a pin that has gone costs less than making a new one.
+      const spare = [];
+      for (const [id, entry] of drawn) {
         if (wanted.has(id)) continue;
-        marker.remove();
         drawn.delete(id);
+        if (entry.face === document.activeElement) overlay.remove(entry.face);
+        else spare.push(entry);
       }
-      for (const pin of pins) update(drawn.get(pin.id) ?? add(pin), pin);
+      for (const pin of pins) {
+        if (!drawn.has(pin.id)) drawn.set(pin.id, spare.pop() ?? create());
+        update(drawn.get(pin.id), pin);
+      }
+      spare.forEach(({face}) => overlay.remove(face));
     },
   };
 }

@@ -9,45 +9,51 @@
 
 .map .leaflet-names-pane {
   z-index: 450;
+  pointer-events: none;
 }
 
+.map-spot {
+  position: absolute;
+  top: 0;
+  left: 0;
+}
+
+/* One element a pin: a redraw costs by the element. */
 .map-pin {
-  display: grid;
-  place-items: center;
-  width: 100%;
-  height: 100%;
+  width: 44px;
+  height: 44px;
+  margin: -22px;
   padding: 0;
-  border: 0;
-  border-radius: 50%;
-  background: none;
-  cursor: inherit;
-  transition: transform 120ms;
-}
-
-.map-pin::before {
-  content: attr(data-mark);
-  display: grid;
-  place-items: center;
-  width: 32px;
-  height: 32px;
+  box-sizing: border-box;
   border: 3px solid var(--white);
   border-radius: 50%;
-  background: var(--ground);
+  appearance: none;
   box-shadow: var(--shadow);
   color: var(--white);
-  font: 19px/1 Ionicons;
+  font: 21px/38px Ionicons;
+  text-align: center;
+  cursor: pointer;
+  contain: size layout style;
 }
 
-.map-pin.counted::before {
-  font: 15px/1 var(--bold);
-}
-
-.map-pin:active {
-  transform: scale(0.92);
+.map-pin.counted {
+  font-family: var(--bold);
+  font-size: 16px;
 }
 
 .map-pin.selected {
-  transform: scale(1.36);
+  z-index: 1;
+  width: 56px;
+  height: 56px;
+  margin: -28px;
+}
+
+.map-pin.selected:not(.counted) {
+  font-size: 28px;
+}
+
+.map-pin:active {
+  opacity: 0.8;
 }
 
 .map-pin:focus-visible {
@@ -88,10 +94,4 @@
   white-space: pre;
   -webkit-text-stroke: 3px var(--halo);
   paint-order: stroke;
-}
-
-@media (prefers-reduced-motion: reduce) {
-  .map-pin {
-    transition: none;
-  }
 }

@@ -5,7 +5,7 @@ import {isWithin, project} from '../geometry';
 
 const VENUE_ZOOM = 12;
 const LINE_LETTERS = 15;
-const PIN_REACH = 20;
+const PIN_REACH = 22;
 const DOT_REACH = 4;
 const GAP = 3;
 

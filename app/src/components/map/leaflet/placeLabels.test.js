@@ -21,7 +21,7 @@ test('no label touches another, or a pin', () => {
 
   fc.assert(
     fc.property(fc.integer({min: 3, max: 18}), pins, (zoom, spots) => {
-      const taken = spots.map(spot => ({...project(spot, zoom), width: 38, height: 38}));
+      const taken = spots.map(spot => ({...project(spot, zoom), width: 44, height: 44}));
       for (const {offset, width, height, ...label} of placeLabels(viewAt(zoom), spots)) {
         const {x, y} = project(label, zoom);
         const box = {x: x + offset[0], y: y + offset[1], width, height};
