@@ -18,6 +18,7 @@ import {serviceRoutes} from './http/serviceRoutes.js';
 import {validateWithCore} from './http/validation.js';
 import {joinOtherServers} from './live/joinOtherServers.js';
 import {serveSockets} from './live/sockets.js';
+import {moderationRoutes} from './moderation/routes.js';
 import {noticeRoutes} from './notices/routes.js';
 import {placeRoutes} from './places/routes.js';
 import {linkRoutes} from './plans/linkRoutes.js';
@@ -36,6 +37,7 @@ const ROUTES = [
   noticeRoutes,
   chatRoutes,
   blockRoutes,
+  moderationRoutes,
   // one line a feature
 ];
 

@@ -34,6 +34,8 @@ export async function claimAccount(tx, {email, passwordHash, language}) {
   return {user, created: user.id === id};
 }
 
+export const isCentralModerator = ({settings}, {email}) => settings.moderatorEmails.includes(email);
+
 /** What users see of themselves. Everyone else gets `personOf`. */
 export const accountOf = (ctx, user) => ({
   id: user.id,
@@ -48,5 +50,5 @@ export const accountOf = (ctx, user) => ({
   createdAt: toIso(user.createdAt),
   hasProfile: user.displayName !== null,
   hasPassword: user.passwordHash !== null,
-  isModerator: ctx.settings.moderatorEmails.includes(user.email),
+  isModerator: isCentralModerator(ctx, user),
 });

@@ -1,7 +1,7 @@
 import {Refusal} from '#core/refusals';
 import {toIso} from '#core/time';
 import {personOf} from '../accounts/person.js';
-import {findUser} from '../accounts/users.js';
+import {lockUser} from '../accounts/users.js';
 import {ascending, descending, readPage} from '../db/paging.js';
 
 const NEWEST_FIRST = [descending('blocks.createdAt', 'number'), ascending('blockedId', 'string')];
@@ -20,16 +20,17 @@ export function listBlocks(ctx, user, page) {
   }));
 }
 
-export async function addBlock(ctx, user, blockedId) {
-  if (blockedId === user.id) throw new Refusal('forbidden');
-  const blocked = await findUser(ctx, {id: blockedId});
-  if (!blocked?.displayName) throw new Refusal('not_found');
-  await ctx.db
-    .insertInto('blocks')
-    .values({blockerId: user.id, blockedId, createdAt: ctx.now()})
-    .onConflict(conflict => conflict.doNothing())
-    .execute();
-}
+export const addBlock = (ctx, user, blockedId) =>
+  ctx.transact(async tx => {
+    if (blockedId === user.id) throw new Refusal('forbidden');
+    const blocked = await lockUser(tx, {id: blockedId});
+    if (!blocked?.displayName) throw new Refusal('not_found');
+    await tx.db
+      .insertInto('blocks')
+      .values({blockerId: user.id, blockedId, createdAt: tx.now()})
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
+  });
 
 export const liftBlock = (ctx, user, blockedId) =>
   ctx.db
