@@ -1,0 +1,23 @@
+import {stageCommunity, WITH_STAFF} from '../../server/testing/safety.js';
+import {startWorld} from '../support/world.js';
+
+/** `stageCommunity` in a browser's world, with ways to open its chat and its queue. */
+export async function startScene(t) {
+  const scene = await stageCommunity(await startWorld(t, WITH_STAFF), {name: 'Fútbol Martes'});
+  const opening = path => (user, options) => scene.phone({user, path, ...options});
+  return {
+    ...scene,
+    openChat: opening(`/app/plans/${scene.plan.id}/chat`),
+    openQueue: opening(`/app/moderation/${scene.community.id}`),
+  };
+}
+
+/** The button in the open dialog, where the screen behind has one of the same name. */
+export const inDialog = (page, name) =>
+  page.getByRole('dialog').getByRole('button', {name, exact: true});
+
+export const person = (page, name) =>
+  page.getByRole('button', {name: new RegExp(`^${name}(?!:)`)}).first();
+
+export const longPress = (page, text) =>
+  page.getByRole('button', {name: `: ${text}, `}).click({delay: 700});
