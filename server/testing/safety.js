@@ -1,5 +1,4 @@
-import assert from 'node:assert/strict';
-import {randomUUID} from 'node:crypto';
+import {enterChat} from './chat.js';
 import {makeCommunity, makePlan, makeUsers} from './fixtures.js';
 
 export const STAFF_EMAIL = 'staff@example.com';
@@ -31,14 +30,7 @@ export async function stageCommunity(server, fields) {
 }
 
 /** Sends a chat message, and gives it as stored. */
-export async function say(user, plan, text) {
-  const socket = await user.connect();
-  const draft = {planId: plan.id, clientId: randomUUID(), text};
-  const ack = await socket.emitWithAck('message:send', draft);
-  socket.close();
-  assert.ok(ack.ok, JSON.stringify(ack));
-  return ack.message;
-}
+export const say = async (user, plan, text) => (await enterChat(user, plan)).say(text);
 
 export const complaint = (targetType, {id}, fields) => ({
   targetType,
