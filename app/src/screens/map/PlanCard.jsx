@@ -57,6 +57,6 @@ const styles = StyleSheet.create({
   name: {flexShrink: 1},
   actions: {flexDirection: 'row', gap: space.sm},
   action: {flexGrow: 1, minWidth: 96, minHeight: sizes.control, paddingHorizontal: space.sm},
-  join: {flexShrink: 1},
+  join: {flexShrink: 1, minWidth: '49%'},
   close: {position: 'absolute', top: space.xs, right: space.xs},
 });

@@ -2,7 +2,7 @@ import {NO_FILTER} from '@local-plans/core/planFilter';
 import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StatusBar, StyleSheet, View} from 'react-native';
+import {StatusBar, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 import {MapCanvas} from '../../components/map/MapCanvas';
@@ -26,10 +26,13 @@ import {useLocate} from './useLocate';
 import {useMapPlans} from './useMapPlans';
 import {usePins} from './usePins';
 
+const ROOM_FOR_TWO_NOTES = 720;
+
 export function PlanMap() {
   const {t} = useTranslation();
   const {top} = useSafeAreaInsets();
   const inset = {top: top + space.ms + sizes.touch, bottom: useBottomSpace()};
+  const isShort = useWindowDimensions().height < ROOM_FOR_TWO_NOTES;
   const isFocused = useIsFocused();
   const [filter, setFilter] = useState(NO_FILTER);
   const [isFiltering, setFiltering] = useState(false);
@@ -109,7 +112,9 @@ export function PlanMap() {
       {!isList && (
         <MapDock selection={selection} camera={camera}>
           {empty}
-          {hasBanner && <LocationBanner city={home.name} onRetry={goToDevice} onClose={dismiss} />}
+          {hasBanner && !(empty && isShort) && (
+            <LocationBanner city={home.name} onRetry={goToDevice} onClose={dismiss} />
+          )}
         </MapDock>
       )}
 
