@@ -49,6 +49,11 @@ body {
   display: flex;
 }
 
+/* A field of several lines grows with its text, as on phones. */
+textarea {
+  field-sizing: content;
+}
+
 noscript {
   color: #fff;
   font-family: Inter-Regular, sans-serif;

@@ -1,4 +1,5 @@
 import {useLiveUpdates} from '../hooks/useLiveUpdates';
+import {Chat} from '../screens/chat/Chat';
 import {Blocked} from '../screens/moderation/Blocked';
 import {Moderation} from '../screens/moderation/Moderation';
 import {SafetyHost} from '../screens/moderation/SafetyHost';
@@ -20,6 +21,9 @@ export function MemberStack() {
         <Stack.Screen name="Devices" component={Devices} />
         <Stack.Screen name="EditProfile" component={EditProfile} />
         <Stack.Screen name="Password" component={Password} />
+        <Stack.Screen name="Chat">
+          {({route: {params}}) => <Chat key={params.planId} planId={params.planId} />}
+        </Stack.Screen>
         <Stack.Screen name="Blocked" component={Blocked} />
         <Stack.Screen name="Moderation" component={Moderation} />
       </Stack.Navigator>

@@ -44,6 +44,7 @@ export const LINKING = {
       Password: 'app/profile/password',
       Devices: 'app/profile/devices',
       DeleteAccount: 'app/profile/delete',
+      Chat: 'app/plans/:planId/chat',
       Blocked: 'app/blocked',
       Moderation: 'app/moderation/:communityId?',
     },

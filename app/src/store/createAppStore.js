@@ -9,6 +9,7 @@ import {keepOfflineReplies, offlineCacheTransform} from './offlineCache';
 import {spreadPlanAnswers} from './planCopies';
 import {registrationSlice} from './registration';
 import {accountChanged, sessionSlice} from './session';
+import {unsentSlice} from './unsent';
 
 /** Raise this, and add a `migrate`, whenever what is stored changes shape. */
 const STORAGE_VERSION = 1;
@@ -20,6 +21,7 @@ const combined = combineSlices(
   noticesSlice,
   registrationSlice,
   sessionSlice,
+  unsentSlice,
   // one line a slice
 );
 
@@ -43,16 +45,17 @@ const persistence = {
 };
 
 export function createAppStore() {
+  let persistor;
+  const thunk = {extraArgument: {writeToDevice: () => persistor.flush()}};
   const store = configureStore({
     reducer: persistReducer(persistence, rootReducer),
     middleware: defaults =>
-      defaults({serializableCheck: false, immutableCheck: false}).concat(
+      defaults({thunk, serializableCheck: false, immutableCheck: false}).concat(
         keepOfflineReplies,
         spreadPlanAnswers,
         serverApi.middleware,
       ),
   });
-  let persistor;
   const restored = new Promise(resolve => (persistor = persistStore(store, null, resolve)));
   return {store, persistor, restored};
 }

@@ -1,6 +1,7 @@
 // One file an area, each with `en` and `es`. A counted message is `key_one` and a plain `key`, which
 // stands for every other number, Spanish's "many" included.
 export * as auth from './auth';
+export * as chat from './chat';
 export * as common from './common';
 export * as communities from './communities';
 export * as fields from './fields';

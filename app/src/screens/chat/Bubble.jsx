@@ -1,0 +1,73 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Tap} from '../../components/Tap';
+import {Text} from '../../components/Text';
+import {deviceClock} from '../../services/time';
+import {colors, radius, sizes, space} from '../../theme';
+import {wordName} from '../../utils/wording';
+
+const TAIL = 5;
+
+/** A message or a draft. A plain press opens its options too, for keyboards and screen readers. */
+export function Bubble({message, isMine, onOptions}) {
+  const {t} = useTranslation();
+  const {status, failure, removedByModerator, createdAt} = message;
+  const isStored = status === 'visible';
+  const isDeleted = status === 'deleted';
+  const isNavy = isMine && isStored;
+
+  const name = isMine ? t('chat.you') : wordName(message.author);
+  const absence = t(removedByModerator ? 'common.removedByModerator' : 'chat.deleted');
+  const time = status || failure ? deviceClock.timeOf(Date.parse(createdAt)) : t('chat.sending');
+  const style = [
+    styles.bubble,
+    isMine ? styles.mine : styles.theirs,
+    isNavy && styles.navy,
+    isDeleted && styles.deleted,
+    failure && styles.failed,
+  ];
+
+  const content = (
+    <View style={styles.words}>
+      <Text color={(isNavy && 'white') || (isDeleted ? 'muted' : 'text')} style={styles.text}>
+        {isDeleted ? absence : message.text}
+      </Text>
+      <Text variant="tiny" color={isNavy ? 'mutedOnNavy' : 'muted'} style={styles.time}>
+        {time}
+      </Text>
+    </View>
+  );
+
+  if (!isStored) return <View style={style}>{content}</View>;
+  return (
+    <Tap
+      aria-label={`${name}: ${message.text}, ${time}`}
+      accessibilityHint={t('chat.optionsHint')}
+      onPress={onOptions}
+      onLongPress={onOptions}
+      style={style}>
+      {content}
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    maxWidth: '80%',
+    minHeight: sizes.touch,
+    justifyContent: 'center',
+    paddingHorizontal: 14,
+    paddingVertical: space.sm,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radius.xl,
+  },
+  mine: {borderBottomRightRadius: TAIL, backgroundColor: colors.tint},
+  theirs: {borderTopLeftRadius: TAIL, backgroundColor: colors.white},
+  navy: {borderColor: colors.primary, backgroundColor: colors.primary},
+  deleted: {borderStyle: 'dashed', borderColor: colors.outline, backgroundColor: colors.clear},
+  failed: {borderColor: colors.error, backgroundColor: colors.errorTint},
+  words: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: space.sm},
+  text: {maxWidth: '100%'},
+  time: {marginLeft: 'auto'},
+});

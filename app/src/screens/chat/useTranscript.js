@@ -1,0 +1,26 @@
+import {useEffect, useEffectEvent, useMemo, useReducer, useRef} from 'react';
+import {isDenial} from '../../store/api';
+import {useChatHistoryInfiniteQuery} from '../../store/chatApi';
+import {followChat} from './followChat';
+import {mergeHistory, withChanges} from './transcript';
+
+/** A plan's messages, oldest first and kept live. `history` is the query behind them. */
+export function useTranscript(planId) {
+  const history = useChatHistoryInfiniteQuery(planId);
+  const [heard, addChanges] = useReducer(withChanges, new Map());
+  const follower = useRef(null);
+
+  const pages = isDenial(history.error) ? undefined : history.currentData?.pages;
+  const isLoaded = Boolean(pages);
+  const follow = useEffectEvent(() =>
+    followChat(planId, pages[0].revision, {onChanges: addChanges, onDenied: history.refetch}),
+  );
+  useEffect(() => {
+    if (!isLoaded) return;
+    follower.current = follow();
+    return follower.current.stop;
+  }, [isLoaded]);
+
+  const messages = useMemo(() => (pages ? mergeHistory(pages, heard) : []), [pages, heard]);
+  return {history, messages, addChanges, catchUp: () => follower.current.catchUp()};
+}

@@ -1,0 +1,115 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {MINUTE, SECOND} from '#core/time';
+import {endSessions} from '../../server/src/accounts/sessions.js';
+import {eventually} from '../../server/testing/eventually.js';
+import {bubble, startChat, topToBottom, write} from './scene.js';
+
+const FAILED = "Not sent · You're offline";
+
+/** Opens the chat, and waits until the server has the page's socket in its room. */
+async function openLive({world, plan, open}, user) {
+  const page = await open(user);
+  await page.field('Message').waitFor();
+  const socket = await eventually(() =>
+    [...world.ctx.live.sockets.sockets.values()].find(
+      ({data, rooms}) => data.user.id === user.id && rooms.has(`chat:${plan.id}`),
+    ),
+  );
+  return {page, socket};
+}
+
+const retryOf = page => page.text(FAILED).locator('..').getByRole('button', {name: 'Retry'});
+
+test('check 12: a message sent offline is marked failed, and Retry delivers it', async t => {
+  const scene = await startChat(t);
+  const {page} = await openLive(scene, scene.caro);
+  await page.context().setOffline(true);
+  await write(page, 'Llego en 10');
+  await page.see(FAILED);
+  await page.see("You're offline");
+
+  await page.context().setOffline(false);
+  await scene.asBeto.say('¿Venís?');
+  await page.see('¿Venís?');
+  assert.deepEqual(await scene.stored(), ['¿Venís?']);
+
+  await retryOf(page).click();
+  await page.gone(FAILED);
+  await scene.asBeto.socket.hears('message:new', ({text}) => text === 'Llego en 10');
+  assert.deepEqual(await scene.stored(), ['¿Venís?', 'Llego en 10']);
+});
+
+test('failed messages survive a restart, unsent, until they are retried or discarded', async t => {
+  const scene = await startChat(t);
+  const {page} = await openLive(scene, scene.caro);
+  await page.cutOff();
+  await write(page, 'Uno');
+  await write(page, 'Dos');
+  await eventually(async () => (await page.text(FAILED).count()) === 2);
+  await page.reload();
+  await page.see('Uno');
+
+  await page.reconnect();
+  await scene.asBeto.say('Hola');
+  await page.see('Hola');
+  await page.button('Discard').first().click();
+  await page.gone('Dos');
+  await retryOf(page).click();
+  await bubble(page, 'Uno').waitFor();
+  assert.deepEqual(await scene.stored(), ['Hola', 'Uno']);
+});
+
+test('a retry after a lost acknowledgement makes one message, and retyping a second', async t => {
+  const scene = await startChat(t);
+  const {page, socket} = await openLive(scene, scene.caro);
+  await page.route(/\/messages/, route => route.abort());
+  socket.conn.write = () => {};
+  await write(page, 'Voy');
+  await scene.asBeto.socket.hears('message:new');
+  await page.clock.fastForward(10 * SECOND);
+  await page.see(FAILED);
+
+  delete socket.conn.write;
+  await retryOf(page).click();
+  await bubble(page, 'Voy').waitFor();
+  assert.deepEqual(await scene.stored(), ['Voy']);
+
+  await write(page, 'Voy');
+  await bubble(page, 'Voy').nth(1).waitFor();
+  assert.deepEqual(await scene.stored(), ['Voy', 'Voy']);
+  assert.equal(await page.text('Voy').count(), 2);
+});
+
+test('a reconnected chat shows what it missed, and hears what comes next', async t => {
+  const scene = await startChat(t);
+  const {beto, caro, asBeto} = scene;
+  const m1 = await asBeto.say('m1');
+  const {page} = await openLive(scene, caro);
+  await page.see('m1');
+
+  await page.cutOff();
+  await asBeto.say('m2');
+  await beto.delete(`/messages/${m1.id}`);
+  await page.reconnect();
+  await page.see('m2');
+  await asBeto.say('m3');
+  await page.text('m3').waitFor({timeout: 20 * SECOND});
+  const shown = await topToBottom(page, /^(m\d|Message deleted)$/);
+  assert.deepEqual(shown, ['Message deleted', 'm2', 'm3']);
+});
+
+test('an expired token is renewed unnoticed, and an ended session signs out', async t => {
+  const scene = await startChat(t);
+  const {world, caro} = scene;
+  const {page} = await openLive(scene, caro);
+  world.clock.advance(16 * MINUTE);
+  await write(page, 'Sigo acá');
+  await bubble(page, 'Sigo acá').waitFor();
+  assert.deepEqual(await scene.stored(), ['Sigo acá']);
+
+  await page.field('Message').fill('A medio escribir');
+  await endSessions(world.ctx, caro.id);
+  await page.see('Sign in again to continue.');
+  await page.gone('Sigo acá');
+});
