@@ -11,7 +11,9 @@ export function Placeholders({count = 4, height = 84}) {
   const [opacity] = useState(() => new Animated.Value(1));
 
   useEffect(() => {
-    const fade = toValue => Animated.timing(opacity, {toValue, duration: 700, useNativeDriver});
+    // As an interaction, the endless pulse would keep lists from drawing more rows.
+    const fade = toValue =>
+      Animated.timing(opacity, {toValue, duration: 700, useNativeDriver, isInteraction: false});
     const pulse = Animated.loop(Animated.sequence([fade(0.4), fade(1)]));
     pulse.start();
     return pulse.stop;
