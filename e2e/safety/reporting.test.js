@@ -1,0 +1,46 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {queueOf, report, say} from '../../server/testing/safety.js';
+import {inspect} from '../support/inspect.js';
+import {inDialog, longPress, startScene} from './scene.js';
+
+test('check 11: a reported message that the admin removes reads "Removed by moderator"', async t => {
+  const {ana, beto, owner, plan, openChat, openQueue} = await startScene(t);
+  await say(beto, plan, 'Cheap followers');
+  const member = await openChat(ana);
+  await longPress(member, 'Cheap followers');
+  await member.button('Report').click();
+  await member.button('Spam').click();
+  await member.field('Note').fill('Third time today');
+  await inspect(member, 'safety-report-en');
+  await member.button('Submit report').click();
+  await member.see('Report sent. Thank you.');
+
+  const admin = await openQueue(owner);
+  await admin.see('Note: Third time today');
+  await admin.button('Remove content').click();
+  await inDialog(admin, 'Remove content').click();
+  await admin.see('No open reports');
+
+  await member.see('Removed by moderator');
+  await member.gone('Cheap followers');
+});
+
+test('a report that was not taken says why, and keeps its form', async t => {
+  const {ana, beto, owner, community, plan, openChat} = await startScene(t);
+  const message = await say(beto, plan, 'Hola');
+  const page = await openChat(ana, {language: 'es', width: 320});
+  await longPress(page, 'Hola');
+  await page.button('Reportar').click();
+  await page.button('Enviar reporte').click();
+  await page.see('Elegí un motivo.');
+
+  await page.button('Acoso').click();
+  await page.field('Nota').fill('No para');
+  await inspect(page, 'safety-report-es');
+  await report(ana, 'message', message);
+  await page.button('Enviar reporte').click();
+  await page.see('Ya reportaste esto.');
+  assert.equal(await page.field('Nota').inputValue(), 'No para');
+  assert.equal((await queueOf(owner, community)).length, 1);
+});
