@@ -42,7 +42,7 @@ test('check 1: a newcomer signs up, picks one interest, and lands on Discover', 
   await page.button('Save and discover').click();
 
   assert.equal(await page.getByRole('searchbox').inputValue(), '');
-  assert.equal(new URL(page.url()).pathname, '/app/discover');
+  await page.waitForURL('**/app/discover');
   const [{email, interests, homeCity}] = await rowsOf(world, 'users');
   assert.deepEqual([email, interests, homeCity], ['ana@gmail.com', '["sports"]', 'Luque']);
 });
