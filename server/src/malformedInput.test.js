@@ -63,7 +63,9 @@ test('no request to any route gives a server error', async t => {
   );
   // Those that destroy go last, so that the others meet records that are still there.
   const harmOf = ({method, path}) =>
-    path.includes('signout') ? 2 : Number(method === 'delete' || /cancel|members\//.test(path));
+    path.includes('signout')
+      ? 2
+      : Number(method === 'delete' || /cancel|resolve|members\//.test(path));
   routes.sort((a, b) => harmOf(a) - harmOf(b));
 
   const statuses = [];

@@ -14,6 +14,7 @@ export const BUDGETS = {
   communities: [20, HOUR],
   plans: [60, HOUR],
   posts: [60, HOUR],
+  reports: [30, HOUR],
   uploads: [40, 10 * MINUTE],
   slugs: [60, MINUTE],
   handshakes: [60, MINUTE],

@@ -13,6 +13,8 @@ export async function makeEveryRecord(server) {
   const posts = `/communities/${community.id}/posts`;
   const post = await beto.post(posts, {text: 'Fotos', imageUrls: [imageUrl]});
   const message = await (await enterChat(beto, plan)).say('¿Quién lleva la pelota?');
+  await caro.post('/reports', {targetType: 'post', targetId: post.id, reason: 'spam'});
+  const [report] = (await ana.get(`/reports?communityId=${community.id}`)).items;
   await caro.put(`/me/blocks/${beto.id}`);
-  return {ana, beto, caro, community, plan, post, message, coverUrl, imageUrl};
+  return {ana, beto, caro, community, plan, post, message, report, coverUrl, imageUrl};
 }

@@ -9,6 +9,7 @@ export const ROUTE_BUDGETS = {
   'POST /communities': 'communities',
   'POST /communities/:id/posts': 'posts',
   'POST /plans': 'plans',
+  'POST /reports': 'reports',
   'GET /plans/by-slug/:slug': 'slugs',
   'GET /p/:slug': 'previews',
 };
