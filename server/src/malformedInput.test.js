@@ -126,3 +126,10 @@ test('every socket event is acknowledged without a server error, whatever it hol
   }
   assert.ok((await ana.get('/health')).ok);
 });
+
+test('a cursor with numbers past any that a list gives out is only an empty page', async t => {
+  const {ana, plan} = await startFilled(t);
+  const keys = [Number.MAX_SAFE_INTEGER, Number.MAX_SAFE_INTEGER, 'z'];
+  const cursor = Buffer.from(JSON.stringify(keys)).toString('base64url');
+  assert.deepEqual((await ana.get(`/plans/${plan.id}/attendees?cursor=${cursor}`)).items, []);
+});

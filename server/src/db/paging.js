@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import {Refusal} from '#core/refusals';
 import {isStorable} from '#core/text';
 
@@ -10,10 +11,13 @@ const FITS = {
 export const ascending = (column, type) => ({column, type, direction: 'asc', beyond: '>'});
 export const descending = (column, type) => ({column, type, direction: 'desc', beyond: '<'});
 
+// PostgreSQL would read the number as its column's type, which can be too narrow for it.
+const widened = value => (typeof value === 'number' ? sql`cast(${value} as bigint)` : value);
+
 function readCursor(cursor, keys) {
   try {
     const values = JSON.parse(Buffer.from(cursor, 'base64url'));
-    if (keys.every(({type}, index) => FITS[type](values[index]))) return values;
+    if (keys.every(({type}, index) => FITS[type](values[index]))) return values.map(widened);
   } catch {
     // Refused below, like a cursor from another list.
   }
