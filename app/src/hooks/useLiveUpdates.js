@@ -12,6 +12,7 @@ const STALE_AFTER = {
   // Whatever happened while the socket was away is unknown.
   ready: () => TAGS,
   'plan:changed': ({planId}) => ['Plans', {type: 'Plan', id: planId}],
+  'posts:changed': ({communityId}) => [{type: 'Posts', id: communityId}],
   'membership:changed': () => ['Communities', 'Community', 'Members', 'Posts', 'Plans', 'Plan'],
 };
 

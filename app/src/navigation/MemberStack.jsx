@@ -1,5 +1,10 @@
 import {useLiveUpdates} from '../hooks/useLiveUpdates';
 import {Chat} from '../screens/chat/Chat';
+import {CalendarKeeper} from '../screens/calendar/CalendarKeeper';
+import {Community} from '../screens/communities/Community';
+import {CommunityForm} from '../screens/communities/CommunityForm';
+import {Composer} from '../screens/communities/Composer';
+import {Members} from '../screens/communities/Members';
 import {Blocked} from '../screens/moderation/Blocked';
 import {Moderation} from '../screens/moderation/Moderation';
 import {SafetyHost} from '../screens/moderation/SafetyHost';
@@ -15,6 +20,7 @@ export function MemberStack() {
 
   return (
     <SafetyHost>
+      <CalendarKeeper />
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={HomeTabs} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccount} />
@@ -24,6 +30,10 @@ export function MemberStack() {
         <Stack.Screen name="Chat">
           {({route: {params}}) => <Chat key={params.planId} planId={params.planId} />}
         </Stack.Screen>
+        <Stack.Screen name="Community" component={Community} />
+        <Stack.Screen name="CommunityForm" component={CommunityForm} />
+        <Stack.Screen name="Members" component={Members} />
+        <Stack.Screen name="Composer" component={Composer} />
         <Stack.Screen name="Blocked" component={Blocked} />
         <Stack.Screen name="Moderation" component={Moderation} />
       </Stack.Navigator>

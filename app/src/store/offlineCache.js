@@ -6,6 +6,7 @@ const KEPT = new Set([
   'config',
   'plan',
   'myCommunities',
+  'calendar',
   'mapPlans',
   // one line an endpoint
 ]);

@@ -2,6 +2,7 @@
 // stands for every other number, Spanish's "many" included.
 export * as auth from './auth';
 export * as chat from './chat';
+export * as calendar from './calendar';
 export * as common from './common';
 export * as communities from './communities';
 export * as fields from './fields';
@@ -9,5 +10,6 @@ export * as notices from './notices';
 export * as plans from './plans';
 export * as map from './map';
 export * as profile from './profile';
+export * as posts from './posts';
 export * as refusals from './refusals';
 export * as safety from './safety';

@@ -1,0 +1,53 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Tap} from '../../components/Tap';
+import {Text} from '../../components/Text';
+import {colors, radius, sizes} from '../../theme';
+import {wordDate} from '../../utils/wording';
+
+const MOST_DOTS = 3;
+
+/** `count` is the number of the day's plans, and is absent while that is unknown. */
+export function DayCell({day, count, isToday, isChosen, onPress}) {
+  const {t} = useTranslation();
+  const label = [
+    wordDate(day, t('calendar.dayPattern')),
+    isToday && t('calendar.today'),
+    count !== undefined && t('calendar.planCount', {count}),
+  ];
+
+  return (
+    <Tap
+      aria-label={label.filter(Boolean).join(', ')}
+      on={isChosen}
+      onPress={onPress}
+      style={[styles.cell, isToday && styles.today, isChosen && styles.chosen]}>
+      <Text
+        variant={isToday || isChosen ? 'link' : 'body'}
+        color={isChosen ? 'white' : 'text'}
+        maxFontSizeMultiplier={1.4}>
+        {Number(day.slice(-2))}
+      </Text>
+      <View style={styles.dots}>
+        {Array.from({length: Math.min(count ?? 0, MOST_DOTS)}, (_, index) => (
+          <View key={index} testID="dot" style={[styles.dot, isChosen && styles.dotOnNavy]} />
+        ))}
+      </View>
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    flex: 1,
+    minHeight: sizes.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+  },
+  today: {backgroundColor: colors.tint},
+  chosen: {backgroundColor: colors.primary},
+  dots: {height: 6, flexDirection: 'row', gap: 2},
+  dot: {width: 6, borderRadius: radius.round, backgroundColor: colors.info},
+  dotOnNavy: {backgroundColor: colors.accent},
+});

@@ -1,0 +1,69 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Card} from '../../components/Card';
+import {RoundButton} from '../../components/RoundButton';
+import {Text} from '../../components/Text';
+import {space} from '../../theme';
+import {monthOf, nextMonth, previousMonth, weeksOf} from '../../utils/months';
+import {wordDate} from '../../utils/wording';
+import {DayCell} from './DayCell';
+
+export function MonthGrid({calendar: {today, day: chosen, plansByDay, choose, openMonth}}) {
+  const {t} = useTranslation();
+  const month = monthOf(chosen);
+  const weeks = weeksOf(month);
+
+  const cellOf = day =>
+    monthOf(day) === month ? (
+      <DayCell
+        key={day}
+        day={day}
+        count={plansByDay && (plansByDay[day]?.length ?? 0)}
+        isToday={day === today}
+        isChosen={day === chosen}
+        onPress={() => choose(day)}
+      />
+    ) : (
+      <View key={day} style={styles.fill} />
+    );
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <RoundButton
+          kind="plain"
+          icon="chevron-back"
+          label={t('calendar.previous')}
+          onPress={() => openMonth(previousMonth(month))}
+        />
+        <Text role="heading" aria-live="polite" variant="strong" align="center" style={styles.fill}>
+          {wordDate(chosen, 'LLLL y')}
+        </Text>
+        <RoundButton
+          kind="plain"
+          icon="chevron-forward"
+          label={t('calendar.next')}
+          onPress={() => openMonth(nextMonth(month))}
+        />
+      </View>
+      <View aria-hidden style={styles.row}>
+        {weeks[0].map(day => (
+          <Text key={day} variant="tiny" color="muted" align="center" style={styles.fill}>
+            {wordDate(day, 'EEEEEE')}
+          </Text>
+        ))}
+      </View>
+      {weeks.map(week => (
+        <View key={week[0]} style={styles.row}>
+          {week.map(cellOf)}
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: space.xs, paddingHorizontal: space.xs, paddingVertical: space.sm},
+  row: {flexDirection: 'row', alignItems: 'center'},
+  fill: {flex: 1},
+});

@@ -1,0 +1,23 @@
+import {pagedList, serverApi} from './api';
+
+const feedOf = communityId => `/communities/${communityId}/posts`;
+
+export const {usePostsInfiniteQuery, useCreatePostMutation, useDeletePostMutation} =
+  serverApi.injectEndpoints({
+    endpoints: build => ({
+      posts: build.infiniteQuery(
+        pagedList(
+          communityId => ({url: feedOf(communityId)}),
+          (result, error, id) => [{type: 'Posts', id}],
+        ),
+      ),
+      createPost: build.mutation({
+        query: ({communityId, ...data}) => ({method: 'POST', url: feedOf(communityId), data}),
+        invalidatesTags: ['Posts'],
+      }),
+      deletePost: build.mutation({
+        query: id => ({method: 'DELETE', url: `/posts/${id}`}),
+        invalidatesTags: ['Posts'],
+      }),
+    }),
+  });

@@ -1,0 +1,34 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {makeCommunity, makePlan} from '../../server/testing/fixtures.js';
+import {inspect} from '../support/inspect.js';
+import {startWorld} from '../support/world.js';
+
+async function openCalendarWith(t, ...plans) {
+  const world = await startWorld(t);
+  const ana = await world.signUp('Ana');
+  const community = await makeCommunity(ana);
+  for (const plan of plans) await makePlan(ana, community, plan);
+  return world.phone({user: ana, path: '/app/calendar'});
+}
+
+test('check 8: tomorrow has a dot, and its list shows the plan', async t => {
+  const page = await openCalendarWith(t, {title: 'Fútbol 5'});
+  await page.see('No plans yet');
+  const tomorrow = page.button('Wednesday 16 June, 1 plan');
+  await tomorrow.click();
+  assert.equal(await tomorrow.getByTestId('dot').count(), 1);
+  await page.see('Fútbol 5');
+  await inspect(page, 'calendar-en');
+});
+
+test('a plan past midnight marks both days, and one that ends at midnight only its own', async t => {
+  const page = await openCalendarWith(
+    t,
+    {startsAt: '2027-06-18T22:00:00-03:00', endsAt: '2027-06-19T02:00:00-03:00'},
+    {startsAt: '2027-06-18T21:00:00-03:00', endsAt: '2027-06-19T00:00:00-03:00'},
+  );
+  await page.button('Friday 18 June, 2 plans').waitFor();
+  await page.button('Saturday 19 June, 1 plan').waitFor();
+  await page.button('Sunday 20 June, no plans').waitFor();
+});
