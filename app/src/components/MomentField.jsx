@@ -5,7 +5,7 @@ import {Platform, StyleSheet, View} from 'react-native';
 import {deviceClock, now} from '../services/time';
 import {colors} from '../theme';
 import {FieldFrame} from './FieldFrame';
-import {MomentFace} from './MomentFace';
+import {PickerFace} from './PickerFace';
 import {Tap} from './Tap';
 
 // The system's picker runs in UTC, so that the phone's zone data never shifts what was picked.
@@ -60,7 +60,7 @@ export function MomentField({mode, icon, value, wording, min, disabled, onChange
           onPress={() =>
             DateTimePickerAndroid.open({...picker, is24Hour: true, firstDayOfWeek: MONDAY})
           }>
-          <MomentFace icon={icon} wording={wording} isWrong={Boolean(frame.error)} />
+          <PickerFace icon={icon} wording={wording} isWrong={Boolean(frame.error)} />
         </Tap>
       )}
     </FieldFrame>

@@ -2,7 +2,7 @@ import {useId, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, radius, space, typography} from '../theme';
 import {FieldFrame} from './FieldFrame';
-import {MomentFace} from './MomentFace';
+import {PickerFace} from './PickerFace';
 
 // A year passes through 0002, 0020 and 0202 as it is typed.
 const COMPLETE = /^([1-9]\d{3}-\d\d-\d\d|\d\d:\d\d)$/;
@@ -30,7 +30,7 @@ export function MomentField({mode, icon, value, wording, min, disabled, onChange
   return (
     <FieldFrame {...frame} errorId={errorId}>
       <View style={disabled && styles.disabled}>
-        <MomentFace icon={icon} wording={wording} isWrong={Boolean(frame.error)} />
+        <PickerFace icon={icon} wording={wording} isWrong={Boolean(frame.error)} />
         <input
           type={mode}
           aria-label={frame.label}

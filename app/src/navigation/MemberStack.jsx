@@ -1,6 +1,7 @@
 import {useLiveUpdates} from '../hooks/useLiveUpdates';
-import {Chat} from '../screens/chat/Chat';
+import {useNotices} from '../hooks/useNotices';
 import {CalendarKeeper} from '../screens/calendar/CalendarKeeper';
+import {Chat} from '../screens/chat/Chat';
 import {Community} from '../screens/communities/Community';
 import {CommunityForm} from '../screens/communities/CommunityForm';
 import {Composer} from '../screens/communities/Composer';
@@ -8,6 +9,9 @@ import {Members} from '../screens/communities/Members';
 import {Blocked} from '../screens/moderation/Blocked';
 import {Moderation} from '../screens/moderation/Moderation';
 import {SafetyHost} from '../screens/moderation/SafetyHost';
+import {Attendees} from '../screens/plans/Attendees';
+import {PlanDetail} from '../screens/plans/PlanDetail';
+import {PlanForm} from '../screens/plans/form/PlanForm';
 import {DeleteAccount} from '../screens/profile/DeleteAccount';
 import {Devices} from '../screens/profile/Devices';
 import {EditProfile} from '../screens/profile/EditProfile';
@@ -17,6 +21,7 @@ import {Stack, STACK_OPTIONS} from './Stack';
 
 export function MemberStack() {
   useLiveUpdates();
+  useNotices();
 
   return (
     <SafetyHost>
@@ -34,6 +39,9 @@ export function MemberStack() {
         <Stack.Screen name="CommunityForm" component={CommunityForm} />
         <Stack.Screen name="Members" component={Members} />
         <Stack.Screen name="Composer" component={Composer} />
+        <Stack.Screen name="Plan" component={PlanDetail} />
+        <Stack.Screen name="PlanForm" component={PlanForm} />
+        <Stack.Screen name="Attendees" component={Attendees} />
         <Stack.Screen name="Blocked" component={Blocked} />
         <Stack.Screen name="Moderation" component={Moderation} />
       </Stack.Navigator>

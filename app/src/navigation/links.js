@@ -1,11 +1,20 @@
+import {findFocusedRoute, getPathFromState} from '@react-navigation/native';
 import {linkOrigin} from '../services/settings';
 
 /** The slug of a share link, or undefined for any other address. */
 export const slugIn = url => /^\w+:\/\/[^/]+\/p\/([^/?#]+)/.exec(url ?? '')?.[1];
 
+/** A plan is at the link that opened it, and its share sheet is no part of its address. */
+function addressOf(state, config) {
+  const {name, params} = findFocusedRoute(state);
+  if (name !== 'Plan') return getPathFromState(state, config);
+  return params.slug ? `/p/${params.slug}` : `/app/plans/${params.id}`;
+}
+
 const linkingOf = config => ({
   prefixes: [linkOrigin],
   config,
+  getPathFromState: addressOf,
   // The link that launched the app is kept in the store, where it survives registration.
   getInitialURL: () => null,
 });
@@ -49,6 +58,9 @@ export const LINKING = {
       CommunityForm: 'app/community-form/:id?',
       Members: 'app/communities/:id/members',
       Composer: 'app/communities/:communityId/write',
+      Plan: {path: 'app/plans/:id', alias: ['p/:slug']},
+      Attendees: 'app/plans/:id/people',
+      PlanForm: 'app/plan-form',
       Blocked: 'app/blocked',
       Moderation: 'app/moderation/:communityId?',
     },

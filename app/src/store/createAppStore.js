@@ -8,6 +8,7 @@ import {noticesSlice} from './notices';
 import {keepOfflineReplies, offlineCacheTransform} from './offlineCache';
 import {spreadPlanAnswers} from './planCopies';
 import {registrationSlice} from './registration';
+import {planHabitsSlice} from './planHabits';
 import {accountChanged, sessionSlice} from './session';
 import {unsentSlice} from './unsent';
 
@@ -20,6 +21,7 @@ const combined = combineSlices(
   launchSlice,
   noticesSlice,
   registrationSlice,
+  planHabitsSlice,
   sessionSlice,
   unsentSlice,
   // one line a slice

@@ -3,11 +3,13 @@ import {REFUSALS} from '@local-plans/core/refusals';
 export const en = {
   ...Object.fromEntries(Object.entries(REFUSALS).map(([code, [, message]]) => [code, message])),
   offline: "You're offline",
+  share_unavailable: "Sharing couldn't be opened.",
   photos_unavailable: "Your photos couldn't be opened. Check the app's permissions.",
 };
 
 export const es = {
   offline: 'Estás sin conexión',
+  share_unavailable: 'No se pudo abrir el menú para compartir.',
   photos_unavailable: 'No se pudieron abrir tus fotos. Revisá los permisos de la app.',
 
   invalid_input: 'Revisá los campos marcados.',

@@ -3,12 +3,16 @@ import {colors, radius, sizes, space} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
-/** A picked day or time in the app's own words, boxed like a field. */
-export function MomentFace({icon, wording, isWrong}) {
+/** What was picked, or with `isEmpty` a prompt to pick, boxed like a field. */
+export function PickerFace({icon, iconColor = 'muted', wording, isEmpty, isWrong}) {
   return (
     <View aria-hidden style={[styles.box, isWrong && styles.wrong]}>
-      <Icon name={icon} size={18} color="muted" />
-      <Text variant="input" numberOfLines={1} style={styles.wording}>
+      <Icon name={icon} size={18} color={iconColor} />
+      <Text
+        variant="input"
+        color={isEmpty ? 'muted' : 'text'}
+        numberOfLines={1}
+        style={styles.wording}>
         {wording}
       </Text>
     </View>

@@ -1,0 +1,41 @@
+import {useTranslation} from 'react-i18next';
+import {toast} from '../services/toasts';
+import {Button} from './Button';
+import {Field} from './Field';
+import {Sheet} from './Sheet';
+import {Text} from './Text';
+
+export function ShareSheet({visible, link, onClose}) {
+  const {t} = useTranslation();
+
+  async function copy() {
+    try {
+      await navigator.clipboard.writeText(link.url);
+      onClose();
+      toast('success', t('share.copied'));
+    } catch {
+      // A browser may refuse, and has no clipboard at all without https.
+      toast('error', t('share.notCopied'));
+    }
+  }
+
+  async function send() {
+    try {
+      await navigator.share(link);
+      onClose();
+    } catch ({name}) {
+      if (name !== 'AbortError') toast('error', t('refusals.share_unavailable'));
+    }
+  }
+
+  return (
+    <Sheet visible={visible} title={t('share.title')} onClose={onClose}>
+      <Text color="muted">{link.text}</Text>
+      <Field label={t('share.link')} value={link.url} readOnly selectTextOnFocus />
+      <Button icon="copy-outline" label={t('share.copy')} onPress={copy} />
+      {navigator.share && (
+        <Button kind="outline" icon="share-social-outline" label={t('share.send')} onPress={send} />
+      )}
+    </Sheet>
+  );
+}

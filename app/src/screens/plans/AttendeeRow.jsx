@@ -1,0 +1,99 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Avatar} from '../../components/Avatar';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {useConfirm} from '../../components/ConfirmHost';
+import {Tap} from '../../components/Tap';
+import {Text} from '../../components/Text';
+import {toast} from '../../services/toasts';
+import {useAllowAttendeeMutation, useRemoveAttendeeMutation} from '../../store/plansApi';
+import {sizes, space} from '../../theme';
+import {useSafety} from '../moderation/SafetyHost';
+import {wordPosition} from './standing';
+
+export function AttendeeRow({
+  planId,
+  attendee: {user, state, position},
+  isOrganizer,
+  isMe,
+  canManage,
+}) {
+  const {t} = useTranslation();
+  const confirm = useConfirm();
+  const {openPerson} = useSafety();
+  const [removeAttendee, removal] = useRemoveAttendeeMutation();
+  const [allowAttendee, allowance] = useAllowAttendeeMutation();
+  const name = user.displayName;
+  const target = {id: planId, userId: user.id};
+
+  async function remove() {
+    const isSure = await confirm({
+      title: t('plans.people.removeTitle', {name}),
+      message: t('plans.people.removeMessage'),
+      action: t('plans.people.remove'),
+      destructive: true,
+    });
+    if (isSure) removeAttendee(target);
+  }
+
+  async function allow() {
+    const {data} = await allowAttendee(target);
+    if (data) toast('success', t('plans.people.allowed', {name}));
+  }
+
+  const [deed, look] =
+    state === 'removed'
+      ? ['allow', {onPress: allow, busy: allowance.isLoading}]
+      : ['remove', {onPress: remove, busy: removal.isLoading, color: 'error'}];
+  const notes = [
+    isMe && t('plans.people.you'),
+    isOrganizer && t('plans.people.organizer'),
+    position && wordPosition(position),
+  ].filter(Boolean);
+  const Person = isMe ? View : Tap;
+
+  return (
+    <Card style={styles.row}>
+      <Person style={styles.person} {...(!isMe && {onPress: () => openPerson(user)})}>
+        <Avatar person={user} />
+        <View style={styles.words}>
+          <Text variant="link" numberOfLines={2}>
+            {name}
+          </Text>
+          {notes.length > 0 && (
+            <Text variant="caption" color="muted">
+              {notes.join(' · ')}
+            </Text>
+          )}
+        </View>
+      </Person>
+      {canManage && !isOrganizer && (
+        <Button
+          kind="text"
+          small
+          label={t(`plans.people.${deed}`)}
+          aria-label={t(`plans.people.${deed}Name`, {name})}
+          {...look}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 10,
+    paddingHorizontal: space.ms,
+  },
+  person: {
+    flex: 1,
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.ms,
+  },
+  words: {flex: 1},
+});

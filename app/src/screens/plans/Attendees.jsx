@@ -1,0 +1,63 @@
+import {isPlanOver} from '@local-plans/core/planRules';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import {Header} from '../../components/Header';
+import {Outcome} from '../../components/Outcome';
+import {Page} from '../../components/Page';
+import {PagedList} from '../../components/PagedList';
+import {Text} from '../../components/Text';
+import {useNow} from '../../hooks/useNow';
+import {useAttendeesInfiniteQuery} from '../../store/plansApi';
+import {selectUser} from '../../store/session';
+import {space} from '../../theme';
+import {AttendeeRow} from './AttendeeRow';
+import {wordTitle} from './standing';
+import {useKnownPlan} from './useKnownPlan';
+
+/** Who is going and waiting. The organizer also sees whom they removed. */
+export function Attendees({route}) {
+  const {id} = route.params;
+  const {t} = useTranslation();
+  const now = useNow();
+  const user = useSelector(selectUser);
+  const plan = useKnownPlan({id}).currentData;
+  const query = useAttendeesInfiniteQuery(id);
+  const everyone = query.currentData?.pages.flatMap(page => page.items);
+  const canManage = Boolean(plan) && plan.organizerId === user?.id && !isPlanOver(plan, now);
+
+  const drawRow = ({item, index}) => (
+    <>
+      {everyone[index - 1]?.state !== item.state && (
+        <Text role="heading" variant="strong" style={styles.section}>
+          {t(`plans.people.${item.state}`)}
+        </Text>
+      )}
+      <AttendeeRow
+        planId={id}
+        attendee={item}
+        isOrganizer={item.user.id === plan?.organizerId}
+        isMe={item.user.id === user?.id}
+        canManage={canManage}
+      />
+    </>
+  );
+
+  return (
+    <Page>
+      <Header title={t('plans.people.title')} subtitle={plan && wordTitle(plan)} />
+      <PagedList
+        query={query}
+        keyExtractor={attendee => attendee.user.id}
+        renderItem={drawRow}
+        empty={<Outcome icon="people-outline" title={t('plans.people.nobody')} />}
+        contentStyle={styles.list}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {gap: space.sm},
+  section: {marginVertical: space.sm, paddingLeft: space.xs},
+});

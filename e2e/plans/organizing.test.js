@@ -1,0 +1,72 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {inspect} from '../support/inspect.js';
+import {chooseFromMenu, dialogButton, startClub, stored} from './support.js';
+
+test('the organizer removes someone, who may join again once allowed', async t => {
+  const {oscar, ana, bruno, celia, publish, open} = await startClub(t);
+  const plan = await publish({capacity: 2}, [ana, bruno, celia]);
+  const guest = await open(ana, plan);
+  await stored(guest, '"cursor":0');
+  const page = await open(oscar, plan);
+  await page.button('See who is going').click();
+  await page.see('2nd in line');
+
+  await page.button('Remove Ana López').click();
+  await Promise.all([
+    guest.see('Fútbol 5: You were removed from this plan.'),
+    dialogButton(page, 'Remove').click(),
+  ]);
+  await guest.see('Removed');
+  assert.equal(await guest.button(/^(Join|Leave)/).count(), 0);
+  await page.gone('2nd in line');
+  await inspect(page, 'plan-people-en');
+  await inspect(guest, 'plan-removed-en');
+
+  await page.button('Allow again: Ana López').click();
+  await page.see('Ana López can join again.');
+  await guest.button('Join waitlist').click();
+  await guest.see('Waitlisted · 2nd in line');
+  await guest.button('See who is going').click();
+  await guest.see('Celia Ortiz');
+  assert.equal(await guest.button(/^Remove/).count(), 0);
+  await guest.text('Bruno Giménez').click();
+  await guest.button(/^Block/).waitFor();
+});
+
+test('a change and a cancellation reach those who signed up', async t => {
+  const {oscar, ana, publish, open} = await startClub(t);
+  const plan = await publish({}, [ana]);
+  const guest = await open(ana, plan);
+  await stored(guest, '"cursor":0');
+  await oscar.put(`/plans/${plan.id}`, {placeName: 'Costanera', pricePyg: 30000});
+  await guest.see('Fútbol 5: New place and price.');
+  await guest.see('Gs. 30.000 per person');
+
+  const page = await open(oscar, plan);
+  await chooseFromMenu(page, 'Cancel plan');
+  await dialogButton(page, 'Keep plan').click();
+  await page.gone('Edit plan');
+  assert.equal((await oscar.get(`/plans/${plan.id}`)).status, 'published');
+  await chooseFromMenu(page, 'Cancel plan');
+  await page.see('Cancel this plan?');
+  await Promise.all([
+    guest.see('Fútbol 5: This plan was cancelled.'),
+    dialogButton(page, 'Cancel plan').click(),
+  ]);
+  await page.see('Cancelled');
+  assert.equal(await page.button('More options').count(), 0);
+  await guest.see('Cancelled');
+  assert.equal(await guest.button('Leave').count(), 0);
+  await inspect(guest, 'plan-cancelled-en');
+});
+
+test('an ended plan offers only its chat', async t => {
+  const {world, ana, publish, open} = await startClub(t);
+  const plan = await publish({}, [ana]);
+  world.clock.set(plan.endsAt);
+  const page = await open(ana, plan);
+  await page.see('Ended');
+  await page.see('Open chat');
+  assert.equal(await page.button('Leave').count(), 0);
+});
