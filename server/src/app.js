@@ -8,6 +8,7 @@ import {chatRoutes} from './chat/routes.js';
 import {communityRoutes} from './communities/routes.js';
 import {limitWaits} from './db/outages.js';
 import {browserBuild} from './http/browserBuild.js';
+import {compressReplies} from './http/compressReplies.js';
 import {drainOnClose} from './http/drainOnClose.js';
 import {sendRefusal} from './http/errors.js';
 import {guardRoutes} from './http/guard.js';
@@ -51,6 +52,7 @@ async function api(app, {ctx}) {
     reply.header('date', new Date(ctx.now()).toUTCString()).headers(API_HEADERS);
   });
   guardRoutes(app, ctx);
+  await compressReplies(app);
   await describeRoutes(app, ctx.settings);
   for (const routes of ROUTES) await app.register(routes, {ctx});
 }

@@ -1,13 +1,26 @@
 import {PostgresDialect} from 'kysely';
 import pg from 'pg';
 import {CONNECT_PATIENCE} from './outages.js';
+import {statementNameOf} from './prepare.js';
+
+class Client extends pg.Client {
+  query(text, ...rest) {
+    const name = statementNameOf(text);
+    return super.query(name ? {name, text} : text, ...rest);
+  }
+}
 
 export function openPostgres(connectionString, log) {
   // Times and counts are bigint, which pg would hand over as strings.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
 
-  const pool = new pg.Pool({connectionString, types, connectionTimeoutMillis: CONNECT_PATIENCE});
+  const pool = new pg.Pool({
+    connectionString,
+    Client,
+    types,
+    connectionTimeoutMillis: CONNECT_PATIENCE,
+  });
   // A dropped connection with no listener would end the process.
   const report = error => log.warn(`A PostgreSQL connection was lost: ${error.message}`);
   pool.on('connect', client => client.on('error', report));

@@ -2,8 +2,19 @@ import {closeSync, mkdirSync, openSync} from 'node:fs';
 import {dirname} from 'node:path';
 import Database from 'better-sqlite3';
 import {CompiledQuery, SqliteAdapter, SqliteDialect} from 'kysely';
+import {statementNameOf} from './prepare.js';
 
 export const IN_MEMORY = ':memory:';
+
+class Connection extends Database {
+  #statements = new Map();
+
+  prepare(text) {
+    if (!statementNameOf(text)) return super.prepare(text);
+    if (!this.#statements.has(text)) this.#statements.set(text, super.prepare(text));
+    return this.#statements.get(text);
+  }
+}
 
 class Adapter extends SqliteAdapter {
   // So that a migration cut short leaves nothing behind.
@@ -30,7 +41,7 @@ export function openSqlite(file) {
     mkdirSync(dirname(file), {recursive: true, mode: 0o700});
     closeSync(openSync(file, 'a', 0o600));
   }
-  const database = new Database(file);
+  const database = new Connection(file);
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');

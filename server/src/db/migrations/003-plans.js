@@ -24,7 +24,8 @@ export default ({key}) => [
     "createdAt" bigint not null,
     unique ("organizerId", "clientId")
   )`,
-  `create index plans_by_community on plans ("communityId", "endsAt")`,
+  // With "startsAt" in it, the map reads no row that lies outside the days asked for.
+  `create index plans_by_community on plans ("communityId", "endsAt", "startsAt")`,
   // A plan numbers its joins, and "ticket" is that number: the order of the waitlist.
   `create table rsvps (
     "planId" ${key} not null references plans,
