@@ -58,7 +58,7 @@ test('older pages load on scrolling up, each message once', async t => {
   await page.mouse.move(200, 400);
   await eventually(async () => {
     await page.mouse.wheel(0, -600);
-    return page.text('Today').isVisible();
+    return page.text('m1').isVisible();
   });
   const shown = await topToBottom(page, /^m\d+$/);
   assert.deepEqual(
