@@ -30,8 +30,8 @@ test('a newcomer signs up, joins a community, taps a pin and is going', async t 
   assert.equal((await oscar.get(`/plans/${plan.id}`)).goingCount, 2);
 });
 
-test('a shared link waits through sign-up and a restart in setup, and then opens', async t => {
-  const {world, plan} = await startWithPlan(t);
+test('a shared link waits through sign-up and a restart in setup, and one tap then joins', async t => {
+  const {world, oscar, plan} = await startWithPlan(t);
   const page = await world.phone({path: `/p/${plan.shareSlug}`});
   await page.see('The plan that was shared with you opens once you sign in.');
   await startSignUp(page);
@@ -41,4 +41,7 @@ test('a shared link waits through sign-up and a restart in setup, and then opens
 
   await page.button('Save and see the plan').click();
   await page.see(plan.title);
+  await page.button('Join community and plan').click();
+  await page.see('Going');
+  assert.equal((await oscar.get(`/plans/${plan.id}`)).goingCount, 2);
 });

@@ -39,7 +39,6 @@ const ROUTES = [
   chatRoutes,
   blockRoutes,
   moderationRoutes,
-  // one line a feature
 ];
 
 export const SOCKET_EVENTS = {...chatEvents};

@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {toast} from '../services/toasts';
 import {Button} from './Button';
@@ -7,16 +8,23 @@ import {Text} from './Text';
 
 export function ShareSheet({visible, link, onClose}) {
   const {t} = useTranslation();
+  const wasCopied = useRef(false);
 
   async function copy() {
     try {
       await navigator.clipboard.writeText(link.url);
+      wasCopied.current = true;
       onClose();
-      toast('success', t('share.copied'));
     } catch {
       // A browser may refuse, and has no clipboard at all without https.
       toast('error', t('share.notCopied'));
     }
+  }
+
+  // A toast raised any sooner would leave with the sheet.
+  function confirmCopy() {
+    if (wasCopied.current) toast('success', t('share.copied'));
+    wasCopied.current = false;
   }
 
   async function send() {
@@ -29,7 +37,7 @@ export function ShareSheet({visible, link, onClose}) {
   }
 
   return (
-    <Sheet visible={visible} title={t('share.title')} onClose={onClose}>
+    <Sheet visible={visible} title={t('share.title')} onClose={onClose} onClosed={confirmCopy}>
       <Text color="muted">{link.text}</Text>
       <Field label={t('share.link')} value={link.url} readOnly selectTextOnFocus />
       <Button icon="copy-outline" label={t('share.copy')} onPress={copy} />

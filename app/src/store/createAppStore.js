@@ -24,7 +24,6 @@ const combined = combineSlices(
   planHabitsSlice,
   sessionSlice,
   unsentSlice,
-  // one line a slice
 );
 
 function rootReducer(state, action) {

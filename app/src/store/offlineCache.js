@@ -8,7 +8,6 @@ const KEPT = new Set([
   'myCommunities',
   'calendar',
   'mapPlans',
-  // one line an endpoint
 ]);
 
 // Android's AsyncStorage cannot read back an entry of over 2 MB.
