@@ -55,7 +55,7 @@ for (const [language, width, fields] of [
 
     const page = await open(celia, plan, {language, width});
     await page.see(words.full);
-    await page.locator('.leaflet-marker-icon').filter({visible: true}).first().waitFor();
+    await page.locator('.map-pin').filter({visible: true}).first().waitFor();
     await check(page, 'plan');
 
     const organizer = await open(oscar, plan, {language, width});
