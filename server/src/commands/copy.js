@@ -27,7 +27,11 @@ function assertSameRelease(sqlite) {
 
 async function assertEmpty(db) {
   for (const table of await recordTables(db)) {
-    const row = await db.selectFrom(table).select(sql`1`.as('one')).limit(1).executeTakeFirst();
+    const row = await db
+      .selectFrom(table)
+      .select(sql`1`.as('one'))
+      .limit(1)
+      .executeTakeFirst();
     if (row) throw new Error(`The PostgreSQL database is not empty: "${table}" has rows.`);
   }
 }
@@ -59,7 +63,9 @@ export async function run(databaseUrl) {
     await db.destroy();
   }
 
-  const keeping = secret ? 'keep SECRET as it is' : `set SECRET to the text in ${secretFileIn(dataDir)}`;
+  const keeping = secret
+    ? 'keep SECRET as it is'
+    : `set SECRET to the text in ${secretFileIn(dataDir)}`;
   console.log(`Now set DATABASE_URL to that address, and ${keeping}.`);
   console.log('With any other SECRET, everyone must sign in again.');
 }

@@ -10,7 +10,9 @@ function explain(error, {host, port}) {
     EADDRINUSE: `PORT ${port} is taken by another program. Stop that, or set another PORT.`,
     EACCES: `This user may not listen on PORT ${port}. Set one above 1023.`,
   };
-  return new OperatorError(reasons[error.code] ?? `HOST ${host} is not an address of this machine.`);
+  return new OperatorError(
+    reasons[error.code] ?? `HOST ${host} is not an address of this machine.`,
+  );
 }
 
 /** Listens until the process is told to stop. */

@@ -21,7 +21,8 @@ async function loadMigrations(engine) {
     const {default: statements} = await import(new URL(`${name}.js`, FOLDER));
     migrations[name] = {
       async up(db) {
-        for (const statement of statements({engine, ...TYPES[engine]})) await sql.raw(statement).execute(db);
+        for (const statement of statements({engine, ...TYPES[engine]}))
+          await sql.raw(statement).execute(db);
       },
     };
   }

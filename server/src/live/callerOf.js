@@ -6,4 +6,3 @@ export async function callerOf(ctx, socket) {
   if (!user.hasProfile) throw new Refusal('profile_required');
   return user;
 }
-

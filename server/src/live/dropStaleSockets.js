@@ -28,7 +28,11 @@ async function readTruth({db, now}, sockets) {
 
   const planIds = [...new Set(sockets.flatMap(({chats}) => chats))];
   const plans = planIds.length
-    ? await db.selectFrom('plans').select(['id', 'communityId']).where('id', 'in', planIds).execute()
+    ? await db
+        .selectFrom('plans')
+        .select(['id', 'communityId'])
+        .where('id', 'in', planIds)
+        .execute()
     : [];
   return {communitiesOf, homeOf: new Map(plans.map(({id, communityId}) => [id, communityId]))};
 }

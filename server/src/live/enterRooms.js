@@ -30,4 +30,3 @@ export async function enterRooms(ctx, socket) {
   socket.data.isReady = true;
   socket.emit('ready');
 }
-

@@ -13,7 +13,10 @@ export async function uploadRoutes(app, {ctx}) {
 
   app.post(
     '/uploads',
-    {config: BEFORE_PROFILE, schema: {summary: 'Upload an image', consumes: ['multipart/form-data']}},
+    {
+      config: BEFORE_PROFILE,
+      schema: {summary: 'Upload an image', consumes: ['multipart/form-data']},
+    },
     async request => {
       await assertQuotaLeft(ctx, request.user.id);
       const image = await receiveFile(request, reencode);
