@@ -3,7 +3,12 @@
 process.env.EXPO_PUBLIC_SERVER_URL = 'https://api.plans.test';
 process.env.EXPO_PUBLIC_LINK_DOMAIN = 'plans.test';
 
-jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+jest.mock('@notifee/react-native', () => {
+  const mock = require('@notifee/react-native/jest-mock');
+  // The library's mock says that every launch came from a notification, in a shape that it never has.
+  mock.default.getInitialNotification.mockResolvedValue(null);
+  return mock;
+});
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

@@ -27,6 +27,8 @@ async function serverTestsOnPostgres() {
   }
 }
 
+const browserBuild = {name: 'Browser build', run: () => runScript('scripts/build-web.js')};
+
 export const STAGES = {
   lint: [
     {name: 'ESLint', run: () => runScript('node_modules/eslint/bin/eslint.js', '--max-warnings=0')},
@@ -46,6 +48,8 @@ export const STAGES = {
     },
   ],
   hosting: [
+    // A server that lacks it warns, and these tests allow no warning.
+    browserBuild,
     {
       name: 'Faults and hosting',
       lacks: () => !findPostgres() && 'PostgreSQL',
@@ -55,7 +59,7 @@ export const STAGES = {
   app: [{name: 'App in Jest', run: runJest}],
   phones: [{name: 'Android and iOS', run: () => nodeTests('scripts/phones')}],
   e2e: [
-    {name: 'Browser build', run: () => runScript('scripts/build-web.js')},
+    browserBuild,
     {
       name: 'Browser flows',
       lacks: () => !findChromium() && 'Chromium',

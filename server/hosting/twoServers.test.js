@@ -98,7 +98,7 @@ test('two servers on one PostgreSQL', async t => {
   await t.test('a ban evicts on both, and so does signing out', async () => {
     const {caro, community, plan, sockets} = await caroInChat();
     // So many chat rooms that the eviction is too large for NOTIFY.
-    await Promise.all(times(200, () => makePlan(ana, community)));
+    for (let made = 0; made < 200; made++) await makePlan(ana, community);
     await ana.put(`/communities/${community.id}/members/${caro.id}`, {status: 'banned'});
     for (const socket of sockets) {
       await eventually(() => socket.disconnected || socket.heard('membership:changed').length);
