@@ -2,13 +2,7 @@ import {createTransform} from 'redux-persist';
 import {isDenial, serverApi} from './api';
 
 /** The endpoints whose replies are stored on the device. */
-const KEPT = new Set([
-  'config',
-  'plan',
-  'myCommunities',
-  'calendar',
-  'mapPlans',
-]);
+const KEPT = new Set(['config', 'plan', 'myCommunities', 'calendar', 'mapPlans']);
 
 // Android's AsyncStorage cannot read back an entry of over 2 MB.
 const MAX_CHARACTERS = 750_000;
