@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {eventually} from '../../server/testing/eventually.js';
 import {makeCommunity, makeUsers} from '../../server/testing/fixtures.js';
 import {plainImage} from '../../server/testing/images.js';
 import {inspect} from '../support/inspect.js';
@@ -19,6 +20,30 @@ test('check 2: a new community is in Discover with 1 member, and its creator is 
   await page.see('No posts yet');
   await page.see('Admin');
   await inspect(page, 'community-en');
+  await page.button('Back').click();
+  await page.see('Sports · 1 member');
+});
+
+test('Back waits for a save, so that a failure loses nothing and a success opens its result', async t => {
+  const world = await startWorld(t);
+  const page = await world.phone({user: await world.signUp('Ana'), path: '/app/discover'});
+  const saves = [];
+  await page.route('/communities', route =>
+    route.request().method() === 'POST' ? saves.push(route) : route.fallback(),
+  );
+  async function createAndGoBack() {
+    await create(page, 'Fútbol Martes');
+    const save = await eventually(() => saves.pop());
+    await page.button('Back').click();
+    return save;
+  }
+
+  await page.button('Create community').click();
+  await (await createAndGoBack()).abort();
+  await page.button('Keep editing').click();
+  await page.text("You're offline").click();
+  await (await createAndGoBack()).continue();
+  await page.see('No posts yet');
   await page.button('Back').click();
   await page.see('Sports · 1 member');
 });

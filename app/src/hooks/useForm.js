@@ -23,6 +23,7 @@ export function useForm({schema, initialValues, check, onSubmit}) {
   const inputs = useRef({});
   const isSending = useRef(false);
   const [refusal, setRefusal] = useState({fields: {}, values: {}});
+  const [isSaved, setSaved] = useState(false);
 
   const problemsIn = values => ({...check?.(values), ...validate(schema, values).fields});
 
@@ -38,6 +39,7 @@ export function useForm({schema, initialValues, check, onSubmit}) {
       const result = await onSubmit(validate(schema, values).value, values);
       const fields = result?.error?.fields ?? {};
       setRefusal({fields, values});
+      setSaved(!result?.error);
       focusFirst(fields);
     },
   });
@@ -56,6 +58,7 @@ export function useForm({schema, initialValues, check, onSubmit}) {
     errorOf,
     isDirty: formik.dirty,
     isSubmitting: formik.isSubmitting,
+    isSaved,
     set: (name, value) => setFieldValue(name, value),
     /** Changes several fields at once. */
     merge: changes => formik.setValues(current => ({...current, ...changes})),
