@@ -21,6 +21,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// React Native's own mock never reports a dismissal.
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./fakeModal'));
+
 // These ship no mock that can be imported.
 jest.mock('expo-image', () => ({Image: require('react-native').Image}));
 jest.mock('react-native-geolocation-service', () => ({

@@ -1,6 +1,5 @@
-import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {toast} from '../services/toasts';
+import {toast, toastRefusal} from '../services/toasts';
 import {Button} from './Button';
 import {Field} from './Field';
 import {Sheet} from './Sheet';
@@ -8,12 +7,11 @@ import {Text} from './Text';
 
 export function ShareSheet({visible, link, onClose}) {
   const {t} = useTranslation();
-  const wasCopied = useRef(false);
 
   async function copy() {
     try {
       await navigator.clipboard.writeText(link.url);
-      wasCopied.current = true;
+      toast('success', t('share.copied'));
       onClose();
     } catch {
       // A browser may refuse, and has no clipboard at all without https.
@@ -21,23 +19,17 @@ export function ShareSheet({visible, link, onClose}) {
     }
   }
 
-  // A toast raised any sooner would leave with the sheet.
-  function confirmCopy() {
-    if (wasCopied.current) toast('success', t('share.copied'));
-    wasCopied.current = false;
-  }
-
   async function send() {
     try {
       await navigator.share(link);
       onClose();
     } catch ({name}) {
-      if (name !== 'AbortError') toast('error', t('refusals.share_unavailable'));
+      if (name !== 'AbortError') toastRefusal({code: 'share_unavailable'});
     }
   }
 
   return (
-    <Sheet visible={visible} title={t('share.title')} onClose={onClose} onClosed={confirmCopy}>
+    <Sheet visible={visible} title={t('share.title')} onClose={onClose}>
       <Text color="muted">{link.text}</Text>
       <Field label={t('share.link')} value={link.url} readOnly selectTextOnFocus />
       <Button icon="copy-outline" label={t('share.copy')} onPress={copy} />

@@ -1,11 +1,14 @@
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, radius, sizes, space} from '../theme';
 import {RoundButton} from './RoundButton';
 import {Text} from './Text';
 import {ToastHost} from './ToastHost';
+
+// `onModalHide` comes while iOS still presents the sheet, and Android has no `onDismiss`.
+const CLOSED = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
 
 /**
  * A sheet from the bottom. `action` stands beside the title and `footer` below the scrolling part.
@@ -27,7 +30,7 @@ export function Sheet({visible, title, action, footer, onClose, onClosed, childr
       navigationBarTranslucent
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={onClosed}
+      {...{[CLOSED]: onClosed}}
       style={styles.modal}>
       <KeyboardAvoidingView behavior="padding" style={[styles.frame, {paddingTop: top + space.xl}]}>
         <View style={[styles.sheet, {paddingBottom: bottom + space.md}]}>
@@ -44,7 +47,6 @@ export function Sheet({visible, title, action, footer, onClose, onClosed, childr
           {footer && <View style={styles.content}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
-      {/* A toast raised as the sheet closes belongs to the screen below. */}
       {visible && <ToastHost />}
     </Modal>
   );

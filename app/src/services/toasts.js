@@ -5,9 +5,19 @@ import Toast from 'react-native-toast-message';
 
 export const TOAST_TIME = 3 * SECOND;
 
+let latest = null;
+
+/** Shows the last toast for what is left of its time, unless it was dismissed. */
+export function showLatestToast() {
+  const {until = 0, ...options} = latest ?? {};
+  const visibilityTime = until - Date.now();
+  if (visibilityTime > 0) Toast.show({...options, visibilityTime, onHide: () => (latest = null)});
+}
+
 /** `tone` is `success`, `error` or `info`. */
 export function toast(tone, text, onPress) {
-  Toast.show({type: 'notice', text1: text, onPress, props: {tone}});
+  latest = {text1: text, onPress, props: {tone}, until: Date.now() + TOAST_TIME};
+  showLatestToast();
   AccessibilityInfo.announceForAccessibility(text);
 }
 
