@@ -55,6 +55,16 @@ test('registration works by keyboard alone, in Spanish, 320 wide', async t => {
   await inspect(page, 'profile-es-320');
 });
 
+test('Retry fetches the signed-in screens again, and the page names its language', async t => {
+  const world = await startWorld(t);
+  const page = await world.phone({user: await world.signUp('Ana'), path: '/health'});
+  await page.route('**/signedInStacks-*', route => route.abort(), {times: 1});
+  await page.goto('/app/profile');
+  await page.button('Retry').click();
+  await page.button('Edit profile').waitFor();
+  assert.equal(await page.locator('html').getAttribute('lang'), 'en');
+});
+
 test('Welcome needs under 500 kB of script, with no map and no word list', async t => {
   const world = await startWorld(t);
   const page = await world.phone();

@@ -1,6 +1,7 @@
 import {t} from 'i18next';
 import {Component} from 'react';
 import {StyleSheet} from 'react-native';
+import {reloadPage} from '../services/page';
 import {colors} from '../theme';
 import {Outcome} from './Outcome';
 
@@ -10,6 +11,12 @@ export class CrashGuard extends Component {
 
   static getDerivedStateFromError = () => ({hasCrashed: true});
 
+  retry = () => {
+    // A part of the browser build that failed to download may be gone, if the server was updated.
+    reloadPage();
+    this.setState({hasCrashed: false});
+  };
+
   render() {
     if (!this.state.hasCrashed) return this.props.children;
     return (
@@ -17,7 +24,7 @@ export class CrashGuard extends Component {
         icon="warning-outline"
         title={t('common.crash.title')}
         hint={t('common.crash.message')}
-        action={{label: t('common.retry'), onPress: () => this.setState({hasCrashed: false})}}
+        action={{label: t('common.retry'), onPress: this.retry}}
         style={styles.page}
       />
     );

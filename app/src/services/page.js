@@ -1,0 +1,3 @@
+// The web page around the app, which a phone does not have.
+export const declareLanguage = () => {};
+export const reloadPage = () => {};
