@@ -71,6 +71,9 @@ export const shadows = {
   floating: '0 3px 12px rgba(30, 43, 79, 0.22)',
 };
 
+/** Takes the browser's focus ring off an element whose focus is shown some other way. */
+export const noFocusRing = {outlineWidth: 0, outlineStyle: 'solid'};
+
 // Android ignores `fontWeight` for bundled fonts, so each weight is a family.
 export const fonts = {
   regular: 'Inter-Regular',

@@ -1,5 +1,6 @@
-import {useId, useState} from 'react';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useFieldInput} from '../hooks/useFieldInput';
 import {colors, radius, space, typography} from '../theme';
 import {FieldFrame} from './FieldFrame';
 import {PickerFace} from './PickerFace';
@@ -14,7 +15,7 @@ const COMPLETE = /^([1-9]\d{3}-\d\d-\d\d|\d\d:\d\d)$/;
 export function MomentField({mode, icon, value, wording, min, disabled, onChange, ...frame}) {
   const [draft, setDraft] = useState(null);
   const [isTyping, setTyping] = useState(false);
-  const errorId = useId();
+  const {errorId, inputProps} = useFieldInput({...frame, onBlur: rest});
 
   function change({target}) {
     const isComplete = COMPLETE.test(target.value);
@@ -33,9 +34,7 @@ export function MomentField({mode, icon, value, wording, min, disabled, onChange
         <PickerFace icon={icon} wording={wording} isWrong={Boolean(frame.error)} />
         <input
           type={mode}
-          aria-label={frame.label}
-          aria-invalid={Boolean(frame.error)}
-          aria-describedby={frame.error ? errorId : undefined}
+          {...inputProps}
           value={draft ?? value ?? ''}
           min={min}
           max={mode === 'date' ? '9999-12-31' : undefined}
@@ -44,7 +43,6 @@ export function MomentField({mode, icon, value, wording, min, disabled, onChange
           onChange={change}
           onClick={({target}) => target.showPicker?.()}
           onKeyUp={() => setTyping(true)}
-          onBlur={rest}
           style={isTyping ? INPUT : UNSEEN_INPUT}
         />
       </View>

@@ -1,12 +1,13 @@
-import {StyleSheet, View} from 'react-native';
-import {colors, radius, sizes, space} from '../theme';
+import {StyleSheet} from 'react-native';
+import {space} from '../theme';
+import {FieldBox} from './FieldBox';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
 /** What was picked, or with `isEmpty` a prompt to pick, boxed like a field. */
 export function PickerFace({icon, iconColor = 'muted', wording, isEmpty, isWrong}) {
   return (
-    <View aria-hidden style={[styles.box, isWrong && styles.wrong]}>
+    <FieldBox aria-hidden isWrong={isWrong} style={styles.box}>
       <Icon name={icon} size={18} color={iconColor} />
       <Text
         variant="input"
@@ -15,22 +16,11 @@ export function PickerFace({icon, iconColor = 'muted', wording, isEmpty, isWrong
         style={styles.wording}>
         {wording}
       </Text>
-    </View>
+    </FieldBox>
   );
 }
 
 const styles = StyleSheet.create({
-  box: {
-    minHeight: sizes.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.ms,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: radius.field,
-    backgroundColor: colors.page,
-  },
-  wrong: {borderColor: colors.error},
+  box: {gap: space.sm, paddingHorizontal: space.ms},
   wording: {flexShrink: 1},
 });

@@ -1,7 +1,7 @@
 import {LIMITS} from '@local-plans/core/limits';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
-import {colors, radius, space, typography} from '../theme';
+import {colors, noFocusRing, radius, space, typography} from '../theme';
 import {Icon} from './Icon';
 import {RoundButton} from './RoundButton';
 
@@ -47,11 +47,10 @@ const styles = StyleSheet.create({
   },
   input: {
     ...typography.input,
+    ...noFocusRing,
     flex: 1,
     minWidth: 0,
     alignSelf: 'stretch',
     color: colors.white,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 });

@@ -53,9 +53,17 @@ export function useForm({schema, initialValues, check, onSubmit}) {
     return t([`fields.${code}`, 'fields.invalid'], {context: name, ...limits});
   }
 
+  async function submit() {
+    if (isSending.current) return;
+    isSending.current = true;
+    focusFirst(problemsIn(values));
+    await formik.submitForm().finally(() => (isSending.current = false));
+  }
+
   return {
     values,
     errorOf,
+    submit,
     isDirty: formik.dirty,
     isSubmitting: formik.isSubmitting,
     isSaved,
@@ -71,13 +79,6 @@ export function useForm({schema, initialValues, check, onSubmit}) {
       return value?.[name];
     },
 
-    async submit() {
-      if (isSending.current) return;
-      isSending.current = true;
-      focusFirst(problemsIn(values));
-      await formik.submitForm().finally(() => (isSending.current = false));
-    },
-
     /** The props of a `Field`. Its key moves to the field `next`, or else submits. */
     field(name, {next} = {}) {
       return {
@@ -90,7 +91,7 @@ export function useForm({schema, initialValues, check, onSubmit}) {
         // Passing through an empty field is not yet a mistake.
         onBlur: () => values[name] && setFieldTouched(name),
         enterKeyHint: next ? 'next' : 'done',
-        onSubmitEditing: () => (next ? inputs.current[next]?.focus() : this.submit()),
+        onSubmitEditing: () => (next ? inputs.current[next]?.focus() : submit()),
       };
     },
   };

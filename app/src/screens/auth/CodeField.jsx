@@ -1,10 +1,11 @@
 import {CODE_DIGITS} from '@local-plans/core/limits';
-import {useId, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
+import {FieldBox} from '../../components/FieldBox';
 import {FieldFrame} from '../../components/FieldFrame';
 import {Text} from '../../components/Text';
-import {colors, radius, space, typography} from '../../theme';
+import {useFieldInput} from '../../hooks/useFieldInput';
+import {colors, noFocusRing, space, typography} from '../../theme';
 
 /** A whole code pasted after some digits replaces them, and so does typing on past a full one. */
 function readCode(text, before) {
@@ -17,8 +18,7 @@ function readCode(text, before) {
 /** One real input, which pastes and autofills like any other, laid over six drawn boxes. */
 export function CodeField({value, error, onChangeText, ...input}) {
   const {t} = useTranslation();
-  const [isFocused, setFocused] = useState(false);
-  const errorId = useId();
+  const {isFocused, errorId, inputProps} = useFieldInput({label: t('auth.code.label'), error});
   const current = isFocused && Math.min(value.length, CODE_DIGITS - 1);
 
   return (
@@ -26,29 +26,27 @@ export function CodeField({value, error, onChangeText, ...input}) {
       <View>
         <View aria-hidden style={styles.boxes}>
           {Array.from({length: CODE_DIGITS}, (_, index) => (
-            <View
+            <FieldBox
               key={index}
-              style={[styles.box, index === current && styles.current, error && styles.wrong]}>
+              isFocused={index === current}
+              isWrong={Boolean(error)}
+              style={styles.box}>
               <Text variant="heading" maxFontSizeMultiplier={1.4}>
                 {value[index]}
               </Text>
-            </View>
+            </FieldBox>
           ))}
         </View>
         <TextInput
           {...input}
-          aria-label={t('auth.code.label')}
-          aria-invalid={Boolean(error)}
-          aria-describedby={error && errorId}
+          {...inputProps}
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
-          caretHidden
+          // With `caretHidden`, a long press would not offer Paste.
           selectionColor={colors.clear}
           value={value}
           onChangeText={text => onChangeText(readCode(text, value))}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
@@ -58,24 +56,14 @@ export function CodeField({value, error, onChangeText, ...input}) {
 
 const styles = StyleSheet.create({
   boxes: {flexDirection: 'row', gap: space.sm},
-  box: {
-    flex: 1,
-    height: 56,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: radius.field,
-    backgroundColor: colors.page,
-  },
-  current: {borderColor: colors.primary, boxShadow: `inset 0 0 0 1px ${colors.primary}`},
-  wrong: {borderColor: colors.error},
+  box: {flex: 1, height: 56, justifyContent: 'center'},
   input: {
     ...typography.input,
+    ...noFocusRing,
     color: colors.clear,
+    // Android takes a clear colour for an unset one, and iOS gives a fainter view no touches.
+    opacity: 0.02,
     // Squeezed to the left edge, so that a tap anywhere puts the caret after the last digit.
     letterSpacing: -9,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 });
