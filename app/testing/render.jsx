@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {NavigationContainer} from '@react-navigation/native';
 import {act, configure, render} from '@testing-library/react-native';
+import {ConfirmHost} from '../src/components/ConfirmHost';
 import {Providers} from '../src/components/Providers';
 import {RootNavigator} from '../src/navigation/RootNavigator';
 import {Stack, STACK_OPTIONS} from '../src/navigation/Stack';
@@ -66,11 +67,13 @@ export const renderApp = options => draw(<RootNavigator />, options);
 export const renderScreen = (Subject, {params, ...options} = {}) =>
   draw(
     <NavigationContainer>
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
-        <Stack.Screen name="Subject" initialParams={params}>
-          {props => (typeof Subject === 'function' ? <Subject {...props} /> : Subject)}
-        </Stack.Screen>
-      </Stack.Navigator>
+      <ConfirmHost>
+        <Stack.Navigator screenOptions={STACK_OPTIONS}>
+          <Stack.Screen name="Subject" initialParams={params}>
+            {props => (typeof Subject === 'function' ? <Subject {...props} /> : Subject)}
+          </Stack.Screen>
+        </Stack.Navigator>
+      </ConfirmHost>
     </NavigationContainer>,
     options,
   );

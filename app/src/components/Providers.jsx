@@ -4,7 +4,6 @@ import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-con
 import {Provider} from 'react-redux';
 import '../i18n';
 import {colors, paperTheme, sizes} from '../theme';
-import {ConfirmHost} from './ConfirmHost';
 import {CrashGuard} from './CrashGuard';
 import {Icon} from './Icon';
 import {ToastHost} from './ToastHost';
@@ -18,9 +17,7 @@ export function Providers({store, children}) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.window}>
         <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
           <View style={styles.column}>
-            <CrashGuard>
-              <ConfirmHost>{children}</ConfirmHost>
-            </CrashGuard>
+            <CrashGuard>{children}</CrashGuard>
           </View>
           <ToastHost />
         </PaperProvider>

@@ -2,6 +2,7 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {lazy, Suspense, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {shallowEqual, useDispatch, useSelector} from 'react-redux';
+import {ConfirmHost} from '../components/ConfirmHost';
 import {selectWaitingSlug, slugKept} from '../store/device';
 import {selectStage} from '../store/launch';
 import {selectGuestTrail} from '../store/registration';
@@ -62,7 +63,10 @@ export function RootNavigator() {
         documentTitle={{formatter: () => t('common.appName')}}
         initialState={starts[stage]}
         onReady={() => isMember && dispatch(slugKept(null))}>
-        <StageStack />
+        {/* In here, a question goes with the account that it was put to. */}
+        <ConfirmHost>
+          <StageStack />
+        </ConfirmHost>
       </NavigationContainer>
     </Suspense>
   );

@@ -1,4 +1,4 @@
-import {MINUTE} from '@local-plans/core/time';
+import {DAY, MINUTE} from '@local-plans/core/time';
 import NetInfo from '@react-native-community/netinfo';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {network} from '../../../testing/network';
@@ -84,6 +84,29 @@ test('five wrong codes count down, and then a new one is offered', async () => {
   await typeWrong(5);
   await press('Get a new code');
   expect(await screen.findByDisplayValue(PASSWORD)).toBeTruthy();
+});
+
+test('the code input offers Paste, and its own digits stay unseen on Android', async () => {
+  await startServer();
+  await renderApp();
+  await startSignUp(ADDRESS, PASSWORD);
+  const input = screen.getByLabelText('6-digit code');
+
+  expect(input.props.caretHidden).toBeFalsy();
+  expect(input).toHaveStyle({opacity: 0.02});
+});
+
+test('a question is withdrawn when its session ends', async () => {
+  const server = await startServer();
+  await renderApp({server, user: await server.signUp('Ana')});
+  await press('Profile');
+  fireEvent.press(await screen.findByText('Sign out'));
+  await screen.findByText('Sign out?');
+
+  await server.advance(61 * DAY);
+  await expect(request({url: '/me'})).rejects.toBeDefined();
+  await screen.findByLabelText('Password');
+  expect(screen.queryByText('Sign out?')).toBeNull();
 });
 
 const OUTAGES = {
