@@ -1,7 +1,6 @@
 import {useMemo, useState} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {useBottomSpace} from '../hooks/useBottomSpace';
-import {isDenial} from '../store/api';
 import {space} from '../theme';
 import {LoadFailure} from './LoadFailure';
 import {Placeholders} from './Placeholders';
@@ -16,7 +15,7 @@ export function PagedList({query, header, empty, contentStyle, ...list}) {
   const [isPulled, setPulled] = useState(false);
   const paddingBottom = useBottomSpace() + space.lg;
 
-  const pages = isDenial(error) ? undefined : currentData?.pages;
+  const pages = currentData?.pages;
   const items = useMemo(() => pages?.flatMap(page => page.items), [pages]);
   const absent = error ? <LoadFailure query={query} /> : <Placeholders />;
 

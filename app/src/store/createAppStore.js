@@ -5,7 +5,7 @@ import {serverApi} from './api';
 import {deviceSlice} from './device';
 import {launchSlice} from './launch';
 import {noticesSlice} from './notices';
-import {keepOfflineReplies, offlineCacheTransform} from './offlineCache';
+import {forgetDenied, keepOfflineReplies, offlineCacheTransform} from './offlineCache';
 import {spreadPlanAnswers} from './planCopies';
 import {registrationSlice} from './registration';
 import {planHabitsSlice} from './planHabits';
@@ -27,7 +27,7 @@ const combined = combineSlices(
 );
 
 function rootReducer(state, action) {
-  if (!accountChanged.match(action)) return combined(state, action);
+  if (!accountChanged.match(action)) return forgetDenied(combined(state, action), action);
   const {device, launch, api} = state;
   return combined({device, launch, api: {...api, queries: {}}}, action);
 }

@@ -1,3 +1,4 @@
+import {createNextState} from '@reduxjs/toolkit';
 import {createTransform} from 'redux-persist';
 import {isDenial, serverApi} from './api';
 
@@ -7,7 +8,7 @@ const KEPT = new Set(['config', 'plan', 'myCommunities', 'calendar', 'mapPlans']
 // Android's AsyncStorage cannot read back an entry of over 2 MB.
 const MAX_CHARACTERS = 750_000;
 
-const isKept = entry => KEPT.has(entry?.endpointName) && entry.data && !isDenial(entry.error);
+const isKept = entry => KEPT.has(entry?.endpointName) && entry.data;
 
 const sizes = new WeakMap();
 function sizeOf(data) {
@@ -35,6 +36,13 @@ export const offlineCacheTransform = createTransform(
   queries => ({queries, mutations: {}, provided: {tags: {}, keys: {}}}),
   {whitelist: [serverApi.reducerPath]},
 );
+
+/** RTK Query keeps a reply that the server has since denied, so going offline would show it again. */
+export function forgetDenied(state, {payload, meta}) {
+  const key = isDenial(payload) && meta?.arg?.queryCacheKey;
+  if (!key) return state;
+  return createNextState(state, ({api: {queries}}) => void delete queries[key]?.data);
+}
 
 /**
  * RTK Query drops a reply that no screen shows once it is old or invalidated. A kept one must stay
