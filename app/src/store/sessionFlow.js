@@ -29,6 +29,8 @@ export const enterSession =
 
 /** Calls a route that signs in. Like a mutation, it shows a refusal and gives `{data}` or `{error}`. */
 export const signInAt = (url, body) => async dispatch => {
+  // The last chance to report a sign-out that was made while the server was out of reach.
+  settleSignOut();
   try {
     const data = await vault.inTurn(async () => {
       const session = await post(url, body);

@@ -9,7 +9,7 @@ import {request} from '../services/http';
 import {serverApi} from './api';
 import './communitiesApi';
 import {selectStage} from './launch';
-import {enterSession, settleSignOut, signOut} from './sessionFlow';
+import {enterSession, settleSignOut, signInAt, signOut} from './sessionFlow';
 
 const ME = {url: '/me'};
 const REFRESH = 'POST /auth/refresh';
@@ -102,6 +102,19 @@ test('signing out offline wipes the tokens, and tells the server on reconnecting
   network.intercept();
   await settleSignOut();
   await expect(server.call(null, 'post', '/auth/refresh', {refreshToken})).rejects.toThrow('401');
+});
+
+test('a sign-out that the server missed is reported at the next sign-in', async () => {
+  const {server, user, store} = await signedIn();
+  const {email} = user;
+  network.cutOff();
+  await store.dispatch(signOut());
+
+  network.intercept();
+  const {attemptId} = await server.call(null, 'post', '/auth/code/request', {email});
+  const code = await server.nextCode(email);
+  await store.dispatch(signInAt('/auth/code/verify', {attemptId, code}));
+  expect([stageOf(store), count('POST /auth/signout')]).toEqual(['member', 2]);
 });
 
 test('tokens that outlived an uninstall are wiped', async () => {
