@@ -4,16 +4,12 @@ import {Icon} from './Icon';
 import {Tap} from './Tap';
 import {Text} from './Text';
 
-/**
- * A raised row on a navy page. With `onPress` the whole row acts; otherwise `trailing` may hold a
- * control. `leading` stands in place of the icon.
- */
-export function SettingsRow({icon, leading, label, detail, destructive, trailing, onPress}) {
+/** A raised row on a navy page, all of which can be pressed. */
+export function SettingsRow({icon, label, detail, destructive, onPress}) {
   const ink = destructive ? 'errorOnNavy' : 'white';
-  const Row = onPress ? Tap : View;
   return (
-    <Row onPress={onPress} style={styles.row}>
-      {leading ?? <Icon name={icon} size={22} color={ink} />}
+    <Tap onPress={onPress} style={styles.row}>
+      <Icon name={icon} size={22} color={ink} />
       <View style={styles.words}>
         <Text variant="link" color={ink}>
           {label}
@@ -24,8 +20,8 @@ export function SettingsRow({icon, leading, label, detail, destructive, trailing
           </Text>
         )}
       </View>
-      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="mutedOnNavy" />)}
-    </Row>
+      <Icon name="chevron-forward" size={18} color="mutedOnNavy" />
+    </Tap>
   );
 }
 

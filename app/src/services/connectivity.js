@@ -1,11 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
-import {serverUrl} from './settings';
 
-// Left alone, NetInfo would probe a third party's address.
-NetInfo.configure({
-  reachabilityUrl: `${serverUrl}/health`,
-  reachabilityTest: async reply => reply.status === 200,
-});
+// Left alone, NetInfo would keep probing a third party's address, for a verdict that we never read.
+NetInfo.configure({reachabilityShouldRun: () => false});
 
 /** Calls `listener(isOnline)` now and on each change. Gives the function that stops it. */
 export function watchConnection(listener) {
