@@ -1,4 +1,4 @@
-import {MD3LightTheme} from 'react-native-paper';
+// Plain data with no imports, since the artwork script reads it too.
 
 export const colors = {
   primary: '#2C3D5B',
@@ -98,23 +98,4 @@ export const typography = {
   caption: {fontFamily: fonts.regular, fontSize: 13, lineHeight: 18},
   tiny: {fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16},
   credit: {fontFamily: fonts.regular, fontSize: 10, lineHeight: 14},
-};
-
-export const paperTheme = {
-  ...MD3LightTheme,
-  roundness: 4,
-  colors: {
-    ...MD3LightTheme.colors,
-    primary: colors.primary,
-    onPrimary: colors.white,
-    background: colors.page,
-    surface: colors.white,
-    surfaceVariant: colors.divider,
-    onSurface: colors.text,
-    onSurfaceVariant: colors.muted,
-    outline: colors.outline,
-    outlineVariant: colors.divider,
-    error: colors.error,
-    backdrop: colors.scrim,
-  },
 };

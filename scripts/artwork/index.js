@@ -3,6 +3,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 import subsetFont from 'subset-font';
+import {categoryLooks} from '../../app/src/theme.js';
 import {fromRoot} from '../lib/paths.js';
 import * as shapes from './shapes.js';
 
@@ -58,7 +59,7 @@ async function writePictures() {
     await write(`src/assets/${name}.svg`, shapes[name]());
     await writeAtEveryScale(`src/assets/${name}`, shapes[name]());
   }
-  for (const [category, mark] of Object.entries(shapes.CATEGORY_MARKS)) {
+  for (const [category, mark] of Object.entries(categoryLooks)) {
     await writeAtEveryScale(`src/assets/pins/${category}`, shapes.marker(mark, 44));
     await writeAtEveryScale(`src/assets/pins/${category}-selected`, shapes.marker(mark, 56));
   }

@@ -1,26 +1,15 @@
 // The artwork, as SVG. Sizes are in points.
 import {readFileSync} from 'node:fs';
 import opentype from 'opentype.js';
+import {categoryLooks, colors} from '../../app/src/theme.js';
 import {fromRoot} from '../lib/paths.js';
 
-const NAVY = '#2C3D5B';
-const YELLOW = '#FFD700';
-const WHITE = '#FFFFFF';
+const {primary: NAVY, accent: YELLOW, white: WHITE} = colors;
 
 const ICONS = fromRoot('node_modules/react-native-vector-icons');
 export const ICON_FONT = `${ICONS}/Fonts/Ionicons.ttf`;
 export const ICON_CODES = JSON.parse(readFileSync(`${ICONS}/glyphmaps/Ionicons.json`));
 const iconFont = opentype.loadSync(ICON_FONT);
-
-export const CATEGORY_MARKS = {
-  sports: {icon: 'football', color: '#2E7D32'},
-  music: {icon: 'musical-notes', color: '#7B3FB5'},
-  travel: {icon: 'airplane', color: '#00798C'},
-  food: {icon: 'restaurant', color: '#C2410C'},
-  gaming: {icon: 'game-controller', color: '#1565C0'},
-  networking: {icon: 'people', color: '#AD1457'},
-  other: {icon: 'sparkles', color: '#5A6478'},
-};
 
 const svg = (width, height, body) =>
   `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" ` +
@@ -85,7 +74,7 @@ export function marker({icon, color}, side) {
 }
 
 const DOODLES = [
-  ...Object.values(CATEGORY_MARKS).map(({icon}) => icon),
+  ...Object.values(categoryLooks).map(({icon}) => icon),
   ...['location', 'map', 'chatbubble', 'calendar', 'bicycle', 'cafe'],
 ];
 const DOODLE_CELL = 56;

@@ -37,10 +37,7 @@ export const STAGES = {
   core: [{name: 'Shared rules', run: () => nodeTests('core')}],
   scripts: [{name: 'Scripts', run: () => nodeTests('scripts', {leaveOut: ['phones']})}],
   server: [
-    {
-      name: 'Server on SQLite',
-      run: () => serverTests(),
-    },
+    {name: 'Server on SQLite', run: () => serverTests()},
     {
       name: 'Server on PostgreSQL',
       lacks: () => !findPostgres() && 'PostgreSQL',

@@ -3,9 +3,10 @@ import {PaperProvider} from 'react-native-paper';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import '../i18n';
-import {colors, paperTheme, sizes} from '../theme';
+import {colors, sizes} from '../theme';
 import {CrashGuard} from './CrashGuard';
 import {Icon} from './Icon';
+import {paperTheme} from './paperTheme';
 import {ToastHost} from './ToastHost';
 
 const PAPER_SETTINGS = {icon: Icon};
