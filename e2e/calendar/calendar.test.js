@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {LIMITS} from '#core/limits';
 import {makeCommunity, makePlan} from '../../server/testing/fixtures.js';
 import {inspect} from '../support/inspect.js';
 import {startWorld} from '../support/world.js';
@@ -20,6 +21,18 @@ test('check 8: tomorrow has a dot, and its list shows the plan', async t => {
   assert.equal(await tomorrow.getByTestId('dot').count(), 1);
   await page.see('Fútbol 5');
   await inspect(page, 'calendar-en');
+});
+
+test('a month of over 100 plans is whole, and at 320 wide each day is a full target', async t => {
+  const world = await startWorld(t, {env: {RATE_LIMITS: 'off'}});
+  const ana = await world.signUp('Ana');
+  const community = await makeCommunity(ana);
+  for (let count = 0; count < LIMITS.pageSize.max; count++) await makePlan(ana, community);
+  await makePlan(ana, community, {startsAt: '2027-06-30T20:00:00-03:00'});
+  const page = await world.phone({user: ana, path: '/app/calendar', width: 320});
+  await page.button('Wednesday 30 June, 1 plan').waitFor();
+  const {width} = await page.button('Wednesday 16 June, 100 plans').boundingBox();
+  assert.ok(width >= 44, `A day is ${width} wide`);
 });
 
 test('a plan past midnight marks both days, and one that ends at midnight only its own', async t => {

@@ -1,9 +1,10 @@
 import {useEffect} from 'react';
 import {AppState} from 'react-native';
-import {useDispatch} from 'react-redux';
+import {useStore} from 'react-redux';
 import {watchConnection} from '../services/connectivity';
 import {closeSocket, listen, openSocket} from '../services/socket';
-import {serverApi, TAGS} from '../store/api';
+import {serverApi, TAGS, UPCOMING_PLANS} from '../store/api';
+import {isSignedUp} from '../store/planCopies';
 
 // A popular plan changes many times a second while it fills.
 const GATHER_FOR = 250;
@@ -11,22 +12,25 @@ const GATHER_FOR = 250;
 const STALE_AFTER = {
   // Whatever happened while the socket was away is unknown.
   ready: () => TAGS,
-  'plan:changed': ({planId}) => ['Plans', {type: 'Plan', id: planId}],
+  'plan:changed': ({planId: id}, {queries}) => [
+    {type: 'Plan', id},
+    isSignedUp(queries, id) ? 'Plans' : UPCOMING_PLANS,
+  ],
   'posts:changed': ({communityId}) => [{type: 'Posts', id: communityId}],
   'membership:changed': () => ['Communities', 'Community', 'Members', 'Posts', 'Plans', 'Plan'],
 };
 
 /** Keeps the socket open while a member is signed in, and refetches what its events outdate. */
 export function useLiveUpdates() {
-  const dispatch = useDispatch();
+  const store = useStore();
 
   useEffect(() => {
     const stale = [];
     let timer;
-    const refetch = () => dispatch(serverApi.util.invalidateTags(stale.splice(0)));
+    const refetch = () => store.dispatch(serverApi.util.invalidateTags(stale.splice(0)));
     const gather = tagsOf => event => {
       if (!stale.length) timer = setTimeout(refetch, GATHER_FOR);
-      stale.push(...tagsOf(event));
+      stale.push(...tagsOf(event, store.getState().api));
     };
 
     const foreground = AppState.addEventListener('change', state => {
@@ -40,5 +44,5 @@ export function useLiveUpdates() {
       closeSocket,
     ];
     return () => stops.forEach(stop => stop());
-  }, [dispatch]);
+  }, [store]);
 }

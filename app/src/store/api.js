@@ -15,6 +15,9 @@ export const TAGS = [
   'Reports',
 ];
 
+/** Lists of what communities have planned. The plain `Plans` also covers the user's calendar. */
+export const UPCOMING_PLANS = {type: 'Plans', id: 'upcoming'};
+
 /** A refused write shows its reason here, unless its endpoint has `extraOptions: {quiet: true}`. */
 async function baseQuery(config, {type}, options) {
   try {

@@ -1,4 +1,4 @@
-import {pagedList, serverApi} from './api';
+import {pagedList, serverApi, UPCOMING_PLANS} from './api';
 
 const pathOf = id => `/communities/${id}`;
 
@@ -31,7 +31,9 @@ const communitiesApi = serverApi.injectEndpoints({
       pagedList(params => ({url: '/communities', params}), ['Communities']),
     ),
     community: build.query({query: pathOf, providesTags: ['Community']}),
-    communityPlans: build.infiniteQuery(pagedList(id => ({url: `${pathOf(id)}/plans`}), ['Plans'])),
+    communityPlans: build.infiniteQuery(
+      pagedList(id => ({url: `${pathOf(id)}/plans`}), [UPCOMING_PLANS]),
+    ),
     members: build.infiniteQuery(
       pagedList(({id, status}) => ({url: `${pathOf(id)}/members`, params: {status}}), ['Members']),
     ),

@@ -66,6 +66,12 @@ function plansIn(reply) {
   return isPlan(reply) ? [reply] : Object.values(reply).flatMap(plansIn);
 }
 
+/** Whether any cached copy says that the user has signed up for this plan. */
+export const isSignedUp = (queries, id) =>
+  Object.values(queries).some(({data}) =>
+    plansIn(data).some(plan => plan.id === id && plan.myRsvp),
+  );
+
 /** The fullest, then the newest, cached copy of the plan with this id or slug, and its age. */
 export function bestCopy(queries, {id, slug}) {
   const isWanted = plan => (slug ? plan.shareSlug === slug.toLowerCase() : plan.id === id);

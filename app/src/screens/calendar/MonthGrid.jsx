@@ -3,10 +3,12 @@ import {StyleSheet, View} from 'react-native';
 import {Card} from '../../components/Card';
 import {RoundButton} from '../../components/RoundButton';
 import {Text} from '../../components/Text';
-import {space} from '../../theme';
+import {sizes, space} from '../../theme';
 import {monthOf, nextMonth, previousMonth, weeksOf} from '../../utils/months';
 import {wordDate} from '../../utils/wording';
 import {DayCell} from './DayCell';
+
+const EDGE = 2;
 
 export function MonthGrid({calendar: {today, day: chosen, plansByDay, choose, openMonth}}) {
   const {t} = useTranslation();
@@ -63,7 +65,15 @@ export function MonthGrid({calendar: {today, day: chosen, plansByDay, choose, op
 }
 
 const styles = StyleSheet.create({
-  card: {gap: space.xs, paddingHorizontal: space.xs, paddingVertical: space.sm},
+  // On the narrowest phones it spreads into the page's margins, so that each day is a full target.
+  card: {
+    width: '100%',
+    minWidth: 7 * sizes.touch + 2 * EDGE,
+    alignSelf: 'center',
+    gap: space.xs,
+    paddingHorizontal: EDGE,
+    paddingVertical: space.sm,
+  },
   row: {flexDirection: 'row', alignItems: 'center'},
   fill: {flex: 1},
 });

@@ -1,4 +1,5 @@
-import {useMemo, useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useMemo, useState} from 'react';
 import {useNow} from '../../hooks/useNow';
 import {deviceClock} from '../../services/time';
 import {useCalendarQuery} from '../../store/calendarApi';
@@ -23,6 +24,11 @@ export function useCalendar() {
   const plans = query.currentData;
   const plansByDay = useMemo(() => plans && groupByDay(plans), [plans]);
   const openMonth = month => choose(month === monthOf(today) ? null : firstDayOf(month));
+
+  // Live events renew only the plans that are known to be mine, and not one joined on another device.
+  const navigation = useNavigation();
+  const {refetch} = query;
+  useEffect(() => navigation.addListener('focus', () => refetch()), [navigation, refetch]);
 
   return {query, today, day, plansByDay, choose, openMonth};
 }
