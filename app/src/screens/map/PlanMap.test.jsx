@@ -5,6 +5,8 @@ import {mapCommands} from '../../../testing/fakeMaps';
 import {startServer} from '../../../testing/realServer';
 import {renderApp} from '../../../testing/render';
 
+const TIMEOUT = 3;
+
 const button = name => screen.findByRole('button', {name});
 
 async function openMap() {
@@ -26,6 +28,18 @@ test("a marker and Join lead to Going, under a status bar that suits the map's l
   expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('dark-content');
   fireEvent.press(screen.getByRole('tab', {name: 'Profile'}));
   await waitFor(() => expect(screen.UNSAFE_queryByType(StatusBar)).toBeNull());
+});
+
+test('a fix that fails leaves the map at the last one', async () => {
+  Geolocation.getCurrentPosition
+    .mockImplementationOnce(found => found({coords: {latitude: -27.3, longitude: -55.9}}))
+    .mockImplementationOnce((found, failed) => failed({code: TIMEOUT}));
+  await openMap();
+  await waitFor(() => expect(screen.getByTestId('map-view').props.showsUserLocation).toBe(true));
+
+  fireEvent.press(await button('Go to my location'));
+  await screen.findByText("Couldn't find your location.");
+  expect(mapCommands.animateCamera.mock.lastCall[0].center.latitude).toBe(-27.3);
 });
 
 test('a denied location leads to the settings, and is used on coming back allowed', async () => {

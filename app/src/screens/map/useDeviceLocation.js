@@ -11,7 +11,8 @@ export function useDeviceLocation() {
 
   async function locate(options) {
     const answer = await findDevice(options);
-    setAnswer(answer);
+    // A fix that fails says nothing against the last one.
+    setAnswer(last => (answer.problem === 'unavailable' ? {point: last.point} : answer));
     return answer;
   }
   const ask = useEffectEvent(locate);
