@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent, useImperativeHandle, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import MapView, {PROVIDER_GOOGLE} from 'react-native-maps';
-import {boundsAround, MAX_ZOOM, MIN_ZOOM, NO_INSET, SPOT_ZOOM, worldSize} from './geometry';
+import {boundsAround, MAX_ZOOM, MIN_ZOOM, NO_INSET, worldSize} from './geometry';
 import {MapPin} from './MapPin';
 
 /** What to leave uncovered above the bottom inset, for Google's logo. */
@@ -29,8 +29,8 @@ function zoomOf({longitudeDelta}, width) {
  * - `inset` is `{top, bottom}`: what other things cover. Centre and bounds are those of the rest.
  * - `onMove({center, zoom, bounds, byUser})` is called once it is drawn, and after each move.
  */
-export function MapCanvas({ref, center, zoom = SPOT_ZOOM, pins = [], inset = NO_INSET, ...props}) {
-  const {still, here, label, style, onPinPress, onPress, onMove} = props;
+export function MapCanvas({ref, center, zoom, pins = [], inset = NO_INSET, ...props}) {
+  const {still, here, label, onPinPress, onPress, onMove} = props;
   const map = useRef(null);
   const [size, setSize] = useState(null);
   const [isReady, setReady] = useState(false);
@@ -64,7 +64,7 @@ export function MapCanvas({ref, center, zoom = SPOT_ZOOM, pins = [], inset = NO_
   return (
     <View
       onLayout={({nativeEvent: {layout}}) => layout.width && setSize(layout)}
-      style={[styles.map, still && styles.still, style]}>
+      style={[styles.map, still && styles.still]}>
       <MapView
         ref={map}
         provider={PROVIDER_GOOGLE}
@@ -85,7 +85,6 @@ export function MapCanvas({ref, center, zoom = SPOT_ZOOM, pins = [], inset = NO_
         showsUserLocation={Boolean(here)}
         onMapReady={() => setReady(true)}
         onPress={pressMap}
-
         onRegionChangeComplete={(region, {isGesture}) =>
           size &&
           report(

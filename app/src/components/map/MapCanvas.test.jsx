@@ -21,7 +21,7 @@ const tap = (latitude, longitude, action) =>
 beforeEach(() => mapCommands.animateCamera.mockClear());
 
 test("Google draws a category's image, and a view that keeps its size for a count", async () => {
-  await renderScreen(<MapCanvas center={CENTER} pins={PINS} />);
+  await renderScreen(<MapCanvas center={CENTER} zoom={12} pins={PINS} />);
 
   expect(map().props.provider).toBe('google');
   expect(screen.getByLabelText('Peña').props.image).toBe(PIN_IMAGES.music[1]);
@@ -32,7 +32,9 @@ test("Google draws a category's image, and a view that keeps its size for a coun
 
 test("a marker's press is not also a press on the map", async () => {
   const [onPinPress, onPress] = [jest.fn(), jest.fn()];
-  await renderScreen(<MapCanvas center={CENTER} pins={PINS} {...{onPinPress, onPress}} />);
+  await renderScreen(
+    <MapCanvas center={CENTER} zoom={12} pins={PINS} {...{onPinPress, onPress}} />,
+  );
 
   fireEvent.press(screen.getByLabelText('3 plans'));
   tap(-25.3, -57.6, 'marker-press');
@@ -43,7 +45,9 @@ test("a marker's press is not also a press on the map", async () => {
 
 test("a move and the padding that lifts Google's logo wait until the map is ready", async () => {
   const ref = createRef();
-  await renderScreen(<MapCanvas ref={ref} center={CENTER} inset={{top: 56, bottom: 84}} />);
+  await renderScreen(
+    <MapCanvas ref={ref} center={CENTER} zoom={12} inset={{top: 56, bottom: 84}} />,
+  );
 
   act(() => ref.current.moveTo({lat: -27.3, lng: -55.9}, 12));
   expect(mapCommands.animateCamera).not.toHaveBeenCalled();
@@ -80,7 +84,7 @@ test('the view is reported once measured, and after a gesture with the zoom of i
 
 test('the spot picker gives the point that was tapped, and closes', async () => {
   const [onPick, onClose] = [jest.fn(), jest.fn()];
-  await renderScreen(<SpotPicker visible center={CENTER} {...{onPick, onClose}} />);
+  await renderScreen(<SpotPicker visible title="Madrid" center={CENTER} {...{onPick, onClose}} />);
 
   tap(-25.31234567, -57.5);
   fireEvent.press(screen.getByRole('button', {name: 'Use this spot'}));

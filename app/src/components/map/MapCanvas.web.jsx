@@ -13,7 +13,7 @@ import {useConfigQuery} from '../../store/api';
 import {colors, mapColors, radius, space} from '../../theme';
 import {LoadFailure} from '../LoadFailure';
 import {Text} from '../Text';
-import {CITY_ZOOM, NO_INSET, SPOT_ZOOM} from './geometry';
+import {CITY_ZOOM, NO_INSET} from './geometry';
 import {mapCredits} from './mapCredits';
 
 /** The credit stands below the inset here, so only a margin is left above it. */
@@ -38,15 +38,8 @@ function useLeaflet() {
 }
 
 /** The browser's twin of MapCanvas.jsx, which describes the props. */
-export function MapCanvas({
-  ref,
-  center,
-  zoom = SPOT_ZOOM,
-  pins = NO_PINS,
-  inset = NO_INSET,
-  ...props
-}) {
-  const {still, here, label, style, onPinPress, onPress, onMove} = props;
+export function MapCanvas({ref, center, zoom, pins = NO_PINS, inset = NO_INSET, ...props}) {
+  const {still, here, label, onPinPress, onPress, onMove} = props;
   const {t} = useTranslation();
   const {createMap, hasFailed, load} = useLeaflet();
   const config = useConfigQuery(undefined, {refetchOnMountOrArgChange: CONFIG_LASTS_SECONDS});
@@ -92,7 +85,7 @@ export function MapCanvas({
 
   const credit = tilesUrl ? config.data.mapAttribution : mapCredits;
   return (
-    <View style={[styles.map, still && styles.still, style]}>
+    <View style={[styles.map, still && styles.still]}>
       <div ref={element} role="group" aria-label={label ?? t('common.tabs.Map')} />
       {hasFailed && <LoadFailure query={{error: {code: 'offline'}, refetch: load}} />}
       {map && credit && (

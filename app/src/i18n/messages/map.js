@@ -72,7 +72,6 @@ export const en = {
     noneHere: {title: 'No plans in this area', action: 'Show the nearest'},
   },
   spot: {
-    title: 'Mark the spot',
     hint: 'Move the map, or tap it, to put the pin on the spot.',
     use: 'Use this spot',
   },
@@ -152,7 +151,6 @@ export const es = {
     noneHere: {title: 'No hay planes en esta zona', action: 'Ver los más cercanos'},
   },
   spot: {
-    title: 'Marcá el lugar',
     hint: 'Mové el mapa, o tocalo, para poner el pin en el lugar.',
     use: 'Usar este lugar',
   },

@@ -7,15 +7,14 @@ import {Card} from '../../components/Card';
 import {LoadFailure} from '../../components/LoadFailure';
 import {Outcome} from '../../components/Outcome';
 import {Text} from '../../components/Text';
+import {DISCOVER_ROUTE} from '../../navigation/discoverRoute';
 import {radius, shadows, sizes, space} from '../../theme';
-
-const DISCOVER = {screen: 'Communities', params: {screen: 'Discover', initial: false}};
 
 /** Says why there are no plans to see, and offers the way out. */
 export function EmptyState({state: {kind, query}, onClearFilter, onShowNearest}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const discover = () => navigation.navigate('Tabs', DISCOVER);
+  const discover = () => navigation.navigate('Tabs', DISCOVER_ROUTE);
   const words = part => t(`map.empty.${kind}.${part}`);
 
   if (kind === 'loading') {
@@ -38,25 +37,28 @@ export function EmptyState({state: {kind, query}, onClearFilter, onShowNearest})
     );
   }
 
+  if (kind === 'failed') {
+    return (
+      <Card role="status" style={styles.card}>
+        <LoadFailure query={query} />
+      </Card>
+    );
+  }
+
   const [icon, onPress] = {
     noCommunities: ['people-outline', discover],
     onlyPending: ['hourglass-outline', discover],
     noPlans: ['calendar-outline', () => navigation.navigate('PlanForm', {})],
     noneMatch: ['options-outline', onClearFilter],
-    failed: [],
   }[kind];
   return (
     <Card role="status" style={styles.card}>
-      {query ? (
-        <LoadFailure query={query} />
-      ) : (
-        <Outcome
-          icon={icon}
-          title={words('title')}
-          hint={words('hint')}
-          action={{label: words('action'), onPress}}
-        />
-      )}
+      <Outcome
+        icon={icon}
+        title={words('title')}
+        hint={words('hint')}
+        action={{label: words('action'), onPress}}
+      />
     </Card>
   );
 }

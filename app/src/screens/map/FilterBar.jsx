@@ -1,42 +1,25 @@
-import {useTranslation} from 'react-i18next';
+import {memo, useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
-import {Chip} from '../../components/Chip';
 import {space} from '../../theme';
-import {wordDay} from '../../utils/wording';
-import {ChoiceChips} from './ChoiceChips';
-import {countChoices, isChosenDate} from './filterChoices';
+import {FilterSheet} from './FilterSheet';
+import {QuickFilters} from './QuickFilters';
 
-/** The button for the filter sheet, and the quick days. */
-export function FilterBar({filter, now, ground, onChange, onOpen}) {
-  const {t} = useTranslation();
-  const count = countChoices(filter);
+/** The row of chips above the plans, and the sheet that its first one opens. */
+export const FilterBar = memo(function FilterBar({ground}) {
+  const [isOpen, setOpen] = useState(false);
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.bar}
-      contentContainerStyle={styles.chips}>
-      <Chip
-        ground={ground}
-        icon="options-outline"
-        label={count ? t('map.filters.counted', {count}) : t('map.filters.title')}
-        on={count > 0}
-        aria-pressed={undefined}
-        aria-haspopup="dialog"
-        onPress={onOpen}
-      />
-      {isChosenDate(filter.day) && (
-        <Chip
-          on
-          ground={ground}
-          label={wordDay(filter.day, now)}
-          onPress={() => onChange({...filter, day: null})}
-        />
-      )}
-      <ChoiceChips name="day" {...{filter, onChange, ground}} />
-    </ScrollView>
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.bar}
+        contentContainerStyle={styles.chips}>
+        <QuickFilters ground={ground} onOpen={() => setOpen(true)} />
+      </ScrollView>
+      <FilterSheet visible={isOpen} onClose={() => setOpen(false)} />
+    </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {flexGrow: 0, flexShrink: 0},

@@ -5,6 +5,7 @@ import {useNow} from '../../hooks/useNow';
 import {useSettled} from '../../hooks/useSettled';
 import {deviceClock} from '../../services/time';
 import {useMapPlansQuery, useMapSearchQuery} from '../../store/mapApi';
+import {countChoices} from './filterChoices';
 import {bboxOf, filterParams, withSearches} from './mapSearch';
 
 /** The last reply stays in view while the next is on its way, so that pins do not blink. */
@@ -31,7 +32,7 @@ export function useMapPlans(filter, bounds) {
   );
   const unfinished = useMemo(() => filterPlans(known, NO_FILTER, now, deviceClock), [known, now]);
   const plans = useMemo(
-    () => filterPlans(unfinished, filter, now, deviceClock),
+    () => (countChoices(filter) ? filterPlans(unfinished, filter, now, deviceClock) : unfinished),
     [unfinished, filter, now],
   );
 

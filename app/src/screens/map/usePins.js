@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isWithin, widen} from '../../components/map/geometry';
 import {wordMoment} from '../../utils/wording';
@@ -36,15 +36,17 @@ function pinMaker(t, now) {
  * The pins for `plans` in `view`. What is chosen is a plan, so that its card stays put while the
  * plans around it come and go; `group` is all that share its pin.
  */
-export function usePins(plans, view, now) {
+export function usePins({plans, now}, view, {chosenId, choose}) {
   const {t} = useTranslation();
-  const [chosenId, choose] = useState(null);
 
   const zoom = Math.floor(view.zoom);
   const groups = useMemo(() => groupPlans(plans, zoom), [plans, zoom]);
   const isChosen = plan => plan.id === chosenId;
   const group = chosenId && groups.find(members => members.some(isChosen));
-  if (chosenId && !group) choose(null);
+  const isGone = Boolean(chosenId && !group);
+  useEffect(() => {
+    if (isGone) choose(null);
+  }, [isGone, choose]);
 
   const pinOf = useMemo(() => pinMaker(t, now), [t, now]);
   const inView = useMemo(() => {

@@ -1,20 +1,23 @@
 import Ionicons from 'react-native-vector-icons/Ionicons';
-import {categoryLooks, colors} from '../../../theme';
+import {categoryLooks} from '../../../theme';
 import {createOverlay} from './createOverlay';
 
 const GLYPHS = Ionicons.getRawGlyphMap();
-const LOOKS = ['category', 'count', 'label', 'selected'];
 
-/** Everything is set as text or as an attribute, so nothing that a user typed is ever markup. */
-function dress(face, {category, count, label, selected}) {
-  const {color = colors.primary, icon} = count ? {} : categoryLooks[category];
-  face.classList.toggle('counted', Boolean(count));
-  face.classList.toggle('selected', Boolean(selected));
-  face.style.backgroundColor = color;
-  face.firstChild.data = count || String.fromCodePoint(GLYPHS[icon]);
-  face.setAttribute('aria-label', label ?? '');
-  if (face.type) face.setAttribute('aria-expanded', Boolean(selected));
-  else face.setAttribute('aria-hidden', !label);
+/** Sets what has changed, as text or an attribute, so nothing that a user typed is ever markup. */
+function dress(face, {category, count, label, selected}, before) {
+  if (category !== before.category) {
+    face.classList.toggle('counted', !category);
+    face.style.backgroundColor = categoryLooks[category]?.color ?? '';
+  }
+  if (category !== before.category || count !== before.count) {
+    face.firstChild.data = count ?? String.fromCodePoint(GLYPHS[categoryLooks[category].icon]);
+  }
+  if (label !== before.label) face.setAttribute('aria-label', label);
+  if (selected !== before.selected) {
+    face.classList.toggle('selected', Boolean(selected));
+    face.setAttribute('aria-expanded', Boolean(selected));
+  }
 }
 
 /** Keeps the map's pins equal to a list. With `onPress` they are buttons. */
@@ -24,10 +27,11 @@ export function createPins(map, {onPress, onFocus}) {
 
   function create() {
     const face = document.createElement(onPress ? 'button' : 'div');
-    face.className = 'map-pin';
+    face.className = 'map-pin counted';
     face.append('');
     const entry = {face, pin: {}};
     if (onPress) {
+      face.setAttribute('aria-expanded', false);
       face.addEventListener('click', event => {
         event.stopPropagation();
         // A drag that began on the pin ends with a click on it.
@@ -35,7 +39,7 @@ export function createPins(map, {onPress, onFocus}) {
       });
       face.addEventListener('focus', () => face.matches(':focus-visible') && onFocus(entry.pin));
     } else {
-      face.setAttribute('role', 'img');
+      face.setAttribute('aria-hidden', true);
     }
     return entry;
   }
@@ -43,7 +47,7 @@ export function createPins(map, {onPress, onFocus}) {
   function update(entry, pin) {
     const {face, pin: before} = entry;
     entry.pin = pin;
-    if (LOOKS.some(key => pin[key] !== before[key])) dress(face, pin);
+    dress(face, pin, before);
     if (pin.lat !== before.lat || pin.lng !== before.lng) overlay.put(face, pin);
   }
 

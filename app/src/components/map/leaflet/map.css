@@ -37,6 +37,7 @@
 }
 
 .map-pin.counted {
+  background-color: var(--ink);
   font-family: var(--bold);
   font-size: 16px;
 }
