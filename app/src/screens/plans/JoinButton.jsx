@@ -13,6 +13,7 @@ const DOUBLE_TAP = 500;
 /**
  * Join, Join waitlist or Leave, for a card or a full plan. It draws nothing for the organizer, for
  * someone who was removed, or once the plan is over. `leaveLook` adds props while it says Leave.
+ * Give it a new key for another plan.
  */
 export function JoinButton({plan, leaveLook = {kind: 'outline'}, ...button}) {
   const {t} = useTranslation();
@@ -20,26 +21,25 @@ export function JoinButton({plan, leaveLook = {kind: 'outline'}, ...button}) {
   const now = useNow({wakeAt: Date.parse(plan.endsAt)});
   const {join, leave} = useSignUp(plan);
   const isPressed = useRef(false);
-  const [pressed, setPressed] = useState(null);
+  const [pressedStep, setPressedStep] = useState(null);
 
-  const isBusy = pressed?.id === plan.id;
-  const step = isBusy ? pressed.step : signUpStep(plan, user, now);
+  const step = pressedStep ?? signUpStep(plan, user, now);
   if (!step) return null;
 
   async function press() {
     if (isPressed.current) return;
     isPressed.current = true;
-    setPressed({id: plan.id, step});
+    setPressedStep(step);
     const pause = new Promise(resolve => setTimeout(resolve, DOUBLE_TAP));
     await Promise.all([step === 'leave' ? leave() : join(), pause]);
     isPressed.current = false;
-    setPressed(null);
+    setPressedStep(null);
   }
 
   return (
     <Button
       label={t(`plans.step.${step}`)}
-      busy={isBusy}
+      busy={Boolean(pressedStep)}
       onPress={press}
       {...button}
       {...(step === 'leave' && leaveLook)}

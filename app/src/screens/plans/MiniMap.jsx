@@ -15,5 +15,5 @@ export function MiniMap({lat, lng, category}) {
 }
 
 const styles = StyleSheet.create({
-  frame: {height: 128, pointerEvents: 'none'},
+  frame: {height: 128},
 });

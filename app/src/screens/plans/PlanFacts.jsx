@@ -1,8 +1,6 @@
 import {placesLeft} from '@local-plans/core/planRules';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {Badge} from '../../components/Badge';
-import {space} from '../../theme';
 import {wordMoment, wordPrice} from '../../utils/wording';
 import {wordGoing} from './standing';
 import {StateBadges} from './StateBadges';
@@ -17,16 +15,11 @@ export function PlanFacts({plan}) {
   const people = plan.capacity ? `${plan.goingCount}/${plan.capacity} · ${room}` : wordGoing(plan);
 
   return (
-    <View style={styles.pills}>
+    <StateBadges plan={plan} phase={phase}>
       <Badge icon="time-outline" label={wordMoment(plan.startsAt, now)} />
-      {plan.placeName !== '' && <Badge icon="location-outline" label={plan.placeName} />}
+      <Badge icon="location-outline" label={plan.placeName} />
       <Badge icon="cash-outline" label={wordPrice(plan.pricePyg)} />
       <Badge icon="people-outline" label={people} />
-      <StateBadges plan={plan} phase={phase} />
-    </View>
+    </StateBadges>
   );
 }
-
-const styles = StyleSheet.create({
-  pills: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
-});

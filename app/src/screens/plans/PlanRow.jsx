@@ -35,11 +35,7 @@ export function PlanRow({plan}) {
           <Text variant="caption" color="muted">
             {`${wordPrice(plan.pricePyg)} · ${wordGoing(plan)}`}
           </Text>
-          {(plan.myRsvp || phase !== 'upcoming') && (
-            <View style={styles.badges}>
-              <StateBadges plan={plan} phase={phase} />
-            </View>
-          )}
+          <StateBadges plan={plan} phase={phase} style={styles.badges} />
         </View>
         <Icon name="chevron-forward" size={18} color="muted" />
       </Card>
@@ -51,5 +47,5 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: space.ms, padding: space.ms},
   words: {flex: 1, gap: 2},
   struck: {textDecorationLine: 'line-through'},
-  badges: {flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: space.xs},
+  badges: {gap: space.xs, marginTop: space.xs},
 });

@@ -1,5 +1,7 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {Badge} from '../../components/Badge';
+import {space} from '../../theme';
 import {wordMyPlace} from './standing';
 
 const PHASES = {
@@ -14,15 +16,22 @@ const STATES = {
   removed: {tone: 'error', icon: 'remove-circle'},
 };
 
-/** The pills for a plan's phase and the user's place in it, to go in a row that wraps. */
-export function StateBadges({plan: {myRsvp}, phase}) {
+/** A wrapping row of pills: `children`, the plan's phase and the user's place in it. */
+export function StateBadges({plan: {myRsvp}, phase, style, children}) {
   const {t} = useTranslation();
+  if (!children && !myRsvp && phase === 'upcoming') return null;
+
   return (
-    <>
+    <View style={[styles.row, style]}>
+      {children}
       {phase in PHASES && <Badge {...PHASES[phase]} label={t(`plans.phase.${phase}`)} />}
       {myRsvp && phase !== 'cancelled' && (
         <Badge {...STATES[myRsvp.state]} label={wordMyPlace(myRsvp)} />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
+});

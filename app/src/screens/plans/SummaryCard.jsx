@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {Tap} from '../../components/Tap';
 import {Text} from '../../components/Text';
-import {categoryLooks, sizes, space} from '../../theme';
+import {categoryLooks, sizes} from '../../theme';
 import {wordName, wordPrice, wordSpan} from '../../utils/wording';
 import {FactLine} from './FactLine';
 import {wordTitle} from './standing';
@@ -48,11 +48,7 @@ export function SummaryCard({plan, phase, now}) {
           text={t('plans.organizedBy', {name: wordName(plan.organizer)})}
         />
       )}
-      {(plan.myRsvp || phase !== 'upcoming') && (
-        <View style={styles.badges}>
-          <StateBadges plan={plan} phase={phase} />
-        </View>
-      )}
+      <StateBadges plan={plan} phase={phase} style={styles.badges} />
       {plan.myRsvp?.state === 'removed' && (
         <Banner icon="information-circle-outline" text={t('refusals.removed_from_plan')} />
       )}
@@ -74,5 +70,5 @@ const styles = StyleSheet.create({
   // Takes up the slack of the community's touch target, and lets presses through to it.
   title: {marginTop: -20, pointerEvents: 'none'},
   struck: {textDecorationLine: 'line-through'},
-  badges: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: 2},
+  badges: {marginTop: 2},
 });

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {Outcome} from '../../../components/Outcome';
+import {DISCOVER_ROUTE} from '../../../navigation/discoverRoute';
 import {now} from '../../../services/time';
 import {planPublished, selectLastCommunityId} from '../../../store/planHabits';
 import {useCreatePlanMutation, useEditPlanMutation} from '../../../store/plansApi';
@@ -11,8 +12,6 @@ import {Awaiting} from './Awaiting';
 import {changesTo, newDraft} from './planDraft';
 import {PlanFields} from './PlanFields';
 import {useActiveCommunities} from './useActiveCommunities';
-
-const DISCOVER = {screen: 'Communities', params: {screen: 'Discover', initial: false}};
 
 export function NewPlan({communityId}) {
   const {t} = useTranslation();
@@ -53,7 +52,10 @@ export function NewPlan({communityId}) {
       icon="people-outline"
       title={t('planForm.noCommunity')}
       hint={t('planForm.noCommunityHint')}
-      action={{label: t('planForm.discover'), onPress: () => navigation.popTo('Tabs', DISCOVER)}}
+      action={{
+        label: t('planForm.discover'),
+        onPress: () => navigation.popTo('Tabs', DISCOVER_ROUTE),
+      }}
     />
   );
 }

@@ -10,6 +10,7 @@ import {RoundButton} from '../../../components/RoundButton';
 import {Tap} from '../../../components/Tap';
 import {selectUser} from '../../../store/session';
 import {radius, space} from '../../../theme';
+import {homeOf} from '../../../utils/homeOf';
 import {MiniMap} from '../MiniMap';
 import {ChoiceField} from './ChoiceField';
 import {PlaceSearch} from './PlaceSearch';
@@ -17,12 +18,11 @@ import {PlaceSearch} from './PlaceSearch';
 /** A place by search or by pin. Once there is one, its name can be typed over and its pin moved. */
 export function PlaceField({form}) {
   const {t} = useTranslation();
-  const user = useSelector(selectUser);
+  const home = homeOf(useSelector(selectUser));
   const [sheet, setSheet] = useState(null);
   const nameForPin = useRef('');
   const {lat, lng, placeName, category, communityId} = form.values;
   const hasSpot = lat !== null;
-  const home = user?.homeLat == null ? undefined : {lat: user.homeLat, lng: user.homeLng};
   const close = () => setSheet(null);
 
   function dropPin(name) {
