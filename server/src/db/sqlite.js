@@ -6,12 +6,28 @@ import {statementNameOf} from './prepare.js';
 
 export const IN_MEMORY = ':memory:';
 
+/** Naming the columns in JavaScript takes half the time that the driver takes to do it. */
+function withQuickRows(statement) {
+  if (!statement.reader) return statement;
+  const names = statement
+    .raw()
+    .columns()
+    .map(({name}) => name);
+  const blank = Object.fromEntries(names.map(name => [name, null]));
+  function rowOf(values) {
+    const row = {...blank};
+    for (let at = 0; at < names.length; at++) row[names[at]] = values[at];
+    return row;
+  }
+  return {reader: true, all: parameters => statement.all(parameters).map(rowOf)};
+}
+
 class Connection extends Database {
   #statements = new Map();
 
   prepare(text) {
     if (!statementNameOf(text)) return super.prepare(text);
-    if (!this.#statements.has(text)) this.#statements.set(text, super.prepare(text));
+    if (!this.#statements.has(text)) this.#statements.set(text, withQuickRows(super.prepare(text)));
     return this.#statements.get(text);
   }
 }

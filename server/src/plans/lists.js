@@ -2,7 +2,7 @@ import {sql} from 'kysely';
 import {CANCELLED_IN_CALENDAR, MAX_MAP_PLANS} from '#core/limits';
 import {assertCanRead, findCommunity} from '../communities/access.js';
 import {ascending, readPage} from '../db/paging.js';
-import {prepare} from '../db/prepare.js';
+import {prepareList} from '../db/prepareList.js';
 import {SIGNED_UP, cardOf, selectCards, unfinished} from './records.js';
 
 const SOONEST_FIRST = [ascending('plans.startsAt', 'number'), ascending('plans.id', 'string')];
@@ -25,19 +25,21 @@ const within =
         : eb.between('plans.lng', west, east),
     ]);
 
-const findMapPlans = prepare((db, {userId, now, bbox, spansAntimeridian, category, ...span}) => {
-  let query = selectCards(db, userId)
-    .innerJoin('memberships', 'memberships.communityId', 'plans.communityId')
-    .where('memberships.userId', '=', userId)
-    .where('memberships.status', '=', 'active')
-    .where(unfinished(now));
-  if (bbox) query = query.where(within(bbox, spansAntimeridian));
-  if (category?.length) query = query.where('plans.category', 'in', category);
-  return overlapping(query, span)
-    .orderBy('plans.startsAt')
-    .orderBy('plans.id')
-    .limit(sql.lit(MAX_MAP_PLANS + 1));
-});
+const findMapPlans = prepareList(
+  (db, {userId, now, bbox, spansAntimeridian, category, ...span}) => {
+    let query = selectCards(db, userId)
+      .innerJoin('memberships', 'memberships.communityId', 'plans.communityId')
+      .where('memberships.userId', '=', userId)
+      .where('memberships.status', '=', 'active')
+      .where(unfinished(now));
+    if (bbox) query = query.where(within(bbox, spansAntimeridian));
+    if (category?.length) query = query.where('plans.category', 'in', category);
+    return overlapping(query, span)
+      .orderBy('plans.startsAt')
+      .orderBy('plans.id')
+      .limit(sql.lit(MAX_MAP_PLANS + 1));
+  },
+);
 
 export async function listMapPlans(ctx, user, {bbox, category, ...span}) {
   const now = ctx.now();
