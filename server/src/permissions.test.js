@@ -3,7 +3,7 @@ import {subscribe} from 'node:diagnostics_channel';
 import {test} from 'node:test';
 import {VISIBILITIES} from '#core/choices';
 import {HOME, REMOVED_TEXT, stageScene} from '../testing/permissionScene.js';
-import {PAGES, PERMISSIONS} from '../testing/permissionTable.js';
+import {PAGES, PERMISSIONS, urlOf} from '../testing/permissionTable.js';
 import {startServer} from '../testing/server.js';
 import {connectSocket} from '../testing/socket.js';
 import {SOCKET_EVENTS} from './app.js';
@@ -30,8 +30,7 @@ async function emit(t, server, caller, event, payload) {
 async function attempt(t, server, caller, name, {params, query, body} = {}) {
   const [method, path] = name.split(' ');
   if (method === 'EVENT') return emit(t, server, caller, path, body);
-  const url = path.replace(/:(\w+)/g, (_, param) => params[param]);
-  const {status, body: reply} = await caller.call(method, url, body, {query});
+  const {status, body: reply} = await caller.call(method, urlOf(name, params), body, {query});
   return {outcome: status < 300 ? 'ok' : reply.code, reply};
 }
 

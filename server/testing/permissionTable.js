@@ -129,3 +129,7 @@ export const PERMISSIONS = [
 
 /** These send the browser build's files, the same to everyone, and have tests of their own. */
 export const PAGES = ['GET /', 'GET /*', 'GET /app/*', 'GET /p/:slug'];
+
+/** The URL of a row's route. */
+export const urlOf = (name, params) =>
+  name.split(' ')[1].replace(/:(\w+)/g, (_, param) => params[param]);

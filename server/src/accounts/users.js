@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {toIso} from '#core/time';
+import {lockingRows} from '../db/lockingRows.js';
 
 const userWith = (ctx, match) =>
   ctx.db
@@ -11,14 +12,11 @@ const userWith = (ctx, match) =>
 export const findUser = (ctx, match) => userWith(ctx, match).executeTakeFirst();
 
 /**
- * Until the transaction ends, nobody else can change or lock the user. Rows that refer to them can
- * still be added, or whoever holds a plan and writes them a notice would deadlock with their
- * deletion. On SQLite every transaction has the database to itself.
+ * Rows that refer to a locked user can still be added, or whoever holds a plan and writes them a
+ * notice would deadlock with their deletion.
  */
 export const lockUser = (tx, match) =>
-  userWith(tx, match)
-    .$if(Boolean(tx.pool), query => query.forNoKeyUpdate())
-    .executeTakeFirst();
+  userWith(tx, match).$call(lockingRows(tx)).executeTakeFirst();
 
 /** Locks the account of a proved address, which is created if there is none. */
 export async function claimAccount(tx, {email, passwordHash, language}) {

@@ -1,7 +1,7 @@
 // Who may see or do what in a community. The checks take a standing: any row, of a community or of
 // a plan, that holds the caller's `myRole` and `myStatus` and the community's `visibility`.
 import {Refusal} from '#core/refusals';
-import {lockCommunityRow} from './locks.js';
+import {lockCommunityRows} from './locks.js';
 import {selectCommunities} from './records.js';
 
 /** The community with the user's standing in it. An archived one is not found. */
@@ -15,7 +15,7 @@ export async function findCommunity(ctx, user, communityId) {
 
 /** Like `findCommunity`, and none of its memberships can change until the transaction ends. */
 export async function lockCommunity(tx, user, communityId) {
-  await lockCommunityRow(tx, communityId);
+  await lockCommunityRows(tx, [communityId]);
   return findCommunity(tx, user, communityId);
 }
 

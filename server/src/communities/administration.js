@@ -3,7 +3,7 @@ import {lockUser} from '../accounts/users.js';
 import {forgetBan, removeBannedMember} from '../plans/departures.js';
 import {assertAdmin, assertCanBan, assertOwner, lockCommunity} from './access.js';
 import {findMember, memberOf} from './records.js';
-import {approve, decline, dropMembership, recordBan, setRole} from './roster.js';
+import {approve, decline, dropMemberships, recordBan, setOwner, setRole} from './roster.js';
 
 async function ban(tx, community, userId, member) {
   assertCanBan(community, member?.role);
@@ -36,7 +36,7 @@ async function changeStatus(tx, community, member, status) {
     await approve(tx, community, userId);
   } else if (member.status === 'banned') {
     // Lifting a ban puts nobody back in: whether to return is their own choice.
-    await dropMembership(tx, community.id, userId);
+    await dropMemberships(tx, [community.id], userId);
     await forgetBan(tx, community.id, userId);
   }
 }
@@ -47,8 +47,12 @@ async function changeRole(tx, community, userId, role) {
   if (member?.status !== 'active') throw Refusal.fields({role: 'invalid'});
   if (member.role === role) return;
   if (member.role === 'admin') throw new Refusal('hand_over_first');
-  if (role === 'admin') await setRole(tx, community.id, community.ownerId, 'moderator');
-  await setRole(tx, community.id, userId, role);
+  if (role === 'admin') {
+    await setRole(tx, community.id, community.ownerId, 'moderator');
+    await setOwner(tx, [community.id], userId);
+  } else {
+    await setRole(tx, community.id, userId, role);
+  }
 }
 
 /** Gives the member as they now stand. After a ban is lifted, their `status` is null. */
@@ -64,5 +68,5 @@ export const declineRequest = (ctx, admin, communityId, userId) =>
   ctx.transact(async tx => {
     const {community, member} = await lockMember(tx, admin, communityId, userId);
     if (member.status !== 'pending') throw new Refusal('not_found');
-    await decline(tx, community, userId);
+    await decline(tx, [community], userId);
   });

@@ -1,13 +1,16 @@
-import {cancelPlansOf} from '../plans/cancelling.js';
-import {decline, listRequesters} from './roster.js';
+import {isAmong} from '../db/isAmong.js';
+import {cancelPlansWhere} from '../plans/cancelling.js';
+import {decline} from './roster.js';
 
-/** Takes a locked community. Its members keep their memberships, to read its plans' chats. */
-export async function archiveCommunity(tx, community) {
-  await tx.db
+/** Takes locked communities. Their members keep their memberships, to read the plans' chats. */
+export async function archiveCommunities(tx, communityIds, ownerId) {
+  if (!communityIds.length) return;
+  const archived = await tx.db
     .updateTable('communities')
     .set({archivedAt: tx.now(), nameKey: null, ownerId: null, coverUrl: null})
-    .where('id', '=', community.id)
+    .where(isAmong(tx, 'id', communityIds))
+    .returning(['id', 'name'])
     .execute();
-  await cancelPlansOf(tx, {communityId: community.id}, community.ownerId);
-  for (const userId of await listRequesters(tx, community.id)) await decline(tx, community, userId);
+  await cancelPlansWhere(tx, [isAmong(tx, 'communityId', communityIds)], ownerId);
+  await decline(tx, archived);
 }

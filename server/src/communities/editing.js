@@ -5,7 +5,7 @@ import {assertOwnUploads} from '../uploads/assertOwnUploads.js';
 import {assertAdmin, lockCommunity} from './access.js';
 import {readCommunity} from './browse.js';
 import {lockCaller} from './locks.js';
-import {admit, approve, listRequesters} from './roster.js';
+import {admit, approve} from './roster.js';
 import {searchableName} from './search.js';
 
 const DEFAULTS = {description: '', rules: '', coverUrl: null, visibility: 'public'};
@@ -54,11 +54,7 @@ export async function editCommunity(ctx, user, communityId, changes) {
         .where('id', '=', communityId)
         .execute();
 
-      if (changes.visibility === 'public') {
-        for (const userId of await listRequesters(tx, communityId)) {
-          await approve(tx, community, userId);
-        }
-      }
+      if (changes.visibility === 'public') await approve(tx, community);
     })
     .catch(refuseTakenName);
   return readCommunity(ctx, user, communityId);

@@ -1,5 +1,6 @@
 import {Refusal} from '#core/refusals';
 import {lockUser} from '../accounts/users.js';
+import {lockingRows} from '../db/lockingRows.js';
 
 /** For a caller who is about to gain a membership, which `withdrawEverywhere` must not miss. */
 export async function lockCaller(tx, user) {
@@ -7,11 +8,12 @@ export async function lockCaller(tx, user) {
   if (!account || account.suspendedAt) throw new Refusal('unauthenticated');
 }
 
-/** Every change to a community's memberships holds this lock: an update that changes nothing. */
-export const lockCommunityRow = (tx, communityId) =>
+/** Every change to a community's memberships holds its row. `ids` is a list or a query. */
+export const lockCommunityRows = (tx, ids) =>
   tx.db
-    .updateTable('communities')
-    .set(eb => ({memberCount: eb.ref('memberCount')}))
-    .where('id', '=', communityId)
-    .returning(['id', 'name', 'ownerId'])
-    .executeTakeFirst();
+    .selectFrom('communities')
+    .select(['id', 'ownerId'])
+    .where('id', 'in', ids)
+    .orderBy('id')
+    .$call(lockingRows(tx))
+    .execute();

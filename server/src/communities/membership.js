@@ -1,11 +1,11 @@
 import {Refusal} from '#core/refusals';
 import {releaseUpcomingPlaces} from '../plans/departures.js';
 import {assertNotBanned, findCommunity, isMember, lockCommunity} from './access.js';
-import {archiveCommunity} from './archive.js';
+import {archiveCommunities} from './archive.js';
 import {readCommunity} from './browse.js';
 import {lockCaller} from './locks.js';
 import {communityOf} from './records.js';
-import {admit, dropMembership, recordRequest} from './roster.js';
+import {admit, dropMemberships, recordRequest} from './roster.js';
 
 /** Joins a public community, or asks to join one that needs approval. */
 export async function enterCommunity(tx, user, communityId) {
@@ -30,11 +30,11 @@ export const leaveCommunity = (ctx, user, communityId) =>
     const isOwner = community.ownerId === user.id;
     if (isOwner && community.memberCount > 1) throw new Refusal('hand_over_first');
 
-    await dropMembership(tx, communityId, user.id);
+    await dropMemberships(tx, [communityId], user.id);
     if (isMember(community)) await releaseUpcomingPlaces(tx, communityId, user.id);
 
     const reply = communityOf(await findCommunity(tx, user, communityId));
     if (!isOwner) return reply;
-    await archiveCommunity(tx, community);
+    await archiveCommunities(tx, [communityId], user.id);
     return {...reply, archived: true};
   });

@@ -1,21 +1,20 @@
-// The only code that writes memberships. Its callers hold the community's lock and have already
+// The only code that writes memberships. Its callers hold the communities' locks and have already
 // decided that the change is allowed.
+import {isAmong} from '../db/isAmong.js';
 import {rooms} from '../live/createLive.js';
 import {notify} from '../notices/notify.js';
 
-function announce(tx, communityId, userId, moveSockets) {
-  tx.afterCommit(() => {
-    const sockets = tx.live.in(rooms.user(userId));
-    moveSockets?.(sockets);
-    sockets.emit('membership:changed', {communityId});
-  });
+const socketsOf = (tx, userId) => tx.live.in(rooms.user(userId));
+
+function announce(tx, {communityId, userId}) {
+  tx.afterCommit(() => socketsOf(tx, userId).emit('membership:changed', {communityId}));
 }
 
-const countMembers = (tx, communityId, change) =>
+const countMembers = (tx, communityIds, change) =>
   tx.db
     .updateTable('communities')
     .set(eb => ({memberCount: eb('memberCount', '+', change)}))
-    .where('id', '=', communityId)
+    .where(isAmong(tx, 'id', communityIds))
     .execute();
 
 function save(tx, communityId, userId, status, role = 'member') {
@@ -27,79 +26,112 @@ function save(tx, communityId, userId, status, role = 'member') {
     .execute();
 }
 
-async function evict(tx, communityId, userId) {
+async function welcome(tx, communityId, newcomers) {
+  await countMembers(tx, [communityId], newcomers.length);
+  for (const {userId} of newcomers) {
+    tx.afterCommit(() => socketsOf(tx, userId).socketsJoin(rooms.community(communityId)));
+    announce(tx, {communityId, userId});
+  }
+}
+
+async function evict(tx, communityIds, userId) {
+  if (!communityIds.length) return;
   const plans = await tx.db
     .selectFrom('plans')
     .select('id')
-    .where('communityId', '=', communityId)
+    .where(isAmong(tx, 'communityId', communityIds))
     .execute();
-  const closed = [rooms.community(communityId), ...plans.map(({id}) => rooms.chat(id))];
-  await countMembers(tx, communityId, -1);
-  tx.afterCommit(() => tx.live.in(rooms.user(userId)).socketsLeave(closed));
+  const closed = [...communityIds.map(rooms.community), ...plans.map(({id}) => rooms.chat(id))];
+  await countMembers(tx, communityIds, -1);
+  tx.afterCommit(() => socketsOf(tx, userId).socketsLeave(closed));
 }
 
 /** For someone who is not yet an active member. */
 export async function admit(tx, communityId, userId, role) {
   await save(tx, communityId, userId, 'active', role);
-  await countMembers(tx, communityId, 1);
-  announce(tx, communityId, userId, sockets => sockets.socketsJoin(rooms.community(communityId)));
+  await welcome(tx, communityId, [{userId}]);
 }
 
 export async function recordRequest(tx, communityId, userId) {
   await save(tx, communityId, userId, 'pending');
-  announce(tx, communityId, userId);
+  announce(tx, {communityId, userId});
 }
 
-/** Deletes a membership of any status. */
-export async function dropMembership(tx, communityId, userId) {
+/** Deletes the user's memberships of these communities, whatever their status. */
+export async function dropMemberships(tx, communityIds, userId) {
   const dropped = await tx.db
     .deleteFrom('memberships')
-    .where(eb => eb.and({communityId, userId}))
-    .returning('status')
-    .executeTakeFirst();
-  if (dropped?.status === 'active') await evict(tx, communityId, userId);
-  announce(tx, communityId, userId);
+    .where('userId', '=', userId)
+    .where(isAmong(tx, 'communityId', communityIds))
+    .returning(['communityId', 'userId', 'status'])
+    .execute();
+  const left = dropped.filter(({status}) => status === 'active').map(row => row.communityId);
+  await evict(tx, left, userId);
+  for (const membership of dropped) announce(tx, membership);
 }
 
 /** `formerStatus` is absent for someone who had no membership. */
 export async function recordBan(tx, communityId, userId, formerStatus) {
   await save(tx, communityId, userId, 'banned');
-  if (formerStatus === 'active') await evict(tx, communityId, userId);
-  announce(tx, communityId, userId);
+  if (formerStatus === 'active') await evict(tx, [communityId], userId);
+  announce(tx, {communityId, userId});
 }
 
-/** The role `admin` also makes its holder the owner. */
 export async function setRole(tx, communityId, userId, role) {
   await tx.db
     .updateTable('memberships')
     .set({role})
     .where(eb => eb.and({communityId, userId}))
     .execute();
-  if (role === 'admin') {
-    await tx.db
-      .updateTable('communities')
-      .set({ownerId: userId})
-      .where('id', '=', communityId)
-      .execute();
-  }
-  announce(tx, communityId, userId);
+  announce(tx, {communityId, userId});
 }
 
-export async function listRequesters(tx, communityId) {
-  const requests = await tx.db
-    .selectFrom('memberships')
-    .select('userId')
-    .where(eb => eb.and({communityId, status: 'pending'}))
+/** `heir` is a member's id, or a query that picks one for each community. Gives the new `ownerId`s. */
+export async function setOwner(tx, communityIds, heir) {
+  const communities = await tx.db
+    .updateTable('communities')
+    .set({ownerId: heir})
+    .where(isAmong(tx, 'id', communityIds))
+    .returning(['id', 'ownerId'])
     .execute();
-  return requests.map(({userId}) => userId);
+  const owners = tx.db
+    .selectFrom('communities')
+    .select(['id', 'ownerId'])
+    .where(isAmong(tx, 'id', communityIds));
+  const promoted = await tx.db
+    .updateTable('memberships')
+    .set({role: 'admin'})
+    .where(eb => eb(eb.refTuple('communityId', 'userId'), 'in', owners))
+    .returning(['communityId', 'userId'])
+    .execute();
+  for (const membership of promoted) announce(tx, membership);
+  return communities;
 }
 
+/** Runs `query` on the waiting requests, or only on the user's, and tells those who asked. */
+async function decide(tx, query, type, communities, userId) {
+  const names = new Map(communities.map(({id, name}) => [id, name]));
+  const requests = await query
+    .where(isAmong(tx, 'communityId', [...names.keys()]))
+    .where(eb => eb.and({status: 'pending', userId}))
+    .returning(['communityId', 'userId'])
+    .execute();
+  await notify(
+    tx,
+    requests.map(request => ({...request, type, title: names.get(request.communityId)})),
+  );
+  return requests;
+}
+
+/** Approves the user's request, or with no `userId` everyone's. */
 export async function approve(tx, community, userId) {
-  await admit(tx, community.id, userId);
-  await notify(tx, [userId], {type: 'approved', communityId: community.id, title: community.name});
+  const admitting = tx.db.updateTable('memberships').set({status: 'active', joinedAt: tx.now()});
+  await welcome(tx, community.id, await decide(tx, admitting, 'approved', [community], userId));
 }
 
-export async function decline(tx, community, userId) {
-  await dropMembership(tx, community.id, userId);
-  await notify(tx, [userId], {type: 'declined', communityId: community.id, title: community.name});
+/** Declines the user's requests to these communities, or with no `userId` everyone's. */
+export async function decline(tx, communities, userId) {
+  const dropping = tx.db.deleteFrom('memberships');
+  const requests = await decide(tx, dropping, 'declined', communities, userId);
+  for (const request of requests) announce(tx, request);
 }

@@ -1,28 +1,25 @@
 import {lockUser} from '../accounts/users.js';
+import {idsOf} from '../db/isAmong.js';
 import {releaseAllPlaces} from '../plans/departures.js';
-import {archiveCommunity} from './archive.js';
-import {lockCommunityRow} from './locks.js';
-import {dropMembership, setRole} from './roster.js';
+import {archiveCommunities} from './archive.js';
+import {lockCommunityRows} from './locks.js';
+import {dropMemberships, setOwner} from './roster.js';
 
-const selectMemberships = (tx, userId) =>
-  tx.db
-    .selectFrom('memberships')
-    .select('communityId')
-    .where('userId', '=', userId)
-    .where('status', '<>', 'banned')
-    .orderBy('communityId');
-
-async function passOn(tx, community) {
-  const heir = await tx.db
+const oldestModerator = eb =>
+  eb
     .selectFrom('memberships')
     .select('userId')
-    .where(eb => eb.and({communityId: community.id, status: 'active', role: 'moderator'}))
+    .whereRef('communityId', '=', 'communities.id')
+    .where(inner => inner.and({status: 'active', role: 'moderator'}))
     .orderBy('joinedAt')
     .orderBy('userId')
-    .limit(1)
-    .executeTakeFirst();
-  if (heir) await setRole(tx, community.id, heir.userId, 'admin');
-  else await archiveCommunity(tx, community);
+    .limit(1);
+
+async function passOn(tx, communityIds, formerOwnerId) {
+  if (!communityIds.length) return;
+  const communities = await setOwner(tx, communityIds, oldestModerator);
+  const heirless = communities.filter(({ownerId}) => !ownerId);
+  await archiveCommunities(tx, idsOf(heirless), formerOwnerId);
 }
 
 /**
@@ -32,17 +29,16 @@ async function passOn(tx, community) {
  */
 export async function withdrawEverywhere(tx, userId) {
   await lockUser(tx, {id: userId});
-  const owned = [];
-  for (const {communityId} of await selectMemberships(tx, userId).execute()) {
-    const community = await lockCommunityRow(tx, communityId);
-    if (community.ownerId === userId) owned.push(community);
-  }
+  const joined = tx.db
+    .selectFrom('memberships')
+    .select('communityId as id')
+    .where('userId', '=', userId)
+    .where('status', '<>', 'banned');
+  const owned = (await lockCommunityRows(tx, joined)).filter(({ownerId}) => ownerId === userId);
 
   // Read again: a ban may have landed while this waited for a lock.
-  for (const {communityId} of await selectMemberships(tx, userId).execute()) {
-    await dropMembership(tx, communityId, userId);
-  }
+  await dropMemberships(tx, idsOf(await joined.execute()), userId);
   // Before places are freed, so that nobody is promoted in a plan that archiving cancels.
-  for (const community of owned) await passOn(tx, community);
+  await passOn(tx, idsOf(owned), userId);
   await releaseAllPlaces(tx, userId);
 }

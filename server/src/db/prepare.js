@@ -14,7 +14,7 @@ function shapeOf(values) {
   return shape;
 }
 
-function compile(db, build, values) {
+function compile({db, pool}, build, values) {
   const readers = new Map();
   function slotFor(value, read) {
     if (steers(value)) return value;
@@ -27,7 +27,7 @@ function compile(db, build, values) {
     Object.entries(values).map(([name, value]) => [name, slotFor(value, all => all[name])]),
   );
 
-  const query = build(db, slots).compile();
+  const query = build(db, slots, {pool}).compile();
   if (!names.has(query.sql)) names.set(query.sql, `prepared_${names.size}`);
   const parameters = query.parameters.map(given => readers.get(given) ?? (() => given));
   return all => ({...query, parameters: parameters.map(read => read(all))});
@@ -37,16 +37,16 @@ function compile(db, build, values) {
  * For the few queries that run all the time. Gives `run(ctx, values)`, which gives the rows, and
  * for which Kysely builds the SQL, and the database parses it, only once.
  *
- * `build(db, values)` runs once for each shape of `values`: which are undefined, each boolean and
- * each array's length. It can branch on those. Of all else it sees only a stand-in, to pass to
- * Kysely, so it must not read the clock. Name the columns: after a migration by another server,
- * PostgreSQL refuses a prepared statement whose `*` has changed.
+ * `build(db, values, {pool})` runs once for each engine and each shape of `values`: which are
+ * undefined, each boolean and each array's length. It can branch on those. Of all else it sees only
+ * a stand-in, to pass to Kysely, so it must not read the clock. Name the columns: after a migration
+ * by another server, PostgreSQL refuses a prepared statement whose `*` has changed.
  */
 export function prepare(build) {
   const byShape = new Map();
   return async ({db, pool}, values) => {
     const shape = `${pool ? 'postgres' : 'sqlite'} ${shapeOf(values)}`;
-    if (!byShape.has(shape)) byShape.set(shape, compile(db, build, values));
+    if (!byShape.has(shape)) byShape.set(shape, compile({db, pool}, build, values));
     return (await db.executeQuery(byShape.get(shape)(values))).rows;
   };
 }

@@ -2,7 +2,7 @@ import {Refusal} from '#core/refusals';
 import {endSessions} from '../accounts/sessions.js';
 import {lockUser} from '../accounts/users.js';
 import {banMember} from '../communities/administration.js';
-import {lockCommunityRow} from '../communities/locks.js';
+import {lockCommunityRows} from '../communities/locks.js';
 import {withdrawEverywhere} from '../communities/withdrawEverywhere.js';
 import {findReport} from './access.js';
 import {reportOf} from './records.js';
@@ -12,7 +12,7 @@ import {TARGETS} from './targets.js';
 async function lockReport(tx, user, reportId) {
   const {authorId, communityId} = await findReport(tx, user, reportId);
   if (authorId) await lockUser(tx, {id: authorId});
-  if (communityId) await lockCommunityRow(tx, communityId);
+  if (communityId) await lockCommunityRows(tx, [communityId]);
   return findReport(tx, user, reportId);
 }
 

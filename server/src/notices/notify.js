@@ -8,52 +8,78 @@ import {noticeOf} from './records.js';
 const BATCH = 1000;
 
 /** A counter's row stays locked until the commit, so a user's numbers rise in commit order. */
-const drawNumbers = (tx, userIds) =>
-  tx.db
+async function withNumbers(tx, notices) {
+  const counts = new Map();
+  for (const {userId} of notices) counts.set(userId, (counts.get(userId) ?? 0) + 1);
+  const counters = await tx.db
     .insertInto('noticeCounters')
-    .values(userIds.map(userId => ({userId, seq: 1})))
+    .values([...counts].map(([userId, seq]) => ({userId, seq})))
     .onConflict(conflict =>
-      conflict.column('userId').doUpdateSet(eb => ({seq: eb('noticeCounters.seq', '+', 1)})),
+      conflict
+        .column('userId')
+        .doUpdateSet(eb => ({seq: eb('noticeCounters.seq', '+', eb.ref('excluded.seq'))})),
     )
     .returning(['userId', 'seq'])
     .execute();
+  const used = Object.fromEntries(
+    counters.map(({userId, seq}) => [userId, seq - counts.get(userId)]),
+  );
+  return notices.map(notice => ({...notice, seq: ++used[notice.userId]}));
+}
 
-async function store(tx, userIds, {type, communityId, planId = null, title, changes}) {
-  const news = {type, communityId, planId, changes: changes ? JSON.stringify(changes) : null};
-  const numbers = await drawNumbers(tx, userIds);
-  const rows = numbers.map(number => ({...news, ...number, id: randomUUID(), createdAt: tx.now()}));
+async function store(tx, notices) {
+  const numbered = await withNumbers(tx, notices);
+  const rows = numbered.map(({userId, seq, type, communityId, planId = null, changes}) => ({
+    id: randomUUID(),
+    userId,
+    seq,
+    type,
+    communityId,
+    planId,
+    changes: changes ? JSON.stringify(changes) : null,
+    createdAt: tx.now(),
+  }));
   await tx.db.insertInto('notices').values(rows).execute();
   tx.afterCommit(() => {
-    for (const row of rows) {
-      tx.live.to(rooms.user(row.userId)).emit('notice:new', noticeOf({...row, title}));
-    }
+    rows.forEach((row, at) => {
+      const notice = noticeOf({...row, title: notices[at].title});
+      tx.live.to(rooms.user(row.userId)).emit('notice:new', notice);
+    });
   });
 }
 
-async function email(tx, userIds, kind, data) {
-  const recipients = await tx.db
+const emailKindOf = ({type}) => `plan_${type}`;
+
+async function email(tx, notices) {
+  if (!notices.length) return;
+  const userIds = notices.map(({userId}) => userId);
+  const users = await tx.db
     .selectFrom('users')
-    .select(['email as to', 'language'])
+    .select(['id', 'email as to', 'language'])
     .where('id', 'in', userIds)
     .execute();
-  await queueMail(
-    tx,
-    recipients.map(recipient => ({...recipient, kind, data})),
-  );
+  const recipients = new Map(users.map(({id, ...recipient}) => [id, recipient]));
+  const mails = notices.map(notice => ({
+    ...recipients.get(notice.userId),
+    kind: emailKindOf(notice),
+    data: {title: notice.title, changes: notice.changes, ...notice.facts},
+  }));
+  await queueMail(tx, mails);
 }
 
 /**
- * Gives each user the notice `{type, communityId, planId?, title, changes?}`. A type that has an
- * email is also mailed, with `facts` about the plan.
+ * Delivers notices, each `{userId, type, communityId, planId?, title, changes?, facts?}`. One whose
+ * type has an email is also mailed, with its `facts` about the plan.
  */
-export async function notify(tx, userIds, notice, facts) {
-  const {type, title, changes} = notice;
-  const kind = `plan_${type}`;
+export async function notify(tx, notices) {
   // In one order, so that two transactions cannot each hold a counter that the other needs.
-  const sorted = userIds.toSorted();
+  const sorted = notices.toSorted((a, b) => (a.userId > b.userId) - (a.userId < b.userId));
   for (let start = 0; start < sorted.length; start += BATCH) {
     const batch = sorted.slice(start, start + BATCH);
-    await store(tx, batch, notice);
-    if (kind in NOTICE_EMAILS) await email(tx, batch, kind, {title, changes, ...facts});
+    await store(tx, batch);
+    await email(
+      tx,
+      batch.filter(notice => emailKindOf(notice) in NOTICE_EMAILS),
+    );
   }
 }

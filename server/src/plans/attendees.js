@@ -7,12 +7,11 @@ import {findPlan} from './access.js';
 import {announceChange} from './announcements.js';
 import {asOrganizer} from './asOrganizer.js';
 import {SIGNED_UP} from './records.js';
-import {unseat} from './seating.js';
+import {POSITION, unseat} from './seating.js';
 
 const SECTION = sql`case state when 'going' then 0 when 'waitlisted' then 1 else 2 end`.as(
   'section',
 );
-const POSITION = sql`row_number() over (partition by state order by ticket)`.as('position');
 const IN_ORDER = [ascending('section', 'number'), ascending('ticket', 'number')];
 
 const attendeeOf = row => ({

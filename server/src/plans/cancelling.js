@@ -1,3 +1,4 @@
+import {idsOf, isAmong} from '../db/isAmong.js';
 import {assertOpen, assertOrganizer, isOpen} from './access.js';
 import {announceChange, tellSignedUp} from './announcements.js';
 import {readPlan} from './detail.js';
@@ -6,14 +7,15 @@ import {unfinished} from './records.js';
 
 const HIDDEN_TEXT = {title: '', description: '', placeName: ''};
 
-async function cancel(tx, plan, causedById) {
+async function cancel(tx, plans, causedById) {
+  if (!plans.length) return;
   await tx.db
     .updateTable('plans')
     .set({status: 'cancelled', cancelledAt: tx.now()})
-    .where('id', '=', plan.id)
+    .where(isAmong(tx, 'id', idsOf(plans)))
     .execute();
-  await tellSignedUp(tx, plan, {type: 'cancelled'}, causedById);
-  announceChange(tx, plan);
+  await tellSignedUp(tx, plans, {type: 'cancelled'}, causedById);
+  for (const plan of plans) announceChange(tx, plan);
 }
 
 export async function cancelPlan(ctx, user, planId) {
@@ -22,15 +24,14 @@ export async function cancelPlan(ctx, user, planId) {
     assertOrganizer(plan, user);
     if (plan.status === 'cancelled') return;
     assertOpen(plan, tx.now());
-    await cancel(tx, plan, user.id);
+    await cancel(tx, [plan], user.id);
   });
   return readPlan(ctx, user, planId);
 }
 
-/** Cancels the unfinished plans whose columns equal `match`. `causedById` is not told. */
-export async function cancelPlansOf(tx, match, causedById) {
-  const plans = await lockPlans(tx, eb => eb.and([eb.and(match), unfinished(tx.now())(eb)]));
-  for (const plan of plans) await cancel(tx, plan, causedById);
+/** Cancels the unfinished plans that meet every one of `conditions`. `causedById` is not told. */
+export async function cancelPlansWhere(tx, conditions, causedById) {
+  await cancel(tx, await lockPlans(tx, [...conditions, unfinished(tx.now())]), causedById);
 }
 
 /** Erases a plan's text, and cancels it if it is unfinished. The caller decides who may. */
@@ -50,5 +51,5 @@ export const removePlanAsModerator = (ctx, planId) =>
       .select('name')
       .where('id', '=', plan.communityId)
       .executeTakeFirstOrThrow();
-    await cancel(tx, {...plan, ...HIDDEN_TEXT, title: name});
+    await cancel(tx, [{...plan, ...HIDDEN_TEXT, title: name}]);
   });

@@ -1,11 +1,12 @@
 // What becomes of someone's plans and places when their membership ends. Callers hold the
 // community's lock and have already changed the membership, so no new join can slip in.
-import {cancelPlansOf} from './cancelling.js';
+import {cancelPlansWhere} from './cancelling.js';
 import {lockPlans} from './locks.js';
 import {SIGNED_UP, unfinished} from './records.js';
 import {unseat} from './seating.js';
 
 const inCommunity = communityId => eb => eb('communityId', '=', communityId);
+const organizedBy = userId => eb => eb('organizerId', '=', userId);
 
 async function release(tx, userId, outcome, ...conditions) {
   const signedUpFor = tx.db
@@ -13,25 +14,23 @@ async function release(tx, userId, outcome, ...conditions) {
     .select('planId')
     .where('userId', '=', userId)
     .where('state', 'in', SIGNED_UP);
-  const plans = await lockPlans(tx, eb =>
-    eb.and([eb('id', 'in', signedUpFor), ...conditions.map(condition => condition(eb))]),
-  );
+  const plans = await lockPlans(tx, [eb => eb('id', 'in', signedUpFor), ...conditions]);
   await unseat(tx, plans, userId, outcome);
 }
 
 /** For a member who leaves. The plans that they went to stay in their calendar. */
 export async function releaseUpcomingPlaces(tx, communityId, userId) {
-  await cancelPlansOf(tx, {communityId, organizerId: userId}, userId);
+  await cancelPlansWhere(tx, [inCommunity(communityId), organizedBy(userId)], userId);
   await release(tx, userId, {state: 'left'}, inCommunity(communityId), unfinished(tx.now()));
 }
 
 export async function releaseAllPlaces(tx, userId) {
-  await cancelPlansOf(tx, {organizerId: userId}, userId);
+  await cancelPlansWhere(tx, [organizedBy(userId)], userId);
   await release(tx, userId, {state: 'left'});
 }
 
 export async function removeBannedMember(tx, communityId, userId) {
-  await cancelPlansOf(tx, {communityId, organizerId: userId});
+  await cancelPlansWhere(tx, [inCommunity(communityId), organizedBy(userId)]);
   await release(tx, userId, {state: 'removed', removedByBan: 1}, inCommunity(communityId));
 }
 

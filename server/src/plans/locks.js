@@ -1,33 +1,44 @@
 // Every change to a plan or to its places holds the plan's row. An update takes that lock, and
 // gives the row as the previous holder left it.
 import {Refusal} from '#core/refusals';
+import {lockingRows} from '../db/lockingRows.js';
+import {prepare} from '../db/prepare.js';
+import {PLAN_COLUMNS} from './records.js';
 
-const locking = tx =>
-  tx.db
+const locking = db =>
+  db
     .updateTable('plans')
     .set(eb => ({lastTicket: eb('lastTicket', '+', 1)}))
-    .returningAll();
+    .returning(PLAN_COLUMNS);
+
+const lockById = prepare((db, {planId}) => locking(db).where('id', '=', planId));
 
 /** The row's `lastTicket` is the holder's own, and higher than that of anyone before. */
 export async function lockPlan(tx, planId) {
-  const plan = await locking(tx).where('id', '=', planId).executeTakeFirst();
+  const [plan] = await lockById(tx, {planId});
   if (!plan) throw new Refusal('plan_not_found');
   return plan;
 }
 
 /** Hold the plans' communities first, since the rows are locked in no set order. */
-export const lockPlans = (tx, condition) => locking(tx).where(condition).execute();
+export const lockPlans = (tx, conditions) =>
+  conditions.reduce((query, condition) => query.where(condition), locking(tx.db)).execute();
+
+const lockMembership = prepare((db, {userId, planId}, engine) =>
+  db
+    .selectFrom('memberships')
+    .select('status as myStatus')
+    .where('userId', '=', userId)
+    .where(
+      'communityId',
+      '=',
+      db.selectFrom('plans').select('communityId').where('id', '=', planId),
+    )
+    .$call(lockingRows(engine)),
+);
 
 /** Keeps a ban or a departure from passing a join. Gives the user's standing in the community. */
 export async function lockMyMembership(tx, user, planId) {
-  const standing = await tx.db
-    .updateTable('memberships')
-    .set(eb => ({role: eb.ref('role')}))
-    .where('userId', '=', user.id)
-    .where('communityId', '=', eb =>
-      eb.selectFrom('plans').select('communityId').where('id', '=', planId),
-    )
-    .returning('status as myStatus')
-    .executeTakeFirst();
+  const [standing] = await lockMembership(tx, {userId: user.id, planId});
   return standing ?? {myStatus: null};
 }

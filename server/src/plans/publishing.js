@@ -80,7 +80,7 @@ export const editPlan = (ctx, user, planId, fields) =>
     const changes = Object.keys(NOTABLE).filter(change =>
       NOTABLE[change].some(field => plan[field] !== saved[field]),
     );
-    if (changes.length) await tellSignedUp(tx, plan, {type: 'changed', changes}, user.id);
-    await fillFreePlaces(tx, plan);
+    if (changes.length) await tellSignedUp(tx, [plan], {type: 'changed', changes}, user.id);
+    await fillFreePlaces(tx, [plan]);
     announceChange(tx, plan);
   });

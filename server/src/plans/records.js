@@ -1,24 +1,32 @@
 import {sql} from 'kysely';
+import {LRUCache} from 'lru-cache';
 import {toIso} from '#core/time';
 
 /** The states of someone who is in a plan or in line for it. */
 export const SIGNED_UP = ['going', 'waitlisted'];
 
+const ON_CARDS = [
+  'id',
+  'communityId',
+  'organizerId',
+  'title',
+  'category',
+  'placeName',
+  'lat',
+  'lng',
+  'startsAt',
+  'endsAt',
+  'capacity',
+  'pricePyg',
+  'status',
+  'goingCount',
+];
+
+/** What the actions on a locked plan read. */
+export const PLAN_COLUMNS = [...ON_CARDS, 'shareSlug', 'lastTicket'];
+
 const CARD_COLUMNS = [
-  'plans.id',
-  'plans.communityId',
-  'plans.organizerId',
-  'plans.title',
-  'plans.category',
-  'plans.placeName',
-  'plans.lat',
-  'plans.lng',
-  'plans.startsAt',
-  'plans.endsAt',
-  'plans.capacity',
-  'plans.pricePyg',
-  'plans.status',
-  'plans.goingCount',
+  ...ON_CARDS.map(column => `plans.${column}`),
   'communities.name as communityName',
   'rsvps.state as myState',
 ];
@@ -50,6 +58,9 @@ export const shareUrlOf = ({publicUrl}, {shareSlug}) => `${publicUrl}/p/${shareS
 const myRsvpOf = ({myState, myPosition}) =>
   myState && myState !== 'left' ? {state: myState, position: myPosition} : null;
 
+// Most plans start and end on the same few hours, and writing one out takes a microsecond.
+const isoTimes = new LRUCache({max: 10_000, memoMethod: toIso});
+
 export const cardOf = (row, now) => ({
   id: row.id,
   communityId: row.communityId,
@@ -60,8 +71,8 @@ export const cardOf = (row, now) => ({
   placeName: row.placeName,
   lat: row.lat,
   lng: row.lng,
-  startsAt: toIso(row.startsAt),
-  endsAt: toIso(row.endsAt),
+  startsAt: isoTimes.memo(row.startsAt),
+  endsAt: isoTimes.memo(row.endsAt),
   capacity: row.capacity,
   pricePyg: row.pricePyg,
   status: statusOf(row, now),

@@ -1,67 +1,86 @@
 // The only code that gives and takes places. Every function takes plans that are locked.
 import {sql} from 'kysely';
 import {placesLeft} from '#core/planRules';
+import {idsOf, isAmong} from '../db/isAmong.js';
+import {prepare} from '../db/prepare.js';
 import {isOpen} from './access.js';
-import {announceChange, tellAboutPlan} from './announcements.js';
-import {SIGNED_UP} from './records.js';
+import {announceChange, tell} from './announcements.js';
+import {PLAN_COLUMNS, SIGNED_UP} from './records.js';
 
-const countGoing = (tx, planId, change) =>
-  tx.db
+const saveRsvp = prepare((db, {planId, userId, ...rsvp}) =>
+  db
+    .insertInto('rsvps')
+    .values({planId, userId, ...rsvp})
+    .onConflict(conflict =>
+      conflict.columns(['planId', 'userId']).doUpdateSet(rsvp).where('rsvps.state', '=', 'left'),
+    )
+    .returning('state'),
+);
+
+const countOneMore = prepare((db, {planId}) =>
+  db
     .updateTable('plans')
-    .set(eb => ({goingCount: eb('goingCount', '+', change)}))
-    .where('id', '=', planId)
-    .execute();
+    .set(eb => ({goingCount: eb('goingCount', '+', 1)}))
+    .where('id', '=', planId),
+);
 
 /**
  * Gives the user a place, or the back of the line. It changes nothing, and gives false, for
  * someone who is already signed up or was removed.
  */
 export async function seat(tx, plan, userId) {
+  const {id: planId, lastTicket: ticket} = plan;
   const state = placesLeft(plan) > 0 ? 'going' : 'waitlisted';
-  const rsvp = {state, ticket: plan.lastTicket, updatedAt: tx.now()};
-  const seated = await tx.db
-    .insertInto('rsvps')
-    .values({planId: plan.id, userId, ...rsvp})
-    .onConflict(conflict =>
-      conflict.columns(['planId', 'userId']).doUpdateSet(rsvp).where('rsvps.state', '=', 'left'),
-    )
-    .returning('state')
-    .executeTakeFirst();
+  const [seated] = await saveRsvp(tx, {planId, userId, state, ticket, updatedAt: tx.now()});
   if (!seated) return false;
-  if (state === 'going') await countGoing(tx, plan.id, 1);
+  if (state === 'going') await countOneMore(tx, {planId});
   announceChange(tx, plan);
   return true;
 }
 
-/** Fills every free place from the front of the line, whatever freed it. */
-export async function fillFreePlaces(tx, plan) {
-  const free = placesLeft(plan);
-  if (free <= 0 || !isOpen(plan, tx.now())) return;
+const GOING_COUNT = sql`(select count(*) from rsvps where "planId" = plans.id and state = 'going')`;
 
+/** Gives the plans of these RSVPs, with their counts made true. */
+function recount(tx, rsvps) {
+  const planIds = rsvps.map(({planId}) => planId);
+  return tx.db
+    .updateTable('plans')
+    .set({goingCount: GOING_COUNT})
+    .where(isAmong(tx, 'id', planIds))
+    .returning(PLAN_COLUMNS)
+    .execute();
+}
+
+/** Each RSVP's `position` among those of its plan that are in the same state. */
+export const POSITION = sql`row_number() over (partition by "planId", state order by ticket)`.as(
+  'position',
+);
+
+function selectNextInLine(tx, plans) {
   const line = tx.db
     .selectFrom('rsvps')
-    .select('userId')
-    .where(eb => eb.and({planId: plan.id, state: 'waitlisted'}))
-    .orderBy('ticket');
+    .select(['planId', 'userId', POSITION])
+    .where(isAmong(tx, 'planId', idsOf(plans)))
+    .where('state', '=', 'waitlisted');
+  return tx.db
+    .selectFrom(line.as('line'))
+    .innerJoin('plans', 'plans.id', 'line.planId')
+    .select(['planId', 'userId'])
+    .where(sql`(capacity is null or "goingCount" + position <= capacity)`);
+}
+
+/** Fills every free place from the front of its plan's line, whatever freed it. */
+export async function fillFreePlaces(tx, plans) {
+  const withRoom = plans.filter(plan => placesLeft(plan) > 0 && isOpen(plan, tx.now()));
+  if (!withRoom.length) return;
   const promoted = await tx.db
     .updateTable('rsvps')
     .set({state: 'going', updatedAt: tx.now()})
-    .where('planId', '=', plan.id)
-    .where('userId', 'in', free === Infinity ? line : line.limit(free))
-    .returning('userId')
+    .where(eb => eb(eb.refTuple('planId', 'userId'), 'in', selectNextInLine(tx, withRoom)))
+    .returning(['planId', 'userId'])
     .execute();
-  if (!promoted.length) return;
-
-  await countGoing(tx, plan.id, promoted.length);
-  await tellAboutPlan(
-    tx,
-    promoted.map(({userId}) => userId),
-    plan,
-    {type: 'promoted'},
-  );
+  if (promoted.length) await tell(tx, await recount(tx, promoted), promoted, {type: 'promoted'});
 }
-
-const GOING_COUNT = sql`(select count(*) from rsvps where "planId" = plans.id and state = 'going')`;
 
 /**
  * Takes the user out of the plans, leaving `outcome` on each RSVP, and fills the places that this
@@ -72,30 +91,18 @@ export async function unseat(tx, plans, userId, outcome) {
   const ended = await tx.db
     .updateTable('rsvps')
     .set({...outcome, updatedAt: tx.now()})
-    .where(
-      'planId',
-      'in',
-      plans.map(({id}) => id),
-    )
+    .where(isAmong(tx, 'planId', idsOf(plans)))
     .where('userId', '=', userId)
     .where('state', 'in', SIGNED_UP)
     .returning('planId')
     .execute();
   if (!ended.length) return;
 
-  const recounted = await tx.db
-    .updateTable('plans')
-    .set({goingCount: GOING_COUNT})
-    .where(
-      'id',
-      'in',
-      ended.map(({planId}) => planId),
-    )
-    .returningAll()
-    .execute();
-  for (const plan of recounted.filter(row => isOpen(row, tx.now()))) {
-    if (outcome.state === 'removed') await tellAboutPlan(tx, [userId], plan, {type: 'removed'});
-    await fillFreePlaces(tx, plan);
-    announceChange(tx, plan);
+  const open = (await recount(tx, ended)).filter(plan => isOpen(plan, tx.now()));
+  if (outcome.state === 'removed') {
+    const rsvps = open.map(({id}) => ({planId: id, userId}));
+    await tell(tx, open, rsvps, {type: 'removed'});
   }
+  await fillFreePlaces(tx, open);
+  for (const plan of open) announceChange(tx, plan);
 }
