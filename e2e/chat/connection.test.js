@@ -2,7 +2,12 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {MINUTE, SECOND} from '#core/time';
 import {endSessions} from '../../server/src/accounts/sessions.js';
+import {enterChat} from '../../server/testing/chat.js';
 import {eventually} from '../../server/testing/eventually.js';
+import {makeCommunity, makePlan, makeUsers} from '../../server/testing/fixtures.js';
+import {scratchFolder, startProcess} from '../../server/testing/process.js';
+import {openPhone} from '../support/phone.js';
+import {launchBrowser} from '../support/world.js';
 import {bubble, startChat, topToBottom, write} from './scene.js';
 
 const FAILED = "Not sent · You're offline";
@@ -97,6 +102,55 @@ test('a reconnected chat shows what it missed, and hears what comes next', async
   await page.text('m3').waitFor({timeout: 20 * SECOND});
   const shown = await topToBottom(page, /^(m\d|Message deleted)$/);
   assert.deepEqual(shown, ['Message deleted', 'm2', 'm3']);
+});
+
+test('an open chat carries on after its server is killed and started again', async t => {
+  const env = {DATA_DIR: scratchFolder(t)};
+  const server = await startProcess(t, {env});
+  const [ana, beto] = await makeUsers(server, 'Ana', 'Beto');
+  const plan = await makePlan(ana, await makeCommunity(ana, [beto]));
+  const path = `/app/plans/${plan.id}/chat`;
+  const page = await openPhone(
+    t,
+    await launchBrowser(),
+    {...server, clock: Date},
+    {user: ana, path},
+  );
+  await write(page, 'm1');
+  await bubble(page, 'm1').waitFor();
+
+  await server.stop('SIGKILL');
+  await write(page, 'm3');
+  await page.see(FAILED);
+  await startProcess(t, {env: {...env, PORT: new URL(server.url).port}});
+  const asBeto = await enterChat(beto, plan);
+  await asBeto.say('m2');
+  await page.see('m2');
+
+  await retryOf(page).click();
+  await asBeto.socket.hears('message:new', ({text}) => text === 'm3');
+  await asBeto.say('m4');
+  await page.see('m4');
+  assert.deepEqual(await topToBottom(page, /^m\d$/), ['m1', 'm2', 'm3', 'm4']);
+});
+
+test('a chat that is reopened offline is as it was left', async t => {
+  const {ana, caro, plan, asBeto, open} = await startChat(t);
+  const spam = await asBeto.say('Spam');
+  const page = await open(caro, {path: `/app/plans/${plan.id}`});
+  await page.button('Open chat').click();
+  await page.see('Spam');
+  await write(page, 'Voy');
+  await ana.delete(`/messages/${spam.id}`);
+  await page.gone('Spam');
+  await bubble(page, 'Voy').waitFor();
+
+  await page.button('Back').click();
+  await page.cutOff();
+  await page.button('Open chat').click();
+  await page.see(/^You're offline · updated/);
+  const shown = await topToBottom(page, /^(Spam|Removed by moderator|Voy)$/);
+  assert.deepEqual(shown, ['Removed by moderator', 'Voy']);
 });
 
 test('an expired token is renewed unnoticed, and an ended session signs out', async t => {

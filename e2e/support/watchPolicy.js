@@ -1,7 +1,7 @@
 /** Gives a list that gains a line whenever a page breaks its security policy or asks another host. */
 export async function watchPolicy(context, {url, ctx}) {
   const breaches = [];
-  const ownHosts = [url, ctx.settings.mapTilesUrl].filter(Boolean).map(own => new URL(own).host);
+  const ownHosts = [url, ctx?.settings.mapTilesUrl].filter(Boolean).map(own => new URL(own).host);
 
   context.on('request', request => {
     const {host} = new URL(request.url());

@@ -19,3 +19,6 @@ const chatApi = serverApi.injectEndpoints({
 });
 
 export const {useChatHistoryInfiniteQuery, useEraseMessageMutation} = chatApi;
+
+export const updateChatHistory = (planId, update) =>
+  chatApi.util.updateQueryData('chatHistory', planId, update);

@@ -12,6 +12,7 @@ import {usePlanQuery} from '../../store/plansApi';
 import {selectUser} from '../../store/session';
 import {space} from '../../theme';
 import {wordSpan} from '../../utils/wording';
+import {isAdmin} from '../communities/standing';
 import {RECHECK_EVERY} from './followChat';
 import {MessageField} from './MessageField';
 import {MessageList} from './MessageList';
@@ -73,7 +74,7 @@ export function Chat({planId}) {
       {!isDenied && <MessageField disabled={isArchived} onSend={write} />}
       <MessageOptions
         {...options}
-        myRole={plan?.community.myMembership?.role}
+        isAdmin={plan && isAdmin(plan.community)}
         onClose={() => setOptions({...options, visible: false})}
         onDeleted={transcript.catchUp}
       />

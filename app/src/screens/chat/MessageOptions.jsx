@@ -5,7 +5,7 @@ import {useEraseMessageMutation} from '../../store/chatApi';
 import {useSafety} from '../moderation/SafetyHost';
 
 /** Report for someone else's message, and Delete for its author or an admin. */
-export function MessageOptions({visible, message, isMine, myRole, onClose, onDeleted}) {
+export function MessageOptions({visible, message, isMine, isAdmin, onClose, onDeleted}) {
   const {t} = useTranslation();
   const confirm = useConfirm();
   const {report} = useSafety();
@@ -24,7 +24,7 @@ export function MessageOptions({visible, message, isMine, myRole, onClose, onDel
       icon: 'flag-outline',
       onPress: () => report({targetType: 'message', targetId: message.id}),
     },
-    (isMine || ['admin', 'moderator'].includes(myRole)) && {
+    (isMine || isAdmin) && {
       label: t('common.delete'),
       icon: 'trash-outline',
       destructive: true,

@@ -25,6 +25,16 @@ export function mergeHistory(pages, heard) {
     .sort((a, b) => a.seq - b.seq);
 }
 
+/**
+ * The merged history in the shape of a cache entry. Its revision stays that of the fetch, since
+ * what was heard afterwards may have gaps.
+ */
+export function asOnePage({pages, pageParams}, heard) {
+  const items = mergeHistory(pages, heard).reverse();
+  const page = {items, revision: pages[0].revision, nextCursor: pages.at(-1).nextCursor};
+  return {pages: [page], pageParams: pageParams.slice(0, 1)};
+}
+
 const timeOf = ({createdAt}) => Date.parse(createdAt);
 const dayOf = message => deviceClock.dayOf(timeOf(message));
 

@@ -1,11 +1,13 @@
 import {useEffect, useEffectEvent, useMemo, useReducer, useRef} from 'react';
+import {useDispatch} from 'react-redux';
 import {isDenial} from '../../store/api';
-import {useChatHistoryInfiniteQuery} from '../../store/chatApi';
+import {updateChatHistory, useChatHistoryInfiniteQuery} from '../../store/chatApi';
 import {followChat} from './followChat';
-import {mergeHistory, withChanges} from './transcript';
+import {asOnePage, mergeHistory, withChanges} from './transcript';
 
 /** A plan's messages, oldest first and kept live. `history` is the query behind them. */
 export function useTranscript(planId) {
+  const dispatch = useDispatch();
   const history = useChatHistoryInfiniteQuery(planId);
   const [heard, addChanges] = useReducer(withChanges, new Map());
   const follower = useRef(null);
@@ -20,6 +22,12 @@ export function useTranscript(planId) {
     follower.current = follow();
     return follower.current.stop;
   }, [isLoaded]);
+
+  // Reopening draws the cache first, and offline nothing else, so it must hold what was heard too.
+  const keep = useEffectEvent(() =>
+    dispatch(updateChatHistory(planId, cached => asOnePage(cached, heard))),
+  );
+  useEffect(() => () => keep(), []);
 
   const messages = useMemo(() => (pages ? mergeHistory(pages, heard) : []), [pages, heard]);
   return {history, messages, addChanges, catchUp: () => follower.current.catchUp()};
