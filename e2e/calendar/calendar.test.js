@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {LIMITS} from '#core/limits';
 import {makeCommunity, makePlan} from '../../server/testing/fixtures.js';
+import {startClub} from '../communities/scene.js';
 import {inspect} from '../support/inspect.js';
 import {startWorld} from '../support/world.js';
 
@@ -44,4 +45,19 @@ test('a plan past midnight marks both days, and one that ends at midnight only i
   await page.button('Friday 18 June, 2 plans').waitFor();
   await page.button('Saturday 19 June, 1 plan').waitFor();
   await page.button('Sunday 20 June, no plans').waitFor();
+});
+
+test('a waitlisted plan is labelled, and a cancelled one struck through', async t => {
+  const {world, ana, beto, celia, club, url} = await startClub(t);
+  await celia.post(`${url}/membership`);
+  const startsAt = '2027-06-15T23:00:00Z';
+  await makePlan(ana, club, {title: 'Lleno', startsAt, capacity: 2}, [celia, beto]);
+  const {id} = await makePlan(ana, club, {title: 'Llovió', startsAt}, [beto]);
+  await ana.post(`/plans/${id}/cancel`);
+
+  const page = await world.phone({user: beto, path: '/app/calendar'});
+  await page.see(/^Waitlisted/);
+  const struck = title =>
+    page.text(title).evaluate(text => getComputedStyle(text).textDecorationLine);
+  assert.deepEqual([await struck('Lleno'), await struck('Llovió')], ['none', 'line-through']);
 });

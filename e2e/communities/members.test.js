@@ -1,29 +1,73 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {eventually} from '../../server/testing/eventually.js';
-import {makeCommunity, makeUsers} from '../../server/testing/fixtures.js';
 import {inspect} from '../support/inspect.js';
-import {startWorld} from '../support/world.js';
+import {startClub} from './scene.js';
 
-async function start(t) {
-  const world = await startWorld(t);
-  const [ana, beto] = await makeUsers(world, 'Ana', 'Beto');
-  const {id} = await makeCommunity(ana, [beto], {name: 'Cerros'});
-  const open = user => world.phone({user, path: `/app/communities/${id}`});
-  return {...world, ana, beto, id, open};
-}
+test('someone asks to join, withdraws, asks again, is approved, and is then banned', async t => {
+  const {ana, celia, url, open} = await startClub(t, {visibility: 'approval'});
+  const guest = await open(celia);
+  await guest.button('Request to join community').click();
+  await guest.button('Withdraw request').click();
+  await guest.button('Withdraw').click();
+  await guest.gone('Pending');
+  assert.equal((await ana.get(url)).pendingCount, 0);
 
-test('an owner promotes a member, hands over, and only then leaves', async t => {
-  const {ana, beto, id, open} = await start(t);
-  const page = await open(ana);
+  const admin = await open(ana, {path: '/app/communities'});
+  await admin.see('Admin');
+  await admin.tab('Calendar').click();
+  await guest.button('Request to join community').click();
+  await guest.see('Pending');
+  await inspect(guest, 'community-pending-en');
+  await admin.tab('Communities').click();
+  await admin.see('1 request');
+
+  await admin.text('Cerros').click();
+  await admin.text('Members · 1 request').click();
+  await admin.button('Approve: Celia').click();
+  await guest.see('No posts yet');
+  await admin.tab('Members').click();
+  await admin.button('Options for Celia').click();
+  await admin.button('Ban').click();
+  await admin.see('Ban Celia?');
+  await admin.button('Ban').click();
+  await guest.see("You've been banned from this community.");
+});
+
+test('an admin declines a request and lifts a ban, in Spanish at 320 wide', async t => {
+  const {ana, beto, celia, url, open} = await startClub(t, {visibility: 'approval'});
+  await celia.post(`${url}/membership`);
+  await ana.put(`${url}/members/${beto.id}`, {status: 'banned'});
+  const page = await open(ana, {path: `/app${url}/members`, language: 'es', width: 320});
+  await page.see('Celia');
+  await inspect(page, 'members-es');
+  await page.button('Rechazar: Celia').click();
+  await page.see('No hay solicitudes pendientes');
+  await page.tab('Expulsados').click();
+  await page.button('Levantar expulsión: Beto').click();
+  await page.see('No se expulsó a nadie');
+  for (const user of [beto, celia]) assert.equal((await user.get(url)).myMembership, null);
+});
+
+test('an owner promotes and demotes a member, hands over, and only then leaves', async t => {
+  const {ana, beto, url, open} = await startClub(t);
+  const [page, member] = [await open(ana), await open(beto)];
+  async function choose(option) {
+    await page.button('Options for Beto').click();
+    await page.button(option).click();
+  }
+
   await page.button('Leave').click();
   await page.button('Choose a member').click();
-  await page.button('Options for Beto').click();
-  await page.button('Make moderator').click();
+  await choose('Make moderator');
   await page.see('Moderator');
   await inspect(page, 'members-en');
-  await page.button('Options for Beto').click();
-  await page.button('Hand over community').click();
+  await member.button('Moderation queue').click();
+  await member.see('No open reports');
+  await choose('Remove as moderator');
+  await page.gone('Moderator');
+  await member.gone('No open reports');
+
+  await choose('Hand over community');
   await page.see('Hand the community over to Beto?');
   await page.button('Hand over community').click();
   await page.button('Options for Beto').waitFor({state: 'detached'});
@@ -32,19 +76,5 @@ test('an owner promotes a member, hands over, and only then leaves', async t => 
   await page.button('Leave').click();
   await page.button('Leave community').click();
   await page.button('Join community').waitFor();
-  assert.equal((await beto.get(`/communities/${id}`)).ownerId, beto.id);
-});
-
-test('the feed reads its next page as it is scrolled', async t => {
-  const {ana, beto, id, clock, open} = await start(t);
-  for (let number = 1; number <= 32; number++) {
-    await ana.post(`/communities/${id}/posts`, {text: `Aviso ${number}`});
-    clock.advance(1);
-  }
-  const page = await open(beto);
-  await page.text('Aviso 32').hover();
-  await eventually(async () => {
-    await page.mouse.wheel(0, 600);
-    return page.text('Aviso 1').isVisible();
-  }, 30_000);
+  assert.equal((await beto.get(url)).ownerId, beto.id);
 });

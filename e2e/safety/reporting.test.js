@@ -1,14 +1,16 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {makePlan} from '../../server/testing/fixtures.js';
 import {queueOf, report, say} from '../../server/testing/safety.js';
+import {bubble} from '../chat/scene.js';
 import {inspect} from '../support/inspect.js';
-import {inDialog, longPress, startScene} from './scene.js';
+import {inDialog, startScene} from './scene.js';
 
 test('check 11: a reported message that the admin removes reads "Removed by moderator"', async t => {
   const {ana, beto, owner, plan, openChat, openQueue} = await startScene(t);
   await say(beto, plan, 'Cheap followers');
   const member = await openChat(ana);
-  await longPress(member, 'Cheap followers');
+  await bubble(member, 'Cheap followers').click({delay: 700});
   await member.button('Report').click();
   await member.button('Spam').click();
   await member.field('Note').fill('Third time today');
@@ -26,11 +28,35 @@ test('check 11: a reported message that the admin removes reads "Removed by mode
   await member.gone('Cheap followers');
 });
 
+test('a reported plan goes to its community, and a reported person to the central queue', async t => {
+  const {ana, beto, owner, staff, community, phone} = await startScene(t);
+  const plan = await makePlan(beto, community);
+  const page = await phone({user: ana, path: `/app/plans/${plan.id}`});
+  async function submit(title, reason) {
+    await page.button(/^Report/).click();
+    await page.getByRole('heading', {name: title}).waitFor();
+    await page.button(reason).click();
+    await page.button('Submit report').click();
+    await page.gone('Submit report');
+    await page.text('Report sent. Thank you.').click();
+  }
+
+  await page.button('More options').click();
+  await submit('Report plan', 'Spam');
+  await page.goto(`/app/plans/${plan.id}/people`);
+  await page.button(/^Beto/).click();
+  await submit('Report person', 'Harassment');
+
+  const facts = reports => reports.map(({targetId, reason}) => [targetId, reason]);
+  assert.deepEqual(facts(await queueOf(owner, community)), [[plan.id, 'spam']]);
+  assert.deepEqual(facts(await queueOf(staff)), [[beto.id, 'harassment']]);
+});
+
 test('a report that was not taken says why, and keeps its form', async t => {
   const {ana, beto, owner, community, plan, openChat} = await startScene(t);
   const message = await say(beto, plan, 'Hola');
   const page = await openChat(ana, {language: 'es', width: 320});
-  await longPress(page, 'Hola');
+  await bubble(page, 'Hola').click();
   await page.button('Reportar').click();
   await page.button('Enviar reporte').click();
   await page.see('Elegí un motivo.');

@@ -15,9 +15,3 @@ export async function startScene(t) {
 /** The button in the open dialog, where the screen behind has one of the same name. */
 export const inDialog = (page, name) =>
   page.getByRole('dialog').getByRole('button', {name, exact: true});
-
-export const person = (page, name) =>
-  page.getByRole('button', {name: new RegExp(`^${name}(?!:)`)}).first();
-
-export const longPress = (page, text) =>
-  page.getByRole('button', {name: `: ${text}, `}).click({delay: 700});

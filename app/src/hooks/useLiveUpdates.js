@@ -3,7 +3,7 @@ import {AppState} from 'react-native';
 import {useStore} from 'react-redux';
 import {watchConnection} from '../services/connectivity';
 import {closeSocket, listen, openSocket} from '../services/socket';
-import {serverApi, TAGS, UPCOMING_PLANS} from '../store/api';
+import {serverApi, STANDING, TAGS, UPCOMING_PLANS} from '../store/api';
 import {isSignedUp} from '../store/planCopies';
 
 // A popular plan changes many times a second while it fills.
@@ -17,7 +17,7 @@ const STALE_AFTER = {
     isSignedUp(queries, id) ? 'Plans' : UPCOMING_PLANS,
   ],
   'posts:changed': ({communityId}) => [{type: 'Posts', id: communityId}],
-  'membership:changed': () => ['Communities', 'Community', 'Members', 'Posts', 'Plans', 'Plan'],
+  'membership:changed': () => STANDING,
 };
 
 /** Keeps the socket open while a member is signed in, and refetches what its events outdate. */

@@ -18,6 +18,17 @@ export const TAGS = [
 /** Lists of what communities have planned. The plain `Plans` also covers the user's calendar. */
 export const UPCOMING_PLANS = {type: 'Plans', id: 'upcoming'};
 
+/** All that depends on where the user stands in a community. */
+export const STANDING = [
+  'Communities',
+  'Community',
+  'Members',
+  'Posts',
+  'Plans',
+  'Plan',
+  'Reports',
+];
+
 /** A refused write shows its reason here, unless its endpoint has `extraOptions: {quiet: true}`. */
 async function baseQuery(config, {type}, options) {
   try {

@@ -1,9 +1,7 @@
-import {pagedList, serverApi, UPCOMING_PLANS} from './api';
+import {pagedList, serverApi, STANDING, UPCOMING_PLANS} from './api';
 
-const pathOf = id => `/communities/${id}`;
-
-/** All that depends on where the user stands in a community. */
-const STANDING = ['Communities', 'Community', 'Members', 'Posts', 'Plans', 'Plan'];
+/** The id can come from a link. */
+export const communityPath = id => `/communities/${encodeURIComponent(id)}`;
 
 /** Shows the server's answer wherever the community is on screen, before any list is read again. */
 async function showAnswer(arg, {dispatch, getState, queryFulfilled}) {
@@ -30,40 +28,45 @@ const communitiesApi = serverApi.injectEndpoints({
     discover: build.infiniteQuery(
       pagedList(params => ({url: '/communities', params}), ['Communities']),
     ),
-    community: build.query({query: pathOf, providesTags: ['Community']}),
+    community: build.query({query: communityPath, providesTags: ['Community']}),
     communityPlans: build.infiniteQuery(
-      pagedList(id => ({url: `${pathOf(id)}/plans`}), [UPCOMING_PLANS]),
+      pagedList(id => ({url: `${communityPath(id)}/plans`}), [UPCOMING_PLANS]),
     ),
     members: build.infiniteQuery(
-      pagedList(({id, status}) => ({url: `${pathOf(id)}/members`, params: {status}}), ['Members']),
+      pagedList(
+        ({id, status}) => ({url: `${communityPath(id)}/members`, params: {status}}),
+        ['Members'],
+      ),
     ),
 
     saveCommunity: build.mutation({
       query: ({id, ...data}) =>
-        id ? {method: 'PUT', url: pathOf(id), data} : {method: 'POST', url: '/communities', data},
+        id
+          ? {method: 'PUT', url: communityPath(id), data}
+          : {method: 'POST', url: '/communities', data},
       onQueryStarted: showAnswer,
       invalidatesTags: STANDING,
     }),
     joinCommunity: build.mutation({
-      query: id => ({method: 'POST', url: `${pathOf(id)}/membership`}),
+      query: id => ({method: 'POST', url: `${communityPath(id)}/membership`}),
       onQueryStarted: showAnswer,
       invalidatesTags: STANDING,
     }),
     leaveCommunity: build.mutation({
-      query: id => ({method: 'DELETE', url: `${pathOf(id)}/membership`}),
+      query: id => ({method: 'DELETE', url: `${communityPath(id)}/membership`}),
       onQueryStarted: showAnswer,
       invalidatesTags: STANDING,
     }),
     changeMember: build.mutation({
       query: ({id, userId, ...data}) => ({
         method: 'PUT',
-        url: `${pathOf(id)}/members/${userId}`,
+        url: `${communityPath(id)}/members/${userId}`,
         data,
       }),
       invalidatesTags: STANDING,
     }),
     declineRequest: build.mutation({
-      query: ({id, userId}) => ({method: 'DELETE', url: `${pathOf(id)}/members/${userId}`}),
+      query: ({id, userId}) => ({method: 'DELETE', url: `${communityPath(id)}/members/${userId}`}),
       invalidatesTags: STANDING,
     }),
   }),

@@ -1,6 +1,7 @@
 import {pagedList, serverApi} from './api';
+import {communityPath} from './communitiesApi';
 
-const feedOf = communityId => `/communities/${communityId}/posts`;
+const feedOf = communityId => `${communityPath(communityId)}/posts`;
 
 export const {usePostsInfiniteQuery, useCreatePostMutation, useDeletePostMutation} =
   serverApi.injectEndpoints({

@@ -12,7 +12,6 @@ export const en = {
   image: 'Image {{number}} of {{total}}',
   by: 'Post by {{name}}',
   options: 'Options for the post by {{name}}',
-  report: 'Report',
   delete: {title: 'Delete your post?', message: "This can't be undone.", action: 'Delete'},
   remove: {
     title: 'Remove this post?',
@@ -35,7 +34,6 @@ export const es = {
   image: 'Imagen {{number}} de {{total}}',
   by: 'Publicación de {{name}}',
   options: 'Opciones de la publicación de {{name}}',
-  report: 'Reportar',
   delete: {
     title: '¿Eliminar tu publicación?',
     message: 'No se puede deshacer.',

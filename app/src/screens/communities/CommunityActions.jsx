@@ -43,7 +43,7 @@ export function CommunityActions({community}) {
           />
           <Chip
             icon="shield-checkmark-outline"
-            label={t('communities.detail.queue')}
+            label={t('safety.queue.title')}
             onPress={() => navigate('Moderation', {communityId: id})}
           />
         </View>

@@ -19,7 +19,7 @@ export function CommunityFields({saved}) {
   const form = useCommunityForm(saved);
   const {pick, uploading} = usePhotoUpload(url => form.set('coverUrl', url));
   const {category, coverUrl, visibility} = form.values;
-  const optional = {multiline: true, aside: t('communities.form.optional')};
+  const optional = {multiline: true, aside: t('common.optional')};
 
   return (
     <Scroll>

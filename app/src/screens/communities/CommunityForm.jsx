@@ -21,7 +21,9 @@ export function CommunityForm({route}) {
     <Page ground="white">
       <Header title={t(id ? 'communities.form.editTitle' : 'communities.create')} />
       {id ? (
-        <WithCommunity id={id}>{saved => <CommunityFields saved={saved} />}</WithCommunity>
+        <WithCommunity fresh id={id}>
+          {saved => <CommunityFields saved={saved} />}
+        </WithCommunity>
       ) : (
         <CommunityFields saved={BLANK} />
       )}

@@ -7,10 +7,7 @@ import {AttachedPhoto} from './AttachedPhoto';
 export function CoverField({url, uploading, error, onPick, onRemove}) {
   const {t} = useTranslation();
   return (
-    <FieldFrame
-      label={t('communities.form.cover')}
-      aside={t('communities.form.optional')}
-      error={error}>
+    <FieldFrame label={t('communities.form.cover')} aside={t('common.optional')} error={error}>
       {(url || uploading) && (
         <AttachedPhoto
           {...{url, uploading, onRemove}}

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Header} from '../../components/Header';
 import {Outcome} from '../../components/Outcome';
@@ -17,17 +17,20 @@ export function Discover({navigation}) {
   const [category, setCategory] = useState();
   const {query, communities, isFiltered, holdOrder} = useDiscover(typed, category);
   const lack = isFiltered ? 'noMatch' : 'empty';
+  const list = useRef(null);
+
+  function search(text) {
+    setTyped(text);
+    list.current.scrollToOffset({offset: 0, animated: false});
+  }
 
   return (
     <Page>
       <Header title={t('communities.discover.title')} actions={<CreateCommunityButton />}>
-        <SearchPill
-          label={t('communities.discover.search')}
-          value={typed}
-          onChangeText={setTyped}
-        />
+        <SearchPill label={t('communities.discover.search')} value={typed} onChangeText={search} />
       </Header>
       <PagedList
+        ref={list}
         query={query}
         data={communities}
         header={<CategoryStrip value={category} onChange={setCategory} />}

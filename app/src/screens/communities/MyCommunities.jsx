@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../components/Badge';
 import {Button} from '../../components/Button';
@@ -14,6 +15,10 @@ import {isAdmin, isMember} from './standing';
 export function MyCommunities({navigation}) {
   const {t} = useTranslation();
   const query = useMyCommunitiesInfiniteQuery();
+  const {refetch} = query;
+
+  // The tab stays mounted, and no event tells an admin of a new request.
+  useEffect(() => navigation.addListener('focus', refetch), [navigation, refetch]);
 
   function markOf(community) {
     const {pendingCount: count, myMembership} = community;

@@ -1,41 +1,23 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {Avatar} from '../../components/Avatar';
+import {PersonLine} from '../../components/PersonLine';
 import {Tap} from '../../components/Tap';
-import {Text} from '../../components/Text';
 import {selectUser} from '../../store/session';
-import {sizes, space} from '../../theme';
 import {useSafety} from '../moderation/SafetyHost';
 
-/** A photo and a name. Pressing anyone but oneself offers Block and Report. */
+/** A person who fills a row. Pressing anyone but oneself offers Block and Report. */
 export function PersonLink({person, caption}) {
   const {openPerson} = useSafety();
   const isMe = useSelector(state => selectUser(state)?.id === person.id);
-  const content = (
-    <>
-      <Avatar person={person} />
-      <View style={styles.words}>
-        <Text variant="link" numberOfLines={2}>
-          {person.displayName}
-        </Text>
-        {caption && (
-          <Text variant="caption" color="muted">
-            {caption}
-          </Text>
-        )}
-      </View>
-    </>
-  );
 
-  if (isMe) return <View style={styles.row}>{content}</View>;
+  if (isMe) return <PersonLine person={person} caption={caption} style={styles.wide} />;
   return (
-    <Tap onPress={() => openPerson(person)} style={styles.row}>
-      {content}
+    <Tap onPress={() => openPerson(person)} style={styles.wide}>
+      <PersonLine person={person} caption={caption} />
     </Tap>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {flex: 1, minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: space.ms},
-  words: {flex: 1},
+  wide: {flex: 1},
 });

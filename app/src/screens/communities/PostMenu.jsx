@@ -21,7 +21,7 @@ export function PostMenu({post, canRemove}) {
 
   const options = [
     !isMine && {
-      label: t('posts.report'),
+      label: t('safety.report.action'),
       icon: 'flag-outline',
       onPress: () => report({targetType: 'post', targetId: post.id}),
     },

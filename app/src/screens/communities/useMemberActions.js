@@ -11,23 +11,18 @@ export function useMemberActions(community, member) {
   const [declineRequest, declining] = useDeclineRequestMutation();
   const {user, role, status} = member;
   const target = {id: community.id, userId: user.id};
-  const word = key => t(`communities.members.${key}`, {name: user.displayName});
+  const word = key =>
+    t(`communities.members.${key}`, {name: user.displayName, returnObjects: true});
+  const apply = changes => changeMember({...target, ...changes});
 
-  const change = (key, changes) => ({
-    label: word(key),
-    onPress: () => changeMember({...target, ...changes}),
-  });
+  const change = (key, changes) => ({label: word(key), onPress: () => apply(changes)});
 
   function changeIfSure(key, changes) {
-    const [title, message, action] = ['title', 'message', 'action'].map(part =>
-      word(`${key}.${part}`),
-    );
+    const question = word(key);
     async function onPress() {
-      if (await confirm({title, message, action, destructive: true})) {
-        changeMember({...target, ...changes});
-      }
+      if (await confirm({...question, destructive: true})) apply(changes);
     }
-    return {label: action, onPress};
+    return {label: question.action, onPress};
   }
 
   const buttons = {

@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Avatar} from '../../components/Avatar';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {Text} from '../../components/Text';
+import {PersonLine} from '../../components/PersonLine';
 import {toast} from '../../services/toasts';
 import {useLiftBlockMutation} from '../../store/blocksApi';
 import {space} from '../../theme';
@@ -20,10 +19,7 @@ export function BlockedRow({person}) {
 
   return (
     <Card style={styles.row}>
-      <Avatar person={person} />
-      <Text variant="link" numberOfLines={2} style={styles.name}>
-        {name}
-      </Text>
+      <PersonLine person={person} style={styles.person} />
       <Button
         small
         kind="outline"
@@ -38,5 +34,5 @@ export function BlockedRow({person}) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: space.ms, padding: space.ms},
-  name: {flex: 1},
+  person: {flex: 1},
 });

@@ -20,7 +20,6 @@ export function Moderation({route}) {
       <Header title={t('safety.queue.title')} subtitle={isCentral && t('safety.queue.central')} />
       <PagedList
         query={query}
-        keyExtractor={report => report.id}
         renderItem={({item}) => <ReportCard report={item} isCentral={isCentral} now={now} />}
         empty={
           <Outcome

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Avatar} from '../../components/Avatar';
 import {Badge} from '../../components/Badge';
 import {Card} from '../../components/Card';
+import {PersonLine} from '../../components/PersonLine';
 import {Photo} from '../../components/Photo';
 import {Text} from '../../components/Text';
 import {colors, radius, space} from '../../theme';
-import {wordAge, wordName} from '../../utils/wording';
+import {wordAge} from '../../utils/wording';
 import {ReportActions} from './ReportActions';
 
 export function ReportCard({report, isCentral, now}) {
@@ -15,17 +15,7 @@ export function ReportCard({report, isCentral, now}) {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.author}>
-        <Avatar person={report.author} />
-        <View style={styles.names}>
-          <Text variant="strong" numberOfLines={2}>
-            {wordName(report.author)}
-          </Text>
-          <Text variant="caption" color="muted">
-            {facts.filter(Boolean).join(' · ')}
-          </Text>
-        </View>
-      </View>
+      <PersonLine person={report.author} caption={facts.filter(Boolean).join(' · ')} />
       <View style={styles.badges}>
         <Badge tone="warning" icon="flag" label={t(`safety.reasons.${report.reason}`)} />
         <Badge label={t(`safety.queue.targets.${report.targetType}`)} />
@@ -51,8 +41,6 @@ export function ReportCard({report, isCentral, now}) {
 
 const styles = StyleSheet.create({
   card: {gap: space.ms},
-  author: {flexDirection: 'row', alignItems: 'center', gap: space.ms},
-  names: {flex: 1},
   badges: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
   copy: {gap: space.sm, padding: space.ms, borderRadius: radius.md, backgroundColor: colors.page},
   image: {height: 180},

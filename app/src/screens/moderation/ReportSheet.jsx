@@ -54,7 +54,7 @@ export function ReportSheet({target, visible, onClose}) {
       <Field
         multiline
         label={t('safety.report.note')}
-        aside={t('safety.report.optional')}
+        aside={t('common.optional')}
         {...form.field('note')}
       />
     </Sheet>

@@ -1,19 +1,13 @@
 import {createContext, use, useMemo, useState} from 'react';
-import {useSelector} from 'react-redux';
-import {selectUser} from '../../store/session';
 import {PersonSheet} from './PersonSheet';
 import {ReportSheet} from './ReportSheet';
 
 const SafetyContext = createContext(null);
 
-/**
- * Gives `report({targetType, targetId})`, and `openPerson(person)`, which offers Block and Report.
- * Nothing opens for oneself or for a deleted account.
- */
+/** Gives `report({targetType, targetId})`, and `openPerson(person)`, which offers Block and Report. */
 export const useSafety = () => use(SafetyContext);
 
 export function SafetyHost({children}) {
-  const myId = useSelector(state => selectUser(state)?.id);
   const [openSheet, setOpenSheet] = useState(null);
   // Both outlive their sheet's closing: it needs them to slide away, and a typed note is kept.
   const [person, setPerson] = useState(null);
@@ -23,7 +17,6 @@ export function SafetyHost({children}) {
   const safety = useMemo(
     () => ({
       openPerson(chosen) {
-        if (!chosen || chosen.id === myId) return;
         setPerson(chosen);
         setOpenSheet('person');
       },
@@ -32,7 +25,7 @@ export function SafetyHost({children}) {
         setOpenSheet('report');
       },
     }),
-    [myId],
+    [],
   );
 
   return (
