@@ -4,6 +4,7 @@ import {randomUUID} from 'node:crypto';
 import {CODE_TRIES} from '#core/limits';
 import {Refusal} from '#core/refusals';
 import {MINUTE, SECOND, toIso} from '#core/time';
+import {lockingRows} from '../db/lockingRows.js';
 import {queueMail} from '../mail/outbox.js';
 import {codeOf} from './codes.js';
 import {codesSent, holdCounters, transactCounting, wrongCodes} from './counters.js';
@@ -48,12 +49,12 @@ export function startAttempt(ctx, client, {email, purpose, language, passwordHas
 /** Locks an attempt that can still be finished and that `fits`, or refuses. */
 export async function holdAttempt(ctx, attemptId, fits = () => true) {
   const attempt = await ctx.db
-    .updateTable('attempts')
-    .set(eb => ({triesLeft: eb.ref('triesLeft')}))
+    .selectFrom('attempts')
+    .selectAll()
     .where('id', '=', attemptId)
     .where('expiresAt', '>', ctx.now())
     .where('triesLeft', '>', 0)
-    .returningAll()
+    .$call(lockingRows(ctx))
     .executeTakeFirst();
   if (!attempt || !fits(attempt)) throw new Refusal('code_expired');
   return attempt;

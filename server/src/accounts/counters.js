@@ -2,6 +2,7 @@
 // keyed hash, so the table names no address and no client.
 import {Refusal} from '#core/refusals';
 import {DAY, HOUR, MINUTE, SECOND} from '#core/time';
+import {idsOf} from '../db/idsOf.js';
 
 const FREE_PASSWORD_TRIES = 5;
 const FIRST_WAIT = 30 * SECOND;
@@ -39,8 +40,6 @@ export const wrongCodes = (ctx, email, client) => [
 export const wrongPasswords = (ctx, email) => [
   counter(ctx, 'too_many_passwords', [email], growingWait),
 ];
-
-const idsOf = counters => counters.map(({id}) => id);
 
 function refuseIfBlocked(ctx, [{refusal}], rows) {
   const wait = Math.max(...rows.map(row => row.blockedUntil)) - ctx.now();

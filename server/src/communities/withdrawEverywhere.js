@@ -1,5 +1,5 @@
 import {lockUser} from '../accounts/users.js';
-import {idsOf} from '../db/isAmong.js';
+import {idsOf} from '../db/idsOf.js';
 import {releaseAllPlaces} from '../plans/departures.js';
 import {archiveCommunities} from './archive.js';
 import {lockCommunityRows} from './locks.js';

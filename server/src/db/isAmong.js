@@ -5,5 +5,3 @@ export const isAmong = ({pool}, column, values) =>
   pool
     ? sql`${sql.ref(column)} = any(${values})`
     : sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`;
-
-export const idsOf = rows => rows.map(({id}) => id);

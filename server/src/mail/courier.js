@@ -1,4 +1,5 @@
 import {MINUTE, SECOND} from '#core/time';
+import {idsOf} from '../db/idsOf.js';
 import {composeMail} from './layout.js';
 import {openTransport} from './transport.js';
 
@@ -22,12 +23,11 @@ async function claimDue({db, now}) {
     .limit(AT_ONCE)
     .execute();
   if (!due.length) return [];
-  const ids = due.map(({id}) => id);
   // Of two servers that saw the same row, only the first still finds it due.
   return db
     .updateTable('outbox')
     .set(eb => ({dueAt: now() + LEASE, tries: eb('tries', '+', 1)}))
-    .where('id', 'in', ids)
+    .where('id', 'in', idsOf(due))
     .where('dueAt', '<=', now())
     .returningAll()
     .execute();

@@ -1,4 +1,5 @@
-import {idsOf, isAmong} from '../db/isAmong.js';
+import {idsOf} from '../db/idsOf.js';
+import {isAmong} from '../db/isAmong.js';
 import {rooms} from '../live/createLive.js';
 import {notify} from '../notices/notify.js';
 import {SIGNED_UP, shareUrlOf} from './records.js';

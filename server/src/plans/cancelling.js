@@ -1,4 +1,5 @@
-import {idsOf, isAmong} from '../db/isAmong.js';
+import {idsOf} from '../db/idsOf.js';
+import {isAmong} from '../db/isAmong.js';
 import {assertOpen, assertOrganizer, isOpen} from './access.js';
 import {announceChange, tellSignedUp} from './announcements.js';
 import {readPlan} from './detail.js';

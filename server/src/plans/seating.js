@@ -1,7 +1,8 @@
 // The only code that gives and takes places. Every function takes plans that are locked.
 import {sql} from 'kysely';
 import {placesLeft} from '#core/planRules';
-import {idsOf, isAmong} from '../db/isAmong.js';
+import {idsOf} from '../db/idsOf.js';
+import {isAmong} from '../db/isAmong.js';
 import {prepare} from '../db/prepare.js';
 import {isOpen} from './access.js';
 import {announceChange, tell} from './announcements.js';

@@ -1,0 +1,22 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {gunzipSync} from 'node:zlib';
+import {makeCommunity, makePlan} from '../../testing/fixtures.js';
+import {PASSWORD, startRegistration} from '../../testing/registration.js';
+
+const GZIP = {'accept-encoding': 'gzip'};
+
+test('a list is gzipped for a client that takes that, and a session never is', async t => {
+  const {app, signUp, register} = await startRegistration(t);
+  const beto = await signUp('Beto');
+  const community = await makeCommunity(beto);
+  for (let count = 0; count < 8; count++) await makePlan(beto, community);
+
+  const headers = {...GZIP, authorization: `Bearer ${await beto.token()}`};
+  const map = await app.inject({url: '/plans', headers});
+  assert.deepEqual(JSON.parse(gunzipSync(map.rawPayload)), await beto.get('/plans'));
+
+  const payload = {email: (await register()).user.email, password: PASSWORD};
+  const session = await app.inject({method: 'POST', url: '/auth/signin', headers: GZIP, payload});
+  assert.ok(session.json().refreshToken);
+});
