@@ -9,7 +9,7 @@ import {selectGuestTrail} from '../store/registration';
 import {selectUser} from '../store/session';
 import {colors} from '../theme';
 import {GuestStack} from './GuestStack';
-import {LINKING} from './links';
+import {LINKING, navigationRef} from './links';
 
 // A browser downloads these only once someone has signed in. They load as one piece, because what
 // two lazy pieces share is moved into a file that every visitor downloads.
@@ -58,6 +58,7 @@ export function RootNavigator() {
     <Suspense>
       <NavigationContainer
         key={`${stage} ${userId}`}
+        ref={navigationRef}
         theme={THEME}
         linking={LINKING[stage]}
         documentTitle={{formatter: () => t('common.appName')}}

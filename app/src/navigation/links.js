@@ -1,8 +1,18 @@
-import {findFocusedRoute, getPathFromState} from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  findFocusedRoute,
+  getPathFromState,
+} from '@react-navigation/native';
 import {linkOrigin} from '../services/settings';
 
 /** The slug of a share link, or undefined for any other address. */
 export const slugIn = url => /^\w+:\/\/[^/]+\/p\/([^/?#]+)/.exec(url ?? '')?.[1];
+
+export const navigationRef = createNavigationContainerRef();
+
+/** The slug of the share link that the screen now showing was opened by, if any. */
+export const shownSlug = () =>
+  navigationRef.isReady() ? navigationRef.getCurrentRoute().params?.slug : undefined;
 
 /** A plan is at the link that opened it, and its share sheet is no part of its address. */
 function addressOf(state, config) {

@@ -1,9 +1,10 @@
 import {DAY, MINUTE} from '@local-plans/core/time';
 import NetInfo from '@react-native-community/netinfo';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {Linking} from 'react-native';
 import {network} from '../../../testing/network';
 import {startServer} from '../../../testing/realServer';
-import {renderApp} from '../../../testing/render';
+import {launchStore, renderApp} from '../../../testing/render';
 import {request} from '../../services/http';
 import {selectUser} from '../../store/session';
 
@@ -107,6 +108,20 @@ test('a question is withdrawn when its session ends', async () => {
   await expect(request({url: '/me'})).rejects.toBeDefined();
   await screen.findByLabelText('Password');
   expect(screen.queryByText('Sign out?')).toBeNull();
+});
+
+test('a link that is opened on an ended session still opens after signing in', async () => {
+  const server = await startServer();
+  const user = await server.signUp('Ana');
+  const plan = await server.makePlan(user, await server.makeCommunity(user), {title: 'Asado'});
+  await launchStore({server, user});
+  await server.advance(61 * DAY);
+
+  Linking.getInitialURL.mockResolvedValueOnce(`https://plans.test/p/${plan.shareSlug}`);
+  await renderApp();
+  await press('Email me a code');
+  await type('6-digit code', await server.nextCode(user.email));
+  expect(await screen.findByText('Asado')).toBeTruthy();
 });
 
 const OUTAGES = {
