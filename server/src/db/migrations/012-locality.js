@@ -1,0 +1,38 @@
+// Puts side by side the rows that one request reads, so that it costs the same in a large database.
+
+const RSVP_COLUMNS = '"planId", "userId", state, ticket, "removedByBan", "updatedAt"';
+
+const BY_ENGINE = {
+  postgres: [
+    `drop index rsvps_by_user`,
+    `alter table rsvps drop constraint rsvps_pkey, add primary key ("userId", "planId")`,
+  ],
+  sqlite: [
+    `alter table rsvps rename to former_rsvps`,
+    `create table rsvps (
+      "planId" text not null references plans,
+      "userId" text not null references users on delete cascade,
+      state text not null,
+      ticket bigint not null,
+      "removedByBan" bigint not null default 0,
+      "updatedAt" bigint not null,
+      primary key ("userId", "planId")
+    ) without rowid`,
+    `insert into rsvps select ${RSVP_COLUMNS} from former_rsvps order by "userId", "planId"`,
+    `drop table former_rsvps`,
+    `create index rsvps_in_line on rsvps ("planId", state, ticket)`,
+
+    // A whole card. PostgreSQL would gain nothing: it reads the table for any page changed lately.
+    `drop index plans_by_community`,
+    `create index plans_by_community on plans (
+      "communityId", "endsAt", "startsAt", status, lat, lng, category,
+      id, "organizerId", title, "placeName", capacity, "pricePyg", "goingCount"
+    )`,
+  ],
+};
+
+export default ({engine}) => [
+  ...BY_ENGINE[engine],
+  `create index communities_by_category on communities (category, "memberCount" desc, id)`,
+  `create index communities_by_cover on communities ("coverUrl") where "coverUrl" is not null`,
+];
