@@ -11,9 +11,9 @@ const OLDEST_FIRST = [ascending('joinedAt', 'number'), ascending('userId', 'stri
 export const readCommunity = async (ctx, user, communityId) =>
   communityOf(await findCommunity(ctx, user, communityId));
 
-export function discoverCommunities(ctx, user, {q, category, ...page}) {
+export async function discoverCommunities(ctx, user, {q, category, ...page}) {
   let query = selectCommunities(ctx.db, user.id);
-  if (q) query = query.where(nameMatches(q));
+  if (q) query = query.where(await nameMatches(ctx, q));
   if (category) query = query.where('communities.category', '=', category);
   return readPage(query, LARGEST_FIRST, page, communityOf);
 }

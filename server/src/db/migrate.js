@@ -29,8 +29,9 @@ async function loadMigrations(engine) {
   return migrations;
 }
 
-export async function migrate(db, engine) {
+/** Applies every step up to `last`, or none. */
+export async function migrate(db, engine, last = MIGRATIONS.at(-1)) {
   const provider = {getMigrations: () => loadMigrations(engine)};
-  const {error} = await new Migrator({db, provider}).migrateToLatest();
+  const {error} = await new Migrator({db, provider}).migrateTo(last);
   if (error) throw error;
 }

@@ -4,12 +4,17 @@ import {readFileSync} from 'node:fs';
 import {test} from 'node:test';
 import Database from 'better-sqlite3';
 import {createClient} from '../../testing/client.js';
+import {createDatabase} from '../../testing/postgres.js';
 import {scratchFolder} from '../../testing/process.js';
+import {withDatabase} from '../../testing/withDatabase.js';
 import {buildApp} from '../app.js';
 import {openContext} from '../context.js';
 import {readSettings} from '../settings.js';
+import {copyTables} from './copyTables.js';
+import {migrate} from './migrate.js';
 
 const SAMPLE = new URL('../../testing/samples/format-1.sql', import.meta.url);
+const LAST_STEP_OF_SAMPLE = '011-relay';
 const PASSWORD = 'tereré con yuyos';
 const BEFORE_THE_PLAN = Date.parse('2027-06-15T14:00:00Z');
 
@@ -46,6 +51,10 @@ async function assertSampleIsServed(app) {
   });
   assertHolds(await ana.get(`/plans/${plan.id}`), {shareSlug: 'zah4xua3g6', waitingCount: 1});
 
+  for (const q of ['futbol', 'artes', 's', 'de los']) {
+    assert.equal((await ana.get(`/communities?q=${q}`)).items[0]?.id, plan.communityId, q);
+  }
+
   const [post] = (await ana.get(`/communities/${plan.communityId}/posts`)).items;
   assert.equal(post.text, 'Ya reservé la cancha');
   const [message] = (await ana.get(`/plans/${plan.id}/messages`)).items;
@@ -58,11 +67,27 @@ async function assertSampleIsServed(app) {
   assert.equal((await caro.get(`/plans/${plan.id}`)).myRsvp.state, 'going');
 }
 
-test('an installation of format 1 opens, serves its data and takes changes', async t => {
-  const settings = readSettings({DATA_DIR: scratchFolder(t)});
-  new Database(settings.sqliteFile).exec(readFileSync(SAMPLE, 'utf8')).close();
+/** Gives the settings of an installation that holds the sample, on the engine under test. */
+async function installSample(t) {
+  const cluster = process.env.TEST_DATABASE_URL;
+  const database = cluster && (await createDatabase(cluster));
+  const env = {DATA_DIR: scratchFolder(t), DATABASE_URL: database?.url, SECRET: 's'.repeat(32)};
+  const settings = readSettings(env);
+  const sqlite = new Database(settings.sqliteFile).exec(readFileSync(SAMPLE, 'utf8'));
+  if (database) {
+    t.after(database.drop);
+    await withDatabase(env, async db => {
+      await migrate(db, 'postgres', LAST_STEP_OF_SAMPLE);
+      await copyTables(sqlite, db);
+    });
+  }
+  sqlite.close();
+  return settings;
+}
 
-  const app = await buildApp(await openContext(settings, {now: () => BEFORE_THE_PLAN}));
+test('an installation of format 1 opens, serves its data and takes changes', async t => {
+  const surroundings = {now: () => BEFORE_THE_PLAN, print() {}};
+  const app = await buildApp(await openContext(await installSample(t), surroundings));
   try {
     await assertSampleIsServed(app);
   } finally {

@@ -1,17 +1,14 @@
 // Each query here reads a bounded number of rows through an index. `searchPlaces` ranks them.
 import {findCommunity, isMember} from '../communities/access.js';
 import {contains} from '../db/contains.js';
+import {rarestOf, startsWith} from '../db/wordIndex.js';
 import {keywordsOf, spaced} from './words.js';
 
 const CANDIDATES = 100;
 const RECENT_PLANS = 500;
-const WORDS_COMPARED = 4;
 const COMMON_WORD = 2000;
 
 const COLUMNS = ['name', 'city', 'kind', 'lat', 'lng'];
-
-const startsWith = (column, prefix) => eb =>
-  eb.and([eb(column, '>=', prefix), eb(column, '<', `${prefix}\u{10ffff}`)]);
 
 const hasAll = keywords => eb => eb.and(keywords.map(word => contains('allWords', spaced([word]))));
 
@@ -39,20 +36,9 @@ export const findBundledPlaces = ({db}, typed) =>
     .orderBy('rank')
     .execute();
 
-async function countUses(db, word) {
-  const uses = db.selectFrom('place_words').select('word').where(startsWith('word', word));
-  const {count} = await db
-    .selectFrom(uses.orderBy('word').limit(COMMON_WORD).as('uses'))
-    .select(db.fn.countAll().as('count'))
-    .executeTakeFirst();
-  return count;
-}
-
-async function rarestOf(db, keywords) {
+async function wordToSeek(db, keywords) {
   if (keywords.length === 1) return keywords[0];
-  const longest = keywords.toSorted((a, b) => b.length - a.length).slice(0, WORDS_COMPARED);
-  const counts = await Promise.all(longest.map(word => countUses(db, word)));
-  return longest[counts.indexOf(Math.min(...counts))];
+  return (await rarestOf(db, 'place_words', keywords, COMMON_WORD)).word;
 }
 
 export async function findImportedPlaces({db}, typed) {
@@ -66,7 +52,7 @@ export async function findImportedPlaces({db}, typed) {
   const idsByWord = db
     .selectFrom('place_words')
     .select('placeId')
-    .where(startsWith('word', await rarestOf(db, keywords)))
+    .where(startsWith('word', await wordToSeek(db, keywords)))
     .where(hasAll(keywords))
     .orderBy('word')
     .orderBy('weight')
