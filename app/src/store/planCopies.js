@@ -72,18 +72,20 @@ export const isSignedUp = (queries, id) =>
     plansIn(data).some(plan => plan.id === id && plan.myRsvp),
   );
 
-/** The fullest, then the newest, cached copy of the plan with this id or slug, and its age. */
+/**
+ * All that the cache knows of the plan with this id or slug: its fullest copy and that one's age,
+ * with whatever a newer card says.
+ */
 export function bestCopy(queries, {id, slug}) {
-  const isWanted = plan => (slug ? plan.shareSlug === slug.toLowerCase() : plan.id === id);
-  return Object.values(queries)
+  const all = Object.values(queries)
     .filter(({error}) => !isDenial(error))
+    .sort((a, b) => (b.fulfilledTimeStamp ?? 0) - (a.fulfilledTimeStamp ?? 0))
     .flatMap(({data, fulfilledTimeStamp}) =>
-      plansIn(data)
-        .filter(isWanted)
-        .map(plan => ({plan, fulfilledTimeStamp})),
-    )
-    .sort(
-      (a, b) =>
-        isDetailed(b.plan) - isDetailed(a.plan) || b.fulfilledTimeStamp - a.fulfilledTimeStamp,
-    )[0];
+      plansIn(data).map(plan => ({plan, fulfilledTimeStamp})),
+    );
+  const wanted = slug ? all.find(({plan}) => plan.shareSlug === slug.toLowerCase())?.plan.id : id;
+  const copies = all.filter(({plan}) => plan.id === wanted);
+  const [newest] = copies;
+  const fullest = copies.find(({plan}) => isDetailed(plan));
+  return fullest ? {...fullest, plan: {...fullest.plan, ...newest.plan}} : newest;
 }
