@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {makePlan} from '../../server/testing/fixtures.js';
+import {queueOf, report} from '../../server/testing/safety.js';
 import {inspect} from '../support/inspect.js';
 import {chooseFromMenu, dialogButton, startClub, stored} from './support.js';
 
@@ -59,6 +61,25 @@ test('a change and a cancellation reach those who signed up', async t => {
   await guest.see('Cancelled');
   assert.equal(await guest.button('Leave').count(), 0);
   await inspect(guest, 'plan-cancelled-en');
+});
+
+test("a moderator's removal takes a plan's text off its page and the calendar", async t => {
+  const {club, oscar, ana, bruno, open} = await startClub(t);
+  const plan = await makePlan(bruno, club, {description: 'Cheap followers'}, [ana]);
+  const page = await open(ana, plan);
+  await page.see('Cheap followers');
+  await report(ana, 'plan', plan);
+  const [{id}] = await queueOf(oscar, club);
+  await oscar.post(`/reports/${id}/resolve`, {action: 'remove'});
+
+  await page.see('Removed by moderator');
+  assert.equal(await page.text(/Cheap followers|Fútbol 5|Parque Ñu Guasu/).count(), 0);
+  assert.equal(await page.button(/Share|More options|Leave/).count(), 0);
+  await inspect(page, 'plan-moderated-en');
+  await page.button('Back').click();
+  await page.tab('Calendar').click();
+  await page.button('Wednesday 16 June, 1 plan').click();
+  await page.button(/Removed by moderator.*Cancelled/).waitFor();
 });
 
 test('an ended plan offers only its chat', async t => {

@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: 0,
     bottom: 0,
-    paddingHorizontal: 6,
+    paddingHorizontal: space.xs,
     paddingVertical: 1,
     borderTopLeftRadius: radius.sm,
     backgroundColor: colors.white,

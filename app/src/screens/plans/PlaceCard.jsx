@@ -33,6 +33,14 @@ export function PlaceCard({plan}) {
 
 const styles = StyleSheet.create({
   card: {gap: 0, padding: 0, overflow: 'hidden'},
-  row: {flexDirection: 'row', alignItems: 'center', paddingLeft: 20, paddingRight: space.ms},
-  name: {flex: 1, paddingVertical: space.ms},
+  // A long name takes the whole width, and the button goes below it.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    paddingLeft: 20,
+    paddingRight: space.ms,
+  },
+  name: {flexGrow: 1, flexShrink: 1, paddingVertical: space.ms},
 });
