@@ -1,11 +1,8 @@
 import {test} from 'node:test';
-import {eventually} from '../../server/testing/eventually.js';
 import {makeCommunity, makePlan} from '../../server/testing/fixtures.js';
+import {stored} from '../plans/support.js';
 import {inspect} from '../support/inspect.js';
 import {startWorld} from '../support/world.js';
-
-const storedKeys = () =>
-  Object.keys(JSON.parse(JSON.parse(localStorage.getItem('persist:local-plans')).api ?? '{}'));
 
 test('the calendar reads offline after a restart, though its tab was never opened', async t => {
   const world = await startWorld(t);
@@ -13,7 +10,7 @@ test('the calendar reads offline after a restart, though its tab was never opene
   const fields = {title: 'Torneo', startsAt: '2027-07-01T20:00:00-03:00'};
   await makePlan(ana, await makeCommunity(ana), fields);
   const page = await world.phone({user: ana, path: '/app/communities', language: 'es', width: 320});
-  await eventually(async () => (await page.evaluate(storedKeys)).includes('calendar("2027-07")'));
+  await stored(page, 'calendar("2027-07")');
   await page.cutOff();
   await page.reload();
   await page.tab('Calendario').click();

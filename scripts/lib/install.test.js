@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
-import {mkdirSync, mkdtempSync, rmSync, writeFileSync} from 'node:fs';
-import {tmpdir} from 'node:os';
+import {mkdirSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {test} from 'node:test';
+import {scratchFolder} from '../../server/testing/process.js';
 import {missingPackages} from './install.js';
 
 test('a package is missing when it is absent or at another version, unless it is optional', t => {
-  const root = mkdtempSync(path.join(tmpdir(), 'local-plans-install-'));
-  t.after(() => rmSync(root, {recursive: true}));
+  const root = scratchFolder(t);
   const packages = {
     '': {version: '0.1.0'},
     'node_modules/current': {version: '1.0.0'},

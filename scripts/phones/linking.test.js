@@ -1,9 +1,9 @@
 // The steps of a native build that need only Node: finding the native modules and generating their glue.
 import assert from 'node:assert/strict';
-import {existsSync, mkdtempSync, rmSync} from 'node:fs';
-import {tmpdir} from 'node:os';
+import {existsSync} from 'node:fs';
 import path from 'node:path';
 import {test} from 'node:test';
+import {scratchFolder} from '../../server/testing/process.js';
 import {fromRoot, listFiles} from '../lib/paths.js';
 import {read, runTool} from './support.js';
 
@@ -32,8 +32,7 @@ for (const [platform, expoPlatform] of [
 }
 
 test('codegen writes the glue of every package that does not ship its own', t => {
-  const folder = mkdtempSync(path.join(tmpdir(), 'local-plans-codegen-'));
-  t.after(() => rmSync(folder, {recursive: true}));
+  const folder = scratchFolder(t);
   runTool(
     'react-native/scripts/generate-codegen-artifacts.js',
     '-p',

@@ -1,14 +1,13 @@
 import assert from 'node:assert/strict';
 import {execFileSync} from 'node:child_process';
-import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
-import {tmpdir} from 'node:os';
+import {writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {test} from 'node:test';
+import {scratchFolder} from '../../server/testing/process.js';
 
 /** Counts a test file in a process of its own, which keeps its failures out of this run. */
 function countsOf(t, source) {
-  const folder = mkdtempSync(path.join(tmpdir(), 'local-plans-runner-'));
-  t.after(() => rmSync(folder, {recursive: true}));
+  const folder = scratchFolder(t);
   const file = path.join(folder, 'sample.test.mjs');
   writeFileSync(file, `import {test} from 'node:test';\n${source}`);
   const script = `

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {RoundButton} from '../../components/RoundButton';
 import {Text} from '../../components/Text';
-import {colors, radius, shadows, space} from '../../theme';
+import {colors, noFocusRing, radius, shadows, space} from '../../theme';
 import {PlanCard} from './PlanCard';
 import {useSwipe} from './useSwipe';
 
@@ -59,7 +59,7 @@ export function PlanDeck({group, chosen, onChoose, onZoomIn}) {
 }
 
 const styles = StyleSheet.create({
-  deck: {gap: space.sm, pointerEvents: 'box-none', outlineWidth: 0, outlineStyle: 'solid'},
+  deck: {gap: space.sm, pointerEvents: 'box-none', ...noFocusRing},
   tools: {flexDirection: 'row', alignSelf: 'center', gap: space.sm},
   pager: {
     flexDirection: 'row',
