@@ -62,4 +62,9 @@ test('a ban closes an open chat, and it opens again for a member who is let back
   await page.see('Antes');
   await asBeto.say('Después');
   await page.see('Después');
+
+  await ana.put(membership, {status: 'banned'});
+  await page.gone('Después');
+  await page.button('Back').click();
+  await page.tab('Map').waitFor();
 });

@@ -29,6 +29,18 @@ test('a member posts with images, opens one and deletes the post, in Spanish at 
   await page.see('Todavía no hay publicaciones');
 });
 
+test('a post whose image has expired says so beside it, and keeps its text', async t => {
+  const {world, beto, url, open} = await startClub(t);
+  const page = await open(beto, {path: `/app${url}/write`});
+  await page.field('Text').fill('¡Ganamos!');
+  await attach(page, 'Add images');
+  await page.button('Remove image 1').waitFor();
+  await world.ctx.db.deleteFrom('uploads').execute();
+  await page.button('Post').click();
+  await page.see('Choose this image again.');
+  assert.equal(await page.field('Text').inputValue(), '¡Ganamos!');
+});
+
 test('an admin reports a post and removes it', async t => {
   const {ana, beto, url, open} = await startClub(t);
   await beto.post(`${url}/posts`, {text: 'Vendo championes'});

@@ -29,7 +29,6 @@ export const en = {
   category: 'Category',
   description: 'Description',
   descriptionExample: 'What to bring, how to find the group, how to pay',
-  optional: 'optional',
 };
 
 export const es = {
@@ -63,5 +62,4 @@ export const es = {
   category: 'Categoría',
   description: 'Descripción',
   descriptionExample: 'Qué llevar, cómo encontrar al grupo, cómo se paga',
-  optional: 'opcional',
 };

@@ -38,8 +38,7 @@ export function Chat({planId}) {
     [isDenied, messages, drafts, myId],
   );
 
-  const planQuery = usePlanQuery({id: planId}, {pollingInterval: RECHECK_EVERY});
-  const plan = isDenial(planQuery.error) ? undefined : planQuery.currentData;
+  const {currentData: plan} = usePlanQuery({id: planId}, {pollingInterval: RECHECK_EVERY});
   const now = useNow({wakeAt: plan && Date.parse(plan.endsAt)});
   const isArchived = Boolean(plan) && isPlanOver(plan, now);
   const name = plan?.title || t('chat.title');

@@ -3,7 +3,6 @@ import {FlatList, StyleSheet} from 'react-native';
 import {LoadFailure} from '../../components/LoadFailure';
 import {Outcome} from '../../components/Outcome';
 import {Placeholders} from '../../components/Placeholders';
-import {isDenial} from '../../store/api';
 import {space} from '../../theme';
 
 // A new message moves the list only for someone who is already at its end.
@@ -15,8 +14,7 @@ export function MessageList({history, data, isArchived, ...list}) {
   const {currentData, error, hasNextPage, isFetching} = history;
 
   function aboveOldest() {
-    if (isDenial(error) || (error && !currentData)) return <LoadFailure query={history} />;
-    if (!currentData) return <Placeholders height={56} />;
+    if (!currentData) return error ? <LoadFailure query={history} /> : <Placeholders height={56} />;
     if (hasNextPage && !error) return <Placeholders count={1} height={56} />;
     if (data.length) return null;
     return isArchived ? (

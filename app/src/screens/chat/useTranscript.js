@@ -1,6 +1,5 @@
 import {useEffect, useEffectEvent, useMemo, useReducer, useRef} from 'react';
 import {useDispatch} from 'react-redux';
-import {isDenial} from '../../store/api';
 import {updateChatHistory, useChatHistoryInfiniteQuery} from '../../store/chatApi';
 import {followChat} from './followChat';
 import {asOnePage, mergeHistory, withChanges} from './transcript';
@@ -12,7 +11,7 @@ export function useTranscript(planId) {
   const [heard, addChanges] = useReducer(withChanges, new Map());
   const follower = useRef(null);
 
-  const pages = isDenial(history.error) ? undefined : history.currentData?.pages;
+  const pages = history.currentData?.pages;
   const isLoaded = Boolean(pages);
   const follow = useEffectEvent(() =>
     followChat(planId, pages[0].revision, {onChanges: addChanges, onDenied: history.refetch}),

@@ -25,7 +25,10 @@ export function Composer({route}) {
       <Header title={t('posts.new')} subtitle={community?.name} />
       <Scroll>
         <Field label={t('posts.text')} multiline autoFocus {...form.field('text')} />
-        <FieldFrame label={t('posts.images')} aside={t('posts.upTo', {max})}>
+        <FieldFrame
+          label={t('posts.images')}
+          aside={t('posts.upTo', {max})}
+          error={form.errorOf('imageUrls')}>
           <View style={styles.grid}>
             {imageUrls.map((url, index) => (
               <AttachedPhoto

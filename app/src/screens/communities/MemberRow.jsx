@@ -3,8 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {space} from '../../theme';
+import {PersonLink} from '../moderation/PersonLink';
 import {MoreButton} from './MoreButton';
-import {PersonLink} from './PersonLink';
 import {useMemberActions} from './useMemberActions';
 
 export function MemberRow({community, member}) {

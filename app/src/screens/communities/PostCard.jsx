@@ -4,7 +4,7 @@ import {Card} from '../../components/Card';
 import {Text} from '../../components/Text';
 import {useNow} from '../../hooks/useNow';
 import {wordMoment} from '../../utils/wording';
-import {PersonLink} from './PersonLink';
+import {PersonLink} from '../moderation/PersonLink';
 import {PostImages} from './PostImages';
 import {PostMenu} from './PostMenu';
 

@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {LoadFailure} from '../../components/LoadFailure';
 import {Placeholders} from '../../components/Placeholders';
 import {Scroll} from '../../components/Scroll';
-import {isDenial} from '../../store/api';
 import {useCommunityQuery} from '../../store/communitiesApi';
 
 /**
@@ -15,6 +14,6 @@ export function WithCommunity({id, fresh, children}) {
   const [cachedAt] = useState(fulfilledTimeStamp);
   const isAwaited = fresh && !error && fulfilledTimeStamp === cachedAt;
 
-  if (community && !isAwaited && !isDenial(error)) return children(community);
+  if (community && !isAwaited) return children(community);
   return <Scroll>{error ? <LoadFailure query={query} /> : <Placeholders />}</Scroll>;
 }

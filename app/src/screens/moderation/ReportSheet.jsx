@@ -1,6 +1,5 @@
 import {REPORT_GROUNDS} from '@local-plans/core/choices';
 import {reportSchema} from '@local-plans/core/schemas/moderation';
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Field} from '../../components/Field';
@@ -14,23 +13,19 @@ import {ReasonRow} from './ReasonRow';
 
 export function ReportSheet({target, visible, onClose}) {
   const {t} = useTranslation();
-  const [fileReport, {isSuccess, reset}] = useFileReportMutation();
+  const [fileReport] = useFileReportMutation();
   const form = useForm({
     schema: reportSchema,
     initialValues: {...target, reason: null, note: ''},
     async onSubmit(report) {
       const result = await fileReport(report);
-      if (result.data) onClose();
+      if (result.data) {
+        toast('success', t('safety.report.done'));
+        onClose();
+      }
       return result;
     },
   });
-
-  // Not before the sheet starts to close, or the toast would leave with it.
-  useEffect(() => {
-    if (!isSuccess || visible) return;
-    toast('success', t('safety.report.done'));
-    reset();
-  }, [isSuccess, visible, reset, t]);
 
   return (
     <Sheet

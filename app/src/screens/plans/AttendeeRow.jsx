@@ -1,15 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Avatar} from '../../components/Avatar';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {useConfirm} from '../../components/ConfirmHost';
-import {Tap} from '../../components/Tap';
-import {Text} from '../../components/Text';
 import {toast} from '../../services/toasts';
 import {useAllowAttendeeMutation, useRemoveAttendeeMutation} from '../../store/plansApi';
-import {sizes, space} from '../../theme';
-import {useSafety} from '../moderation/SafetyHost';
+import {space} from '../../theme';
+import {PersonLink} from '../moderation/PersonLink';
 import {wordPosition} from './standing';
 
 export function AttendeeRow({
@@ -21,7 +18,6 @@ export function AttendeeRow({
 }) {
   const {t} = useTranslation();
   const confirm = useConfirm();
-  const {openPerson} = useSafety();
   const [removeAttendee, removal] = useRemoveAttendeeMutation();
   const [allowAttendee, allowance] = useAllowAttendeeMutation();
   const name = user.displayName;
@@ -51,23 +47,10 @@ export function AttendeeRow({
     isOrganizer && t('plans.people.organizer'),
     position && wordPosition(position),
   ].filter(Boolean);
-  const Person = isMe ? View : Tap;
 
   return (
     <Card style={styles.row}>
-      <Person style={styles.person} {...(!isMe && {onPress: () => openPerson(user)})}>
-        <Avatar person={user} />
-        <View style={styles.words}>
-          <Text variant="link" numberOfLines={2}>
-            {name}
-          </Text>
-          {notes.length > 0 && (
-            <Text variant="caption" color="muted">
-              {notes.join(' · ')}
-            </Text>
-          )}
-        </View>
-      </Person>
+      <PersonLink person={user} caption={notes.join(' · ') || null} />
       {canManage && !isOrganizer && (
         <Button
           kind="text"
@@ -88,12 +71,4 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     paddingHorizontal: space.ms,
   },
-  person: {
-    flex: 1,
-    minHeight: sizes.touch,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.ms,
-  },
-  words: {flex: 1},
 });

@@ -69,7 +69,7 @@ export function PlanFields({draft, communities, saved, action, onSave}) {
         <Field
           multiline
           label={t('planForm.description')}
-          aside={t('planForm.optional')}
+          aside={t('common.optional')}
           placeholder={t('planForm.descriptionExample')}
           {...form.field('description')}
         />

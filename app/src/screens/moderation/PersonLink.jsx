@@ -3,7 +3,7 @@ import {useSelector} from 'react-redux';
 import {PersonLine} from '../../components/PersonLine';
 import {Tap} from '../../components/Tap';
 import {selectUser} from '../../store/session';
-import {useSafety} from '../moderation/SafetyHost';
+import {useSafety} from './SafetyHost';
 
 /** A person who fills a row. Pressing anyone but oneself offers Block and Report. */
 export function PersonLink({person, caption}) {
