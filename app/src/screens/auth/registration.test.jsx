@@ -1,11 +1,12 @@
 import {DAY, MINUTE} from '@local-plans/core/time';
 import NetInfo from '@react-native-community/netinfo';
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {network} from '../../../testing/network';
 import {startServer} from '../../../testing/realServer';
 import {launchStore, renderApp} from '../../../testing/render';
 import {request} from '../../services/http';
+import {serverApi} from '../../store/api';
 import {selectUser} from '../../store/session';
 
 const ADDRESS = 'socia.uno@example.com';
@@ -85,6 +86,23 @@ test('five wrong codes count down, and then a new one is offered', async () => {
   await typeWrong(5);
   await press('Get a new code');
   expect(await screen.findByDisplayValue(PASSWORD)).toBeTruthy();
+});
+
+test('a late reply does not pull someone who went back on to the code screen', async () => {
+  await startServer();
+  const store = await renderApp();
+  let release;
+  const released = new Promise(resolve => (release = resolve));
+  network.intercept((route, forward) => released.then(forward));
+  await press('Sign in');
+  await type('Email', ADDRESS);
+  await press('Email me a code');
+  const [sending] = store.dispatch(serverApi.util.getRunningMutationsThunk());
+  fireEvent.press(screen.getByLabelText('Back'));
+
+  release();
+  await act(() => sending);
+  expect(screen.queryByText('Check your email')).toBeNull();
 });
 
 test('the code input offers Paste, and its own digits stay unseen on Android', async () => {

@@ -3,12 +3,13 @@ import {useDispatch} from 'react-redux';
 import {attemptChanged} from '../../store/registration';
 import {useNewAttempt} from './useNewAttempt';
 
-/** Like `useNewAttempt`, and goes on to the code screen. */
+/** Like `useNewAttempt`, and goes on to the code screen unless the user has left meanwhile. */
 export function useGuestAttempt() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const {name} = useRoute();
   return useNewAttempt(attempt => {
+    if (!navigation.isFocused()) return;
     dispatch(attemptChanged({...attempt, from: name}));
     navigation.navigate('Code');
   });

@@ -14,7 +14,7 @@ export function Password({navigation}) {
     const result = await setPassword(change);
     if (!result.error) {
       toast('success', t('auth.password.changed'));
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     }
     return result;
   }
