@@ -6,10 +6,10 @@ import {Navy} from './Navy';
 import {Text} from './Text';
 
 /** The navy top of a screen. `actions` end the title's row, and `children` go below it. */
-export function Header({title, subtitle, back = true, actions, style, children}) {
+export function Header({title, subtitle, back = true, actions, children}) {
   const {top} = useSafeAreaInsets();
   return (
-    <Navy style={[styles.header, {paddingTop: top + space.md}, style]}>
+    <Navy style={[styles.header, {paddingTop: top + space.md}]}>
       <View style={styles.row}>
         {back && <BackButton />}
         <View style={[styles.titles, !back && styles.indented]}>

@@ -4,12 +4,12 @@ import {isDenial} from '../store/api';
 import {Outcome} from './Outcome';
 
 /** Says why a query has nothing to show, and offers to retry where that could help. */
-export function LoadFailure({query: {error, refetch, isFetching}, style}) {
+export function LoadFailure({query: {error, refetch, isFetching}}) {
   const {t} = useTranslation();
   const reason = wordRefusal(error);
   if (isDenial(error)) {
     const icon = error.status === 404 ? 'search-outline' : 'lock-closed-outline';
-    return <Outcome icon={icon} title={reason} style={style} />;
+    return <Outcome icon={icon} title={reason} />;
   }
 
   const isOffline = error.code === 'offline';
@@ -19,7 +19,6 @@ export function LoadFailure({query: {error, refetch, isFetching}, style}) {
       title={isOffline ? reason : t('common.couldNotLoad')}
       hint={isOffline ? t('common.offlineHint') : reason}
       action={{label: t('common.retry'), busy: isFetching, onPress: refetch}}
-      style={style}
     />
   );
 }
