@@ -37,7 +37,8 @@ test('a fix that fails leaves the map at the last one', async () => {
   await openMap();
   await waitFor(() => expect(screen.getByTestId('map-view').props.showsUserLocation).toBe(true));
 
-  fireEvent.press(await button('Go to my location'));
+  const locate = await button('Go to my location');
+  await act(async () => fireEvent.press(locate));
   await screen.findByText("Couldn't find your location.");
   expect(mapCommands.animateCamera.mock.lastCall[0].center.latitude).toBe(-27.3);
 });
