@@ -3,21 +3,6 @@ import {REHYDRATE} from 'redux-persist';
 import {request} from '../services/http';
 import {toastRefusal} from '../services/toasts';
 
-export const TAGS = [
-  'Devices',
-  'Communities',
-  'Community',
-  'Members',
-  'Posts',
-  'Plans',
-  'Plan',
-  'Blocks',
-  'Reports',
-];
-
-/** Lists of what communities have planned. The plain `Plans` also covers the user's calendar. */
-export const UPCOMING_PLANS = {type: 'Plans', id: 'upcoming'};
-
 /** All that depends on where the user stands in a community. */
 export const STANDING = [
   'Communities',
@@ -28,6 +13,11 @@ export const STANDING = [
   'Plan',
   'Reports',
 ];
+
+export const TAGS = [...STANDING, 'Devices', 'Blocks'];
+
+/** Lists of what communities have planned. The plain `Plans` also covers the user's calendar. */
+export const UPCOMING_PLANS = {type: 'Plans', id: 'upcoming'};
 
 /** A refused write shows its reason here, unless its endpoint has `extraOptions: {quiet: true}`. */
 async function baseQuery(config, {type}, options) {

@@ -100,9 +100,12 @@ test('a message that was on its way when the app closed waits, until it turns up
   await write('Voy');
   await waitFor(() => expect(onSend).toHaveBeenCalled());
 
+  fakeSocket.emitWithAck.mockClear();
   const store = await restart();
   await screen.findByText('Not sent');
-  await waitFor(() => expect(screen.queryByLabelText('Loading')).not.toBeOnTheScreen());
+  await waitFor(() =>
+    expect(fakeSocket.emitWithAck).toHaveBeenCalledWith('join:plan', expect.anything()),
+  );
   await act(async () => fakeSocket.deliver('message:new', messageOf(onSend.mock.lastCall[0])));
   await screen.findByRole('button', {name: /^You: Voy/});
   expect(selectUnsent(store.getState())).toEqual([]);
