@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {NavigationContainer} from '@react-navigation/native';
 import {act, configure, render} from '@testing-library/react-native';
+import {setTimeout as realTimeout} from 'node:timers/promises';
 import {ConfirmHost} from '../src/components/ConfirmHost';
 import {Providers} from '../src/components/Providers';
 import {RootNavigator} from '../src/navigation/RootNavigator';
@@ -33,6 +34,8 @@ export async function quitApp() {
   persistor.pause();
   actFor(null);
   store.dispatch(serverApi.util.resetApiState());
+  // Redux Toolkit tells subscribers on the next frame, which must not outlast the test.
+  await realTimeout(0);
 }
 
 afterEach(async () => {
