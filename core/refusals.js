@@ -36,6 +36,7 @@ export const REFUSALS = {
   banned: [403, "You've been banned from this community."],
   community_not_found: [404, 'Community not found'],
   name_taken: [409, 'A community with this name already exists.'],
+  member_changed: [409, 'Another admin has already decided about this person.'],
   hand_over_first: [409, 'Hand the community over to someone else before you leave.'],
 
   // Plans

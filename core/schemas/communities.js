@@ -20,13 +20,14 @@ export const discoverQuery = pageQuery.shape({
   category: choice(CATEGORIES),
 });
 
-export const membersQuery = pageQuery.shape({
-  status: choice(['active', 'pending', 'banned']).default('active'),
-});
+const memberStatus = choice(['active', 'pending', 'banned']);
+
+export const membersQuery = pageQuery.shape({status: memberStatus.default('active')});
 
 export const memberChangeSchema = object({
   status: choice(['active', 'banned']),
   role: choice(['member', 'moderator', 'admin']),
+  seenStatus: memberStatus,
 });
 
 export const postSchema = object({

@@ -56,9 +56,12 @@ async function changeRole(tx, community, userId, role) {
 }
 
 /** Gives the member as they now stand. After a ban is lifted, their `status` is null. */
-export const changeMember = (ctx, admin, communityId, userId, {status, role}) =>
+export const changeMember = (ctx, admin, communityId, userId, {status, role, seenStatus}) =>
   ctx.transact(async tx => {
     const {community, member} = await lockMember(tx, admin, communityId, userId);
+    // Approving and lifting a ban are both `active`, so a stale button for one would do the other.
+    if (seenStatus && ![seenStatus, status].includes(member.status))
+      throw new Refusal('member_changed');
     if (status) await changeStatus(tx, community, member, status);
     if (role) await changeRole(tx, community, userId, role);
     return memberOf((await findMember(tx, communityId, userId)) ?? {...member, status: null});

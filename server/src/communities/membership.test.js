@@ -62,6 +62,19 @@ test('a request waits, uncounted, until it is approved or declined', async t => 
   assert.equal((await ana.put(url, {visibility: 'public'})).memberCount, 3);
 });
 
+test('an approval that comes after a ban does not lift it', async t => {
+  const {ana, beto, cami, join, member, roster} = await start(t, 'approval');
+  await join(beto);
+  await join(cami);
+  const approval = {status: 'active', seenStatus: 'pending'};
+  await ana.put(member(beto), {status: 'banned'});
+  await ana.refused('member_changed', 'PUT', member(beto), approval);
+  assert.deepEqual(await roster(ana, 'banned'), ['Beto member']);
+
+  await ana.put(member(cami), approval);
+  assert.equal((await ana.put(member(cami), approval)).status, 'active');
+});
+
 test('a ban cancels their plans, outlasts leaving, and is lifted without a return', async t => {
   const {ana, beto, community, url, join, leave, member, roster} = await start(t);
   await join(beto);

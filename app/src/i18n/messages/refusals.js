@@ -44,6 +44,7 @@ export const es = {
   banned: 'Te expulsaron de esta comunidad.',
   community_not_found: 'Comunidad no encontrada',
   name_taken: 'Ya existe una comunidad con este nombre.',
+  member_changed: 'Otro admin ya decidió sobre esta persona.',
   hand_over_first: 'Antes de salir, dejá la comunidad a cargo de otra persona.',
 
   organizer_only: 'Solo quien organiza puede hacer eso.',

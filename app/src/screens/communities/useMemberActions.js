@@ -25,13 +25,14 @@ export function useMemberActions(community, member) {
     return {label: question.action, onPress};
   }
 
+  const letIn = {status: 'active', seenStatus: status};
   const buttons = {
     active: [],
     pending: [
       {kind: 'outline', label: word('decline'), onPress: () => declineRequest(target)},
-      change('approve', {status: 'active'}),
+      change('approve', letIn),
     ],
-    banned: [{kind: 'outline', ...change('unban', {status: 'active'})}],
+    banned: [{kind: 'outline', ...change('unban', letIn)}],
   }[status];
 
   const canSetRole = isOwner(community) && status === 'active' && role !== 'admin';
