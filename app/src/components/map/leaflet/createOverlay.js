@@ -5,25 +5,27 @@
 export function createOverlay(map, pane) {
   const points = new Map();
 
-  function position(element, {x, y}) {
-    element.style.transform = `translate(${Math.round(x)}px, ${Math.round(y)}px)`;
-  }
-
   /** Of a point's copies on a map that repeats, the one nearest the view. */
   function nearestCopy({lat, lng}, center) {
     return [lat, lng + 360 * Math.round((center.lng - lng) / 360)];
   }
 
-  const spotOf = point => map.latLngToLayerPoint(nearestCopy(point, map.getCenter()));
+  /** An element at rest has no transform, which would make it dearer to draw. */
+  function rest(point, element) {
+    const {x, y} = map.latLngToLayerPoint(nearestCopy(point, map.getCenter()));
+    Object.assign(element.style, {left: `${x}px`, top: `${y}px`, transform: ''});
+  }
 
-  map.on('zoom viewreset', () =>
-    points.forEach((point, element) => position(element, spotOf(point))),
-  );
+  function glide({style}, {x, y}) {
+    style.transform = `translate(${x - parseFloat(style.left)}px, ${y - parseFloat(style.top)}px)`;
+  }
+
+  map.on('zoom viewreset', () => points.forEach(rest));
   map.on('zoomanim', ({center, zoom}) => {
     const middle = map.containerPointToLayerPoint(map.getSize().divideBy(2));
     const origin = map.project(center, zoom).subtract(middle);
     points.forEach((point, element) =>
-      position(element, map.project(nearestCopy(point, center), zoom).subtract(origin)),
+      glide(element, map.project(nearestCopy(point, center), zoom).subtract(origin).round()),
     );
   });
 
@@ -35,7 +37,7 @@ export function createOverlay(map, pane) {
         pane.append(element);
       }
       points.set(element, point);
-      position(element, spotOf(point));
+      rest(point, element);
     },
 
     remove(element) {

@@ -14,8 +14,6 @@
 
 .map-spot {
   position: absolute;
-  top: 0;
-  left: 0;
 }
 
 /* One element a pin: a redraw costs by the element. */
