@@ -91,12 +91,20 @@ test('mistakes are named, a pin needs a name, and the community is remembered', 
   await page.button('Guitarreadas').click();
   await page.button('Place: Search or drop a pin').click();
   await page.button('Drop a pin').click();
-  await page.button('Use this spot').click();
+  // Picked while the map still moves, so the spot is east of where it last stood.
+  const map = page.getByRole('dialog').getByRole('group', {name: 'Map'});
+  await map.locator('canvas').first().waitFor();
+  await map.hover({position: {x: 200, y: 200}});
+  await page.mouse.down();
+  await map.hover({position: {x: 40, y: 200}});
+  await page.button('Use this spot').press('Enter');
+  await page.mouse.up();
   await page.see('Fill this in.');
   await page.field('Place').fill('Quinta de Óscar');
   await publish(page);
   await page.see('Fri 18 Jun 08:00 – Sun 20 Jun 10:00');
-  const [{category, placeName}] = await plansOf(oscar);
+  const [{category, placeName, lng}] = await plansOf(oscar);
+  assert.ok(lng > -57.58, `The spot stayed at ${lng}`);
   assert.deepEqual([category, placeName], ['music', 'Quinta de Óscar']);
 
   await page.goto(path);

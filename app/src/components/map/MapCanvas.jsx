@@ -13,6 +13,8 @@ const MAP_STYLE = ['poi.business', 'transit'].map(featureType => ({
   stylers: [{visibility: 'off'}],
 }));
 
+const pointOf = ({latitude, longitude}) => ({lat: latitude, lng: longitude});
+
 const cameraAt = ({lat, lng}, zoom) => ({center: {latitude: lat, longitude: lng}, zoom});
 
 /** Across the antimeridian a region's width comes negative. */
@@ -28,9 +30,10 @@ function zoomOf({longitudeDelta}, width) {
  * - `pins` are `{id, lat, lng, category | count, label, selected}`, and `here` is the device's point.
  * - `inset` is `{top, bottom}`: what other things cover. Centre and bounds are those of the rest.
  * - `onMove({center, zoom, bounds, byUser})` is called once it is drawn, and after each move.
+ * - `onGlide(center)` is called throughout a move that the user began.
  */
 export function MapCanvas({ref, center, zoom, pins = [], inset = NO_INSET, ...props}) {
-  const {still, here, label, onPinPress, onPress, onMove} = props;
+  const {still, here, label, onPinPress, onPress, onMove, onGlide} = props;
   const map = useRef(null);
   const [size, setSize] = useState(null);
   const [isReady, setReady] = useState(false);
@@ -57,7 +60,7 @@ export function MapCanvas({ref, center, zoom, pins = [], inset = NO_INSET, ...pr
 
   function pressMap({nativeEvent: {action, coordinate}}) {
     // Android tells the map of a marker's press too.
-    if (action !== 'marker-press') onPress?.({lat: coordinate.latitude, lng: coordinate.longitude});
+    if (action !== 'marker-press') onPress?.(pointOf(coordinate));
   }
 
   const camera = {...cameraAt(center, zoom), heading: 0, pitch: 0};
@@ -85,13 +88,9 @@ export function MapCanvas({ref, center, zoom, pins = [], inset = NO_INSET, ...pr
         showsUserLocation={Boolean(here)}
         onMapReady={() => setReady(true)}
         onPress={pressMap}
+        onRegionChange={(region, {isGesture}) => isGesture && onGlide?.(pointOf(region))}
         onRegionChangeComplete={(region, {isGesture}) =>
-          size &&
-          report(
-            {lat: region.latitude, lng: region.longitude},
-            zoomOf(region, size.width),
-            isGesture,
-          )
+          size && report(pointOf(region), zoomOf(region, size.width), isGesture)
         }>
         {pins.map(pin => (
           <MapPin

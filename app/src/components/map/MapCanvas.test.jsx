@@ -91,3 +91,14 @@ test('the spot picker gives the point that was tapped, and closes', async () => 
   expect(onPick).toHaveBeenCalledWith({lat: -25.312346, lng: -57.5});
   expect(onClose).toHaveBeenCalled();
 });
+
+test('the spot picker gives the point under its mark while the map still glides', async () => {
+  const onPick = jest.fn();
+  await renderScreen(
+    <SpotPicker visible title="Madrid" center={CENTER} onPick={onPick} onClose={() => {}} />,
+  );
+
+  fireEvent(map(), 'regionChange', {latitude: -25.4, longitude: -57.4}, {isGesture: true});
+  fireEvent.press(screen.getByRole('button', {name: 'Use this spot'}));
+  expect(onPick).toHaveBeenCalledWith({lat: -25.4, lng: -57.4});
+});

@@ -39,7 +39,7 @@ function useLeaflet() {
 
 /** The browser's twin of MapCanvas.jsx, which describes the props. */
 export function MapCanvas({ref, center, zoom, pins = NO_PINS, inset = NO_INSET, ...props}) {
-  const {still, here, label, onPinPress, onPress, onMove} = props;
+  const {still, here, label, onPinPress, onPress, onMove, onGlide} = props;
   const {t} = useTranslation();
   const {createMap, hasFailed, load} = useLeaflet();
   const config = useConfigQuery(undefined, {refetchOnMountOrArgChange: CONFIG_LASTS_SECONDS});
@@ -52,11 +52,12 @@ export function MapCanvas({ref, center, zoom, pins = NO_PINS, inset = NO_INSET, 
   const pinPressed = useEffectEvent(pin => onPinPress?.(pin));
   const pressed = useEffectEvent(point => onPress?.(point));
   const settled = useEffectEvent(view => onMove?.(view));
+  const glided = useEffectEvent(point => onGlide?.(point));
   const opening = useEffectEvent(() => ({center, zoom, inset, still, ...moved}));
 
   useEffect(() => {
     if (!createMap) return;
-    const created = createMap(element.current, opening(), {pinPressed, pressed, settled});
+    const created = createMap(element.current, opening(), {pinPressed, pressed, glided, settled});
     setMap(created);
     return created.remove;
   }, [createMap]);

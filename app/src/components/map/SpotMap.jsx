@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {findDevice} from '../../services/location';
@@ -21,10 +21,11 @@ export function SpotMap({center, zoom = CITY_ZOOM + 1, onPick}) {
   const {t} = useTranslation();
   const {height} = useWindowDimensions();
   const map = useRef(null);
-  const [view, setView] = useState({center, zoom});
+  const view = useRef({center, zoom});
+  const note = changes => Object.assign(view.current, changes);
 
-  function moveTo(point, level = view.zoom) {
-    setView({center: point, zoom: level});
+  function moveTo(point, level = view.current.zoom) {
+    note({center: point, zoom: level});
     map.current?.moveTo(point, level);
   }
 
@@ -34,22 +35,38 @@ export function SpotMap({center, zoom = CITY_ZOOM + 1, onPick}) {
     else toast('info', t(`map.location.${problem}`));
   }
 
-  const zoomBy = steps => () => moveTo(view.center, view.zoom + steps);
-  const pick = () => onPick({lat: rounded(view.center.lat), lng: rounded(view.center.lng)});
+  const zoomBy = steps => moveTo(view.current.center, view.current.zoom + steps);
+
+  function pick() {
+    const {lat, lng} = view.current.center;
+    onPick({lat: rounded(lat), lng: rounded(lng)});
+  }
 
   return (
     <>
       <Text color="muted">{t('map.spot.hint')}</Text>
       <View style={[styles.frame, {height: Math.min(height / 2, 420)}]}>
-        <MapCanvas ref={map} center={center} zoom={zoom} onMove={setView} onPress={moveTo} />
+        <MapCanvas
+          ref={map}
+          center={center}
+          zoom={zoom}
+          onMove={note}
+          onGlide={point => note({center: point})}
+          onPress={moveTo}
+        />
         <Icon name="location" size={MARK_SIZE} color="error" style={styles.mark} />
         <View style={styles.tools}>
-          <RoundButton kind="floating" icon="add" label={t('map.zoomIn')} onPress={zoomBy(1)} />
+          <RoundButton
+            kind="floating"
+            icon="add"
+            label={t('map.zoomIn')}
+            onPress={() => zoomBy(1)}
+          />
           <RoundButton
             kind="floating"
             icon="remove"
             label={t('map.zoomOut')}
-            onPress={zoomBy(-1)}
+            onPress={() => zoomBy(-1)}
           />
           <RoundButton
             kind="floating"

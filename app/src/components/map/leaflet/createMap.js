@@ -22,7 +22,8 @@ const GESTURES = ['wheel', 'dblclick', 'keydown', 'touchmove'];
 const pointOf = ({lat, lng}) => ({lat, lng: wrapLongitude(lng)});
 
 /** A Leaflet map in `element`, driven by the functions that this gives. */
-export function createMap(element, {center, zoom, inset, still}, {pinPressed, pressed, settled}) {
+export function createMap(element, {center, zoom, inset, still}, handlers) {
+  const {pinPressed, pressed, glided, settled} = handlers;
   element.classList.add('map');
   Object.entries(TOKENS).forEach(([name, value]) => element.style.setProperty(name, value));
 
@@ -74,13 +75,16 @@ export function createMap(element, {center, zoom, inset, still}, {pinPressed, pr
     map.panInside(point, margins);
   }
 
+  const centerInView = () =>
+    pointOf(map.containerPointToLatLng(map.getSize().divideBy(2).add(insetShift())));
+
   function report() {
     const size = map.getSize();
     if (!size.x) return;
     const at = spot => map.containerPointToLatLng(spot);
     const [topLeft, bottomRight] = [at([0, inset.top]), at([size.x, size.y - inset.bottom])];
     settled({
-      center: pointOf(at(size.divideBy(2).add(insetShift()))),
+      center: centerInView(),
       zoom: map.getZoom(),
       bounds: [topLeft.lng, bottomRight.lat, bottomRight.lng, topLeft.lat],
       byUser,
@@ -106,6 +110,7 @@ export function createMap(element, {center, zoom, inset, still}, {pinPressed, pr
     dragstart: touched,
     zoomanim: () => (isZooming = true),
     zoomend: () => (isZooming = false),
+    move: () => byUser && glided(centerInView()),
     moveend() {
       destination = null;
       report();
