@@ -51,7 +51,7 @@ async function api(app, {ctx}) {
     reply.header('date', new Date(ctx.now()).toUTCString()).headers(API_HEADERS);
   });
   guardRoutes(app, ctx);
-  await compressReplies(app);
+  compressReplies(app);
   await describeRoutes(app, ctx.settings);
   for (const routes of ROUTES) await app.register(routes, {ctx});
 }

@@ -18,7 +18,7 @@ const OWASP_ARGON2 = {
   parallelism: 1,
 };
 
-// Node has four worker threads. Two hash, one decodes images, and one stays free for files and DNS.
+// Of Node's four worker threads, two hash, one decodes images, and one stays free for gzip and files.
 const hashing = createGate({atOnce: 2, waiting: 200});
 
 export const hashPassword = password => hashing(() => hash(password, OWASP_ARGON2));

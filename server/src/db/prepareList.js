@@ -1,17 +1,31 @@
 import {sql} from 'kysely';
 import {prepare} from './prepare.js';
+import {rowMaker} from './rowMaker.js';
 
-const ALL_ROWS = sql`coalesce(json_agg(listed), '[]')`.as('rows');
+const nameOf = ({selection: {alias, column}}) => (alias ?? column.column).name;
+
+/** Selects one value: an object that lists each column of `query`, in the order of its rows. */
+function inColumns(db, query) {
+  const names = query.toOperationNode().selections.map(nameOf);
+  const lists = names.map(name => sql`${sql.lit(name)}, json_agg(${sql.id(name)})`);
+  return db
+    .selectFrom(query.as('listed'))
+    .select(sql`json_build_object(${sql.join(lists)})`.as('columns'));
+}
+
+function rowsIn([{columns}]) {
+  const rowOf = rowMaker(Object.keys(columns));
+  const lists = Object.values(columns);
+  return lists[0]?.map((_, index) => rowOf(at => lists[at][index])) ?? [];
+}
 
 /**
- * Like `prepare`, for a query that gives dozens of rows of text and numbers. PostgreSQL sends them,
- * in their order, as one JSON value, which is read in half the time that the driver takes over rows.
+ * Like `prepare`, for a select that gives dozens of rows of text and numbers. PostgreSQL sends them
+ * as JSON, column by column, which is read in half the time that the driver takes over rows.
  */
 export function prepareList(build) {
   const asRows = prepare(build);
-  const asJson = prepare((db, values) =>
-    db.selectFrom(build(db, values).as('listed')).select(ALL_ROWS),
-  );
+  const asColumns = prepare((db, values) => inColumns(db, build(db, values)));
   return async (ctx, values) =>
-    ctx.pool ? (await asJson(ctx, values))[0].rows : asRows(ctx, values);
+    ctx.pool ? rowsIn(await asColumns(ctx, values)) : asRows(ctx, values);
 }

@@ -3,23 +3,21 @@ import {dirname} from 'node:path';
 import Database from 'better-sqlite3';
 import {CompiledQuery, SqliteAdapter, SqliteDialect} from 'kysely';
 import {statementNameOf} from './prepare.js';
+import {rowMaker} from './rowMaker.js';
 
 export const IN_MEMORY = ':memory:';
 
 /** Naming the columns in JavaScript takes half the time that the driver takes to do it. */
 function withQuickRows(statement) {
   if (!statement.reader) return statement;
-  const names = statement
-    .raw()
-    .columns()
-    .map(({name}) => name);
-  const blank = Object.fromEntries(names.map(name => [name, null]));
-  function rowOf(values) {
-    const row = {...blank};
-    for (let at = 0; at < names.length; at++) row[names[at]] = values[at];
-    return row;
-  }
-  return {reader: true, all: parameters => statement.all(parameters).map(rowOf)};
+  const rowOf = rowMaker(
+    statement
+      .raw()
+      .columns()
+      .map(({name}) => name),
+  );
+  const all = parameters => statement.all(parameters).map(values => rowOf(at => values[at]));
+  return {reader: true, all};
 }
 
 class Connection extends Database {

@@ -1,13 +1,22 @@
-import fastifyCompress from '@fastify/compress';
+import {gzip} from 'node:zlib';
+import {negotiate} from '@fastify/accept-negotiator';
 
-/** Gzips lists. Replies that hold tokens are too short for it, so their size gives nothing away. */
-export const compressReplies = app =>
-  app.register(fastifyCompress, {
-    encodings: ['gzip'],
-    threshold: 2048,
-    // The default level takes half as long again, to make a map 7% smaller.
-    zlibOptions: {level: 3},
-    // A map of the usual size never waits for a worker thread behind passwords and photos.
-    syncThreshold: 64 * 1024,
-    globalDecompression: false,
+// Replies that hold tokens are shorter than this, so their size gives nothing away.
+const SHORTEST = 2048;
+
+// The defaults take a third as long again, to make a map 8% smaller.
+const QUICKLY = {level: 3, memLevel: 6};
+
+/**
+ * Gzips lists in one piece, on a worker thread. @fastify/compress either holds up the main thread
+ * or streams, and the map is slower both ways.
+ */
+export function compressReplies(app) {
+  app.addHook('onSend', (request, reply, payload, done) => {
+    if (typeof payload !== 'string' || payload.length < SHORTEST) return done();
+    reply.header('vary', 'accept-encoding');
+    if (!negotiate(request.headers['accept-encoding'], ['gzip'])) return done();
+    reply.header('content-encoding', 'gzip');
+    gzip(payload, QUICKLY, done);
   });
+}

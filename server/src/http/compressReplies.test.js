@@ -16,6 +16,12 @@ test('a list is gzipped for a client that takes that, and a session never is', a
   const map = await app.inject({url: '/plans', headers});
   assert.deepEqual(JSON.parse(gunzipSync(map.rawPayload)), await beto.get('/plans'));
 
+  const declined = await app.inject({
+    url: '/plans',
+    headers: {...headers, 'accept-encoding': 'gzip;q=0'},
+  });
+  assert.equal(declined.json().items.length, 8);
+
   const payload = {email: (await register()).user.email, password: PASSWORD};
   const session = await app.inject({method: 'POST', url: '/auth/signin', headers: GZIP, payload});
   assert.ok(session.json().refreshToken);
