@@ -1,7 +1,7 @@
 import {ascending, descending, readPage} from '../db/paging.js';
 import {assertAdmin, assertMember, findCommunity} from './access.js';
 import {communityOf, memberOf, selectCommunities, selectMembers} from './records.js';
-import {nameMatches} from './search.js';
+import {matchesSearch} from './search.js';
 
 const BY_ID = ascending('communities.id', 'string');
 const LARGEST_FIRST = [descending('communities.memberCount', 'number'), BY_ID];
@@ -12,9 +12,7 @@ export const readCommunity = async (ctx, user, communityId) =>
   communityOf(await findCommunity(ctx, user, communityId));
 
 export async function discoverCommunities(ctx, user, {q, category, ...page}) {
-  let query = selectCommunities(ctx.db, user.id);
-  if (q) query = query.where(await nameMatches(ctx, q));
-  if (category) query = query.where('communities.category', '=', category);
+  const query = selectCommunities(ctx.db, user.id).where(await matchesSearch(ctx, q, category));
   return readPage(query, LARGEST_FIRST, page, communityOf);
 }
 

@@ -6,7 +6,7 @@ import {assertAdmin, lockCommunity} from './access.js';
 import {readCommunity} from './browse.js';
 import {lockCaller} from './locks.js';
 import {admit, approve} from './roster.js';
-import {indexName, searchableName} from './search.js';
+import {indexCommunity, searchableName} from './search.js';
 
 const DEFAULTS = {description: '', rules: '', coverUrl: null, visibility: 'public'};
 
@@ -36,7 +36,7 @@ export async function createCommunity(ctx, user, fields) {
           createdAt: tx.now(),
         })
         .execute();
-      await indexName(tx, id, fields.name);
+      await indexCommunity(tx, {...fields, id});
       await admit(tx, id, user.id, 'admin');
     })
     .catch(refuseTakenName);
@@ -55,7 +55,7 @@ export async function editCommunity(ctx, user, communityId, changes) {
         .where('id', '=', communityId)
         .execute();
 
-      if (changes.name) await indexName(tx, communityId, changes.name, community.name);
+      await indexCommunity(tx, {...community, ...changes}, community);
       if (changes.visibility === 'public') await approve(tx, community);
     })
     .catch(refuseTakenName);

@@ -1,8 +1,9 @@
 // Discover finds any part of a name. `community_words` holds each name from every letter on, so a
 // part that few names have is looked up there. A common part soon turns up in the names themselves.
-import {sql} from 'kysely';
+import {CATEGORIES} from '#core/choices';
 import {searchKey} from '#core/text';
 import {contains} from '../db/contains.js';
+import {isAmong} from '../db/isAmong.js';
 import {rarestOf, startsWith} from '../db/wordIndex.js';
 
 const INDEXED_LENGTH = 12;
@@ -19,37 +20,41 @@ function indexedWordsOf(name) {
   return [...new Set(words)].filter(word => !word.startsWith(' '));
 }
 
-/** Makes a community findable by its name, and no longer by `formerName`. */
-export async function indexName({db}, communityId, name, formerName = '') {
-  const [words, formerWords] = [name, formerName].map(indexedWordsOf);
-  if (formerWords.length) {
+/** Makes a community findable by its name and category, and no longer by those of `former`. */
+export async function indexCommunity(tx, {id: communityId, name, category}, former) {
+  const {db} = tx;
+  if (former) {
     await db
       .deleteFrom('community_words')
-      .where('word', 'in', formerWords)
-      .where('communityId', '=', communityId)
+      .where(eb => eb.and({category: former.category, communityId}))
+      .where(isAmong(tx, 'word', indexedWordsOf(former.name)))
       .execute();
   }
-  if (words.length) {
+  const entries = indexedWordsOf(name).map(word => ({category, word, communityId}));
+  if (entries.length)
     await db
       .insertInto('community_words')
-      .values(words.map(word => ({word, communityId})))
+      .values(entries)
       .onConflict(conflict => conflict.doNothing())
       .execute();
-  }
 }
 
-/** Gives a condition that a community's name holds every word of `text`, in any order. */
-export async function nameMatches({db}, text) {
-  const words = searchableName(text).split(' ').filter(Boolean);
-  const conditions = words.map(word => contains('communities.searchKey', word));
+/** A condition that narrows the search to the category, and if it can to the rarest word. */
+async function candidatesFor({db}, words, category) {
+  const entries = db
+    .selectFrom('community_words')
+    .where('category', 'in', category ? [category] : CATEGORIES);
   const parts = words.map(word => indexedPart(word));
-  const rarest = await rarestOf(db, 'community_words', parts, COMMON);
-  if (rarest?.count < COMMON) {
-    const ids = db
-      .selectFrom('community_words')
-      .select('communityId')
-      .where(startsWith('word', rarest.word));
-    conditions.push(sql`communities.id in ${ids}`);
-  }
-  return eb => eb.and(conditions);
+  const rarest = await rarestOf(db, entries.orderBy('category').orderBy('word'), parts, COMMON);
+  if (!rarest || rarest.count === COMMON) return eb => eb.and({'communities.category': category});
+  const ids = entries.select('communityId').where(startsWith('word', rarest.word));
+  return eb => eb('communities.id', 'in', ids);
+}
+
+/** Gives a condition: in `category`, if given, with a name that holds every word of `text`. */
+export async function matchesSearch(ctx, text = '', category) {
+  const words = searchableName(text).split(' ').filter(Boolean);
+  const isCandidate = await candidatesFor(ctx, words, category);
+  return eb =>
+    eb.and([isCandidate(eb), ...words.map(word => contains('communities.searchKey', word))]);
 }

@@ -1,4 +1,4 @@
-// For a table whose key begins with a `word` column.
+// For a table that is searched by the start of its `word` column.
 
 const WORDS_COMPARED = 4;
 
@@ -6,18 +6,21 @@ const WORDS_COMPARED = 4;
 export const startsWith = (column, prefix) => eb =>
   eb.and([eb(column, '>=', prefix), eb(column, '<', `${prefix}\u{10ffff}`)]);
 
-async function countUses(db, table, word, enough) {
-  const uses = db.selectFrom(table).select('word').where(startsWith('word', word));
+async function countUses(db, entries, word, enough) {
+  const uses = entries.select('word').where(startsWith('word', word)).limit(enough);
   const {count} = await db
-    .selectFrom(uses.orderBy('word').limit(enough).as('uses'))
+    .selectFrom(uses.as('uses'))
     .select(db.fn.countAll().as('count'))
     .executeTakeFirst();
   return {word, count};
 }
 
-/** Gives `{word, count}` for the one of `words` that fewest rows begin with. It counts to `enough`. */
-export async function rarestOf(db, table, words, enough) {
+/**
+ * Gives `{word, count}` for the one of `words` that begins the fewest entries, counting to `enough`.
+ * `entries` is a query on the table, in the order of its key, so that PostgreSQL keeps to the index.
+ */
+export async function rarestOf(db, entries, words, enough) {
   const longest = words.toSorted((a, b) => b.length - a.length).slice(0, WORDS_COMPARED);
-  const uses = await Promise.all(longest.map(word => countUses(db, table, word, enough)));
+  const uses = await Promise.all(longest.map(word => countUses(db, entries, word, enough)));
   return uses.sort((a, b) => a.count - b.count)[0];
 }

@@ -12,12 +12,12 @@ export const selectReports = db =>
   db
     .selectFrom('reports')
     .leftJoin('communities', 'communities.id', 'reports.communityId')
-    .leftJoin('users', 'users.id', 'reports.authorId')
     .leftJoin('memberships', join =>
       join
         .onRef('memberships.communityId', '=', 'reports.communityId')
         .onRef('memberships.userId', '=', 'reports.authorId'),
     )
+    .leftJoin('users', 'users.id', 'reports.authorId')
     .$call(withTarget('posts', 'status', 'visible'))
     .$call(withTarget('messages', 'status', 'visible'))
     .$call(withTarget('plans', 'removedByModerator', 0))

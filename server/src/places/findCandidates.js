@@ -38,7 +38,8 @@ export const findBundledPlaces = ({db}, typed) =>
 
 async function wordToSeek(db, keywords) {
   if (keywords.length === 1) return keywords[0];
-  return (await rarestOf(db, 'place_words', keywords, COMMON_WORD)).word;
+  const entries = db.selectFrom('place_words').orderBy('word');
+  return (await rarestOf(db, entries, keywords, COMMON_WORD)).word;
 }
 
 export async function findImportedPlaces({db}, typed) {

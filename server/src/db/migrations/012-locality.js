@@ -35,4 +35,5 @@ export default ({engine}) => [
   ...BY_ENGINE[engine],
   `create index communities_by_category on communities (category, "memberCount" desc, id)`,
   `create index communities_by_cover on communities ("coverUrl") where "coverUrl" is not null`,
+  `create index reports_about_admins on reports ("targetId") where status = 'open' and "aboutAdmin" = 1`,
 ];

@@ -1,15 +1,17 @@
 export default ({engine, key}) => [
   // Each "word" is up to 12 characters of a community's "searchKey", from any one of them on.
   `create table community_words (
+    category ${key} not null,
     word ${key} not null,
     "communityId" ${key} not null references communities,
-    primary key (word, "communityId")
+    primary key (category, word, "communityId")
   ) ${engine === 'sqlite' ? 'without rowid' : ''}`,
   `insert into community_words
-    with recursive tails (id, tail) as (
-      select id, "searchKey" from communities
+    with recursive tails (id, category, tail) as (
+      select id, category, "searchKey" from communities
       union all
-      select id, substr(tail, 2) from tails where length(tail) > 1
+      select id, category, substr(tail, 2) from tails where length(tail) > 1
     )
-    select distinct substr(tail, 1, 12), id from tails where substr(tail, 1, 1) not in ('', ' ')`,
+    select distinct category, substr(tail, 1, 12), id from tails
+    where substr(tail, 1, 1) not in ('', ' ')`,
 ];
