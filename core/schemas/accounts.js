@@ -23,7 +23,7 @@ const ADDRESS =
 export const cleanEmail = typed => cleanText(typed).toLowerCase();
 
 /** A pasted code often comes as `042 517` or `042-517`. */
-export const cleanCode = typed => typed.replace(/[\s.-]/g, '');
+const cleanCode = typed => typed.replace(/[\s.-]/g, '');
 
 const email = checked(
   text(LIMITS.email, cleanEmail),
@@ -47,7 +47,7 @@ const code = matching(new RegExp(`^\\d{${CODE_DIGITS}}$`), cleanCode);
 const language = choice(LANGUAGES);
 
 export const emailSchema = object({email: required(email)});
-export const newPasswordSchema = object({password: required(newPassword)});
+const newPasswordSchema = object({password: required(newPassword)});
 
 export const signUpSchema = emailSchema.concat(newPasswordSchema).shape({language});
 export const signInSchema = emailSchema.shape({password: required(knownPassword)});

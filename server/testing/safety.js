@@ -1,7 +1,7 @@
 import {enterChat} from './chat.js';
 import {makeCommunity, makePlan, makeUsers} from './fixtures.js';
 
-export const STAFF_EMAIL = 'staff@example.com';
+const STAFF_EMAIL = 'staff@example.com';
 
 /** Settings under which `stageCommunity`'s `staff` reads the central queue. */
 export const WITH_STAFF = {env: {MODERATOR_EMAILS: STAFF_EMAIL}};

@@ -10,8 +10,8 @@ import {Text} from '../../components/Text';
 import {DISCOVER_ROUTE} from '../../navigation/discoverRoute';
 import {radius, shadows, sizes, space} from '../../theme';
 
-/** Says why there are no plans to see, and offers the way out. */
-export function EmptyState({state: {kind, query}, onClearFilter, onShowNearest}) {
+/** Says why there are no plans to see, and offers the way out. `isShort` leaves out the icon. */
+export function EmptyState({state: {kind, query}, isShort, onClearFilter, onShowNearest}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const discover = () => navigation.navigate('Tabs', DISCOVER_ROUTE);
@@ -54,7 +54,7 @@ export function EmptyState({state: {kind, query}, onClearFilter, onShowNearest})
   return (
     <Card role="status" style={styles.card}>
       <Outcome
-        icon={icon}
+        icon={isShort ? null : icon}
         title={words('title')}
         hint={words('hint')}
         action={{label: words('action'), onPress}}

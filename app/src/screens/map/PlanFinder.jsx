@@ -45,6 +45,7 @@ export function PlanFinder({camera, here, isList, choice, tools, banner}) {
   const empty = emptyState && (
     <EmptyState
       state={emptyState}
+      isShort={isShort}
       onClearFilter={() => setFilter(NO_FILTER)}
       onShowNearest={showNearest}
     />
