@@ -4,10 +4,12 @@ import {createGate} from '../createGate.js';
 import {refusalFor} from '../http/errors.js';
 import {callerOf} from './callerOf.js';
 
+const MAX_UNANSWERED = 100;
+
 // One event at a time, so that a sender's messages are stored in the order they were written.
 const IN_TURN = {
   atOnce: 1,
-  waiting: 100,
+  waiting: MAX_UNANSWERED - 1,
   refusal: () => new Refusal('rate_limited', {retryAfter: 1}),
 };
 
