@@ -55,7 +55,9 @@ export async function editCommunity(ctx, user, communityId, changes) {
         .where('id', '=', communityId)
         .execute();
 
-      await indexCommunity(tx, {...community, ...changes}, community);
+      if (changes.name || changes.category) {
+        await indexCommunity(tx, {...community, ...changes}, community);
+      }
       if (changes.visibility === 'public') await approve(tx, community);
     })
     .catch(refuseTakenName);

@@ -27,6 +27,7 @@ function save(tx, communityId, userId, status, role = 'member') {
 }
 
 async function welcome(tx, communityId, newcomers) {
+  if (!newcomers.length) return;
   await countMembers(tx, [communityId], newcomers.length);
   for (const {userId} of newcomers) {
     tx.afterCommit(() => socketsOf(tx, userId).socketsJoin(rooms.community(communityId)));
