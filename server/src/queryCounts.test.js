@@ -9,25 +9,27 @@ import {deleteAccount} from './accounts/deleteAccount.js';
 
 const SIZES = [1, 4];
 
-/** Gives a scene of each size, and `assertSameCount(name, act)`, which gives that count of queries. */
-async function stageSizes(t) {
+/** A server of its own, so that the lists which everyone shares have that size too. */
+async function stageSize(t, size, onQuery) {
   const server = await startServer(t);
   // Emails are sent one at a time, outside any request.
   await server.ctx.courier.stop();
-  let count = 0;
   server.ctx.db = server.ctx.db.withPlugin({
     transformQuery: ({node}) => node,
     transformResult({result}) {
-      count += 1;
+      onQuery();
       return result;
     },
   });
+  const scene = await stageScene(server, 'approval');
+  return {...scene, ctx: server.ctx, crowd: await addCrowd(server, scene, size)};
+}
 
+/** Gives a scene of each size, and `assertSameCount(name, act)`, which gives that count of queries. */
+async function stageSizes(t) {
+  let count = 0;
   const scenes = [];
-  for (const size of SIZES) {
-    const scene = await stageScene(server, 'approval');
-    scenes.push({...scene, ctx: server.ctx, crowd: await addCrowd(server, scene, size)});
-  }
+  for (const size of SIZES) scenes.push(await stageSize(t, size, () => (count += 1)));
 
   async function assertSameCount(name, act) {
     const counts = [];

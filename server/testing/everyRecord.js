@@ -1,6 +1,7 @@
 import {enterChat} from './chat.js';
 import {makeCommunity, makePlan, makeUsers} from './fixtures.js';
 import {uploadImage} from './images.js';
+import * as safety from './safety.js';
 
 /** One record of every kind that users make, on a server from `startServer` or `startProcess`. */
 export async function makeEveryRecord(server) {
@@ -13,8 +14,8 @@ export async function makeEveryRecord(server) {
   const posts = `/communities/${community.id}/posts`;
   const post = await beto.post(posts, {text: 'Fotos', imageUrls: [imageUrl]});
   const message = await (await enterChat(beto, plan)).say('¿Quién lleva la pelota?');
-  await caro.post('/reports', {targetType: 'post', targetId: post.id, reason: 'spam'});
-  const [report] = (await ana.get(`/reports?communityId=${community.id}`)).items;
+  await safety.report(caro, 'post', post);
+  const [report] = await safety.queueOf(ana, community);
   await caro.put(`/me/blocks/${beto.id}`);
   return {ana, beto, caro, community, plan, post, message, report, coverUrl, imageUrl};
 }
