@@ -1,6 +1,6 @@
 // One plan is cached many times over: in full, and as a card on the map and in lists.
 import {createAction} from '@reduxjs/toolkit';
-import {isDenial, serverApi} from './api';
+import {serverApi} from './api';
 
 /** The server's answer to a write, which is newer than every cached copy of that plan. */
 export const planAnswered = createAction('plans/answered');
@@ -78,7 +78,6 @@ export const isSignedUp = (queries, id) =>
  */
 export function bestCopy(queries, {id, slug}) {
   const all = Object.values(queries)
-    .filter(({error}) => !isDenial(error))
     .sort((a, b) => (b.fulfilledTimeStamp ?? 0) - (a.fulfilledTimeStamp ?? 0))
     .flatMap(({data, fulfilledTimeStamp}) =>
       plansIn(data).map(plan => ({plan, fulfilledTimeStamp})),

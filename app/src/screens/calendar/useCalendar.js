@@ -1,6 +1,6 @@
-import {useNavigation} from '@react-navigation/native';
-import {useEffect, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useNow} from '../../hooks/useNow';
+import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
 import {deviceClock} from '../../services/time';
 import {useCalendarQuery} from '../../store/calendarApi';
 import {firstDayOf, monthOf} from '../../utils/months';
@@ -26,9 +26,7 @@ export function useCalendar() {
   const openMonth = month => choose(month === monthOf(today) ? null : firstDayOf(month));
 
   // Live events renew only the plans that are known to be mine, and not one joined on another device.
-  const navigation = useNavigation();
-  const {refetch} = query;
-  useEffect(() => navigation.addListener('focus', () => refetch()), [navigation, refetch]);
+  useRefetchOnFocus(query);
 
   return {query, today, day, plansByDay, choose, openMonth};
 }

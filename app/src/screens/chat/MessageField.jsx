@@ -2,25 +2,26 @@ import {LIMITS} from '@local-plans/core/limits';
 import {groupThousands} from '@local-plans/core/money';
 import {messageSchema} from '@local-plans/core/schemas/chat';
 import {validate} from '@local-plans/core/schemas/validate';
-import {useId, useRef, useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {FieldProblem} from '../../components/FieldProblem';
 import {RoundButton} from '../../components/RoundButton';
 import {useBottomSpace} from '../../hooks/useBottomSpace';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {useFieldInput} from '../../hooks/useFieldInput';
 import {colors, sizes, space, typography} from '../../theme';
 
 export function MessageField({disabled, onSend}) {
   const {t} = useTranslation();
   const input = useRef(null);
-  const problemId = useId();
   const paddingBottom = useBottomSpace() + space.sm;
   const [text, setText] = useState('');
 
   const {value, fields} = validate(messageSchema, {text});
   const isEmpty = fields?.text === 'required';
   const problem = isEmpty ? undefined : fields?.text;
+  const {errorId, inputProps} = useFieldInput({label: t('chat.message'), error: problem});
   useDiscardGuard({isDirty: !isEmpty && !disabled});
 
   function send() {
@@ -33,7 +34,7 @@ export function MessageField({disabled, onSend}) {
     <View style={[styles.bar, {paddingBottom}]}>
       {problem && (
         <FieldProblem
-          id={problemId}
+          id={errorId}
           text={t(`fields.${problem}`, {max: groupThousands(LIMITS.message.max)})}
         />
       )}
@@ -41,9 +42,7 @@ export function MessageField({disabled, onSend}) {
         <TextInput
           ref={input}
           multiline
-          aria-label={t('chat.message')}
-          aria-invalid={Boolean(problem)}
-          aria-describedby={problem && problemId}
+          {...inputProps}
           aria-disabled={disabled}
           // Phones read `editable`, and browsers `disabled`.
           editable={!disabled}

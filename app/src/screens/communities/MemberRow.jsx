@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {MoreButton} from '../../components/MoreButton';
 import {space} from '../../theme';
 import {PersonLink} from '../moderation/PersonLink';
-import {MoreButton} from './MoreButton';
 import {useMemberActions} from './useMemberActions';
 
 export function MemberRow({community, member}) {

@@ -1,4 +1,3 @@
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../components/Badge';
 import {Button} from '../../components/Button';
@@ -6,6 +5,7 @@ import {Header} from '../../components/Header';
 import {Outcome} from '../../components/Outcome';
 import {Page} from '../../components/Page';
 import {PagedList} from '../../components/PagedList';
+import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
 import {useMyCommunitiesInfiniteQuery} from '../../store/communitiesApi';
 import {CommunityRow} from './CommunityRow';
 import {CreateCommunityButton} from './CreateCommunityButton';
@@ -15,10 +15,8 @@ import {isAdmin, isMember} from './standing';
 export function MyCommunities({navigation}) {
   const {t} = useTranslation();
   const query = useMyCommunitiesInfiniteQuery();
-  const {refetch} = query;
-
-  // The tab stays mounted, and no event tells an admin of a new request.
-  useEffect(() => navigation.addListener('focus', refetch), [navigation, refetch]);
+  // No event tells an admin of a new request.
+  useRefetchOnFocus(query);
 
   function markOf(community) {
     const {pendingCount: count, myMembership} = community;

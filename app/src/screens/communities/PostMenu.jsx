@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {useConfirm} from '../../components/ConfirmHost';
+import {MoreButton} from '../../components/MoreButton';
 import {useDeletePostMutation} from '../../store/postsApi';
 import {selectUser} from '../../store/session';
 import {useSafety} from '../moderation/SafetyHost';
-import {MoreButton} from './MoreButton';
 
 export function PostMenu({post, canRemove}) {
   const {t} = useTranslation();

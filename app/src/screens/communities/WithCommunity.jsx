@@ -1,7 +1,5 @@
 import {useState} from 'react';
-import {LoadFailure} from '../../components/LoadFailure';
-import {Placeholders} from '../../components/Placeholders';
-import {Scroll} from '../../components/Scroll';
+import {Awaiting} from '../../components/Awaiting';
 import {useCommunityQuery} from '../../store/communitiesApi';
 
 /**
@@ -14,6 +12,5 @@ export function WithCommunity({id, fresh, children}) {
   const [cachedAt] = useState(fulfilledTimeStamp);
   const isAwaited = fresh && !error && fulfilledTimeStamp === cachedAt;
 
-  if (community && !isAwaited) return children(community);
-  return <Scroll>{error ? <LoadFailure query={query} /> : <Placeholders />}</Scroll>;
+  return community && !isAwaited ? children(community) : <Awaiting query={query} />;
 }

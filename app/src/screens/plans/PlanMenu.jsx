@@ -1,11 +1,9 @@
 import {isPlanOver} from '@local-plans/core/planRules';
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {useConfirm} from '../../components/ConfirmHost';
-import {OptionsSheet} from '../../components/OptionsSheet';
-import {RoundButton} from '../../components/RoundButton';
+import {MoreButton} from '../../components/MoreButton';
 import {useCancelPlanMutation} from '../../store/plansApi';
 import {selectUser} from '../../store/session';
 import {useSafety} from '../moderation/SafetyHost';
@@ -21,7 +19,6 @@ export function PlanMenu({plan}) {
   const {report} = useSafety();
   const {now} = usePhase(plan);
   const [cancelPlan] = useCancelPlanMutation();
-  const [isOpen, setOpen] = useState(false);
   const isMine = useSelector(selectUser)?.id === plan.organizerId;
   const {id} = plan;
 
@@ -56,18 +53,13 @@ export function PlanMenu({plan}) {
     <>
       {plan.shareUrl && !plan.removedByModerator && <SharePlan plan={plan} />}
       {hasMenu && (
-        <RoundButton
-          icon="ellipsis-horizontal"
+        <MoreButton
+          kind="glass"
           label={t('common.more')}
-          onPress={() => setOpen(true)}
+          title={wordTitle(plan)}
+          options={isMine ? organizing : reporting}
         />
       )}
-      <OptionsSheet
-        visible={isOpen && hasMenu}
-        title={wordTitle(plan)}
-        options={isMine ? organizing : reporting}
-        onClose={() => setOpen(false)}
-      />
     </>
   );
 }

@@ -2,15 +2,15 @@
 import {isPlanOver, placesLeft} from '@local-plans/core/planRules';
 import {t} from 'i18next';
 import {wordOrdinal} from '../../utils/wording';
+import {isBanned, isMember} from '../communities/standing';
 
 /** A card does not say, and is taken for a member's. */
-export const isOutsider = ({community}) =>
-  Boolean(community) && community.myMembership?.status !== 'active';
+export const isOutsider = ({community}) => Boolean(community) && !isMember(community);
 
 /** What signing up would be now: `join`, `joinWaitlist`, `joinBoth`, `leave`, or null for nothing. */
 export function signUpStep(plan, user, now) {
   const state = plan.myRsvp?.state;
-  const isBarred = state === 'removed' || plan.community?.myMembership?.status === 'banned';
+  const isBarred = state === 'removed' || (plan.community && isBanned(plan.community));
   if (isPlanOver(plan, now) || isBarred || plan.restricted || plan.organizerId === user?.id) {
     return null;
   }

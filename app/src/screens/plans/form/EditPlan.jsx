@@ -3,13 +3,13 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import {Awaiting} from '../../../components/Awaiting';
 import {Outcome} from '../../../components/Outcome';
 import {now} from '../../../services/time';
 import {isDetailed} from '../../../store/planCopies';
 import {useEditPlanMutation} from '../../../store/plansApi';
 import {selectUser} from '../../../store/session';
 import {useKnownPlan} from '../useKnownPlan';
-import {Awaiting} from './Awaiting';
 import {changesTo, draftOf} from './planDraft';
 import {PlanFields} from './PlanFields';
 
@@ -47,7 +47,7 @@ export function EditPlan({id}) {
       <PlanFields draft={draftOf(opened)} saved={plan ?? opened} action={action} onSave={save} />
     );
   }
-  if (!plan || !isDetailed(plan)) return <Awaiting query={query} />;
+  if (!plan || !isDetailed(plan)) return <Awaiting query={query} height={72} />;
 
   const refusal = refusalToEdit(plan, user);
   if (refusal) return <Outcome icon="lock-closed-outline" title={t(`refusals.${refusal}`)} />;

@@ -2,13 +2,13 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
+import {Awaiting} from '../../../components/Awaiting';
 import {Outcome} from '../../../components/Outcome';
 import {DISCOVER_ROUTE} from '../../../navigation/discoverRoute';
 import {now} from '../../../services/time';
 import {planPublished, selectLastCommunityId} from '../../../store/planHabits';
 import {useCreatePlanMutation, useEditPlanMutation} from '../../../store/plansApi';
 import {newClientId} from '../../../utils/newClientId';
-import {Awaiting} from './Awaiting';
 import {changesTo, newDraft} from './planDraft';
 import {PlanFields} from './PlanFields';
 import {useActiveCommunities} from './useActiveCommunities';
@@ -46,7 +46,7 @@ export function NewPlan({communityId}) {
     const action = t('planForm.publish');
     return <PlanFields draft={draft} communities={communities} action={action} onSave={publish} />;
   }
-  if (!communities || !isSettled || query.error) return <Awaiting query={query} />;
+  if (!communities || !isSettled || query.error) return <Awaiting query={query} height={72} />;
   return (
     <Outcome
       icon="people-outline"

@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 import {useMyCommunitiesInfiniteQuery} from '../../../store/communitiesApi';
+import {isMember} from '../../communities/standing';
 
 /** Every community that the user can publish in. Until `isSettled`, some may be missing. */
 export function useActiveCommunities() {
@@ -11,8 +12,6 @@ export function useActiveCommunities() {
     if (hasMore && !isFetching) fetchNextPage();
   }, [hasMore, isFetching, fetchNextPage]);
 
-  const communities = currentData?.pages
-    .flatMap(page => page.items)
-    .filter(({myMembership}) => myMembership?.status === 'active');
+  const communities = currentData?.pages.flatMap(page => page.items).filter(isMember);
   return {query, communities, isSettled: !hasMore && !isFetching};
 }

@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {OptionsSheet} from '../../components/OptionsSheet';
-import {RoundButton} from '../../components/RoundButton';
+import {OptionsSheet} from './OptionsSheet';
+import {RoundButton} from './RoundButton';
 
-/** A row's "…" and the sheet that it opens. With no options there is no button. */
-export function MoreButton({label, title, options, disabled}) {
+/** A "…" and the sheet that it opens. With no options there is no button. */
+export function MoreButton({kind = 'plain', label, title, options, disabled}) {
   // Null until it is first opened, so that a long list carries no idle sheets.
   const [isOpen, setOpen] = useState(null);
   if (!options.some(Boolean)) return null;
@@ -11,7 +11,7 @@ export function MoreButton({label, title, options, disabled}) {
   return (
     <>
       <RoundButton
-        kind="plain"
+        kind={kind}
         icon="ellipsis-horizontal"
         label={label}
         disabled={disabled}
