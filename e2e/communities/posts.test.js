@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {eventually} from '../../server/testing/eventually.js';
-import {inDialog} from '../safety/scene.js';
+import {dialogButton} from '../support/dialogButton.js';
 import {inspect} from '../support/inspect.js';
 import {attach, startClub} from './scene.js';
 
@@ -54,7 +54,7 @@ test('an admin reports a post and removes it', async t => {
   await page.button('Options for the post by Beto').click();
   await page.button('Remove').click();
   await page.see('Remove this post?');
-  await inDialog(page, 'Remove').click();
+  await dialogButton(page, 'Remove').click();
   await page.see('Removed by moderator');
   assert.equal(await page.text('Vendo championes').count(), 0);
 });

@@ -2,10 +2,9 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {MAX_MAP_PLANS} from '#core/limits';
 import {eventually} from '../../server/testing/eventually.js';
+import {dialogButton} from '../support/dialogButton.js';
 import {dragMap, pinOf, seePins, watchPlanRequests} from './mapPage.js';
 import {ENCARNACION, june, SPOTS, startScene} from './scene.js';
-
-const inSheet = (page, name) => page.getByRole('dialog').getByRole('button', {name, exact: true});
 
 test('check 6: filtering to sports leaves one pin', async t => {
   const scene = await startScene(t);
@@ -21,9 +20,9 @@ test('check 6: filtering to sports leaves one pin', async t => {
   const requests = watchPlanRequests(page);
 
   await page.button('Filters').click();
-  await inSheet(page, 'Show 2 plans').waitFor();
-  await inSheet(page, 'Sports').click();
-  await inSheet(page, 'Show 1 plan').click();
+  await dialogButton(page, 'Show 2 plans').waitFor();
+  await dialogButton(page, 'Sports').click();
+  await dialogButton(page, 'Show 1 plan').click();
 
   await seePins(page, ['Fútbol']);
   await page.button('Filters · 1').waitFor();
@@ -48,11 +47,11 @@ test('days, a chosen date and bands narrow the map and the list alike', async t 
   }
 
   await page.button('Filters · 1').click();
-  await inSheet(page, 'Pick a date').click();
+  await dialogButton(page, 'Pick a date').click();
   await page.field('Date').fill('2027-06-18');
-  await inSheet(page, 'No plans match').waitFor();
-  await inSheet(page, 'Night 18–06').click();
-  await inSheet(page, 'Show 1 plan').click();
+  await dialogButton(page, 'No plans match').waitFor();
+  await dialogButton(page, 'Night 18–06').click();
+  await dialogButton(page, 'Show 1 plan').click();
   await seePins(page, ['Trasnoche']);
 
   await page.button('Show as a list').click();
@@ -84,11 +83,11 @@ test('old zone data: a plan at 21:00 UTC is at 18:00, and at night', async t => 
   await pinOf(page, 'Fútbol 5').click();
   await page.see('Today 18:00');
   await page.button('Filters').click();
-  await inSheet(page, 'Afternoon 12–18').click();
-  await inSheet(page, 'No plans match').waitFor();
-  await inSheet(page, 'Clear').click();
-  await inSheet(page, 'Night 18–06').click();
-  await inSheet(page, 'Show 1 plan').waitFor();
+  await dialogButton(page, 'Afternoon 12–18').click();
+  await dialogButton(page, 'No plans match').waitFor();
+  await dialogButton(page, 'Clear').click();
+  await dialogButton(page, 'Night 18–06').click();
+  await dialogButton(page, 'Show 1 plan').waitFor();
 });
 
 test('past the limit of one reply, a filter or a move asks the server again', async t => {
@@ -107,9 +106,9 @@ test('past the limit of one reply, a filter or a move asks the server again', as
   await pinOf(page, 'Al oeste').waitFor();
 
   await page.button('Filters').click();
-  await inSheet(page, 'Music').click();
-  await inSheet(page, 'This week').click();
-  await inSheet(page, 'Show 1 plan').click();
+  await dialogButton(page, 'Music').click();
+  await dialogButton(page, 'This week').click();
+  await dialogButton(page, 'Show 1 plan').click();
   await seePins(page, ['Al oeste']);
   await eventually(() => requests.some(query => query.to));
   assert.deepEqual(

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {makeUsers} from '../../server/testing/fixtures.js';
-import {dialogButton, startClub, stored} from './support.js';
+import {dialogButton} from '../support/dialogButton.js';
+import {startClub, stored} from './support.js';
 
 const PROMOTED = "Fútbol 5: A place opened up. You're going!";
 

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {makePlan} from '../../server/testing/fixtures.js';
 import {queueOf, report} from '../../server/testing/safety.js';
+import {dialogButton} from '../support/dialogButton.js';
 import {inspect} from '../support/inspect.js';
-import {chooseFromMenu, dialogButton, startClub, stored} from './support.js';
+import {chooseFromMenu, startClub, stored} from './support.js';
 
 test('the organizer removes someone, who may join again once allowed', async t => {
   const {oscar, ana, bruno, celia, publish, open} = await startClub(t);

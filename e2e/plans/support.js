@@ -28,6 +28,3 @@ export async function chooseFromMenu(page, option) {
   await page.button('More options').click();
   await page.button(option).click();
 }
-
-export const dialogButton = (page, name) =>
-  page.getByRole('dialog').getByRole('button', {name, exact: true});

@@ -3,10 +3,11 @@ import {test} from 'node:test';
 import {eventually} from '../../server/testing/eventually.js';
 import {plainImage} from '../../server/testing/images.js';
 import {ANA, OTHER_PASSWORD, PASSWORD} from '../../server/testing/registration.js';
+import {dialogButton} from '../support/dialogButton.js';
 import {inspect} from '../support/inspect.js';
 import {startWorld} from '../support/world.js';
 import {rowsOf, withPassword} from './accounts.js';
-import {enterCode, inDialog} from './steps.js';
+import {enterCode} from './steps.js';
 
 async function openProfile(t, makeUser = withPassword, env = {}) {
   const world = await startWorld(t, {env});
@@ -125,7 +126,7 @@ for (const [name, prove] of Object.entries(PROOFS)) {
     await prove(page, world);
     await page.getByText(/Your chat messages stay/).waitFor();
     await inspect(page, `delete-with-${name}`);
-    await inDialog(page, 'Delete for good').click();
+    await dialogButton(page, 'Delete for good').click();
     await page.see('Create account');
     assert.deepEqual(await rowsOf(world, 'users'), []);
   });

@@ -1,4 +1,5 @@
 import {ANA, PASSWORD} from '../../server/testing/registration.js';
+import {dialogButton} from '../support/dialogButton.js';
 
 export const codeField = page => page.field('6-digit code');
 
@@ -29,13 +30,10 @@ export async function signIn(page, email = ANA, password = PASSWORD) {
   await page.button('Sign in').click();
 }
 
-export const inDialog = (page, name) =>
-  page.getByRole('dialog').getByRole('button', {name, exact: true});
-
 export async function signOut(page) {
   await page.tab('Profile').click();
   await page.button('Sign out').click();
-  await inDialog(page, 'Sign out').click();
+  await dialogButton(page, 'Sign out').click();
   await page.button('Create account').waitFor();
 }
 

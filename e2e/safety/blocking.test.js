@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {dialogButton} from '../support/dialogButton.js';
 import {inspect} from '../support/inspect.js';
-import {inDialog, startScene} from './scene.js';
+import {startScene} from './scene.js';
 
 test('check 10: A does not see what B posts after A has blocked B', async t => {
   const {ana, beto, owner, community, write, phone} = await startScene(t);
@@ -12,7 +13,7 @@ test('check 10: A does not see what B posts after A has blocked B', async t => {
   await page.button('Block').click();
   await page.see('Block Beto?');
   await inspect(page, 'safety-block-en');
-  await inDialog(page, 'Block').click();
+  await dialogButton(page, 'Block').click();
   await page.gone('Before');
 
   await write(beto, 'From Beto');

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {report} from '../../server/testing/safety.js';
+import {dialogButton} from '../support/dialogButton.js';
 import {inspect} from '../support/inspect.js';
-import {inDialog, startScene} from './scene.js';
+import {startScene} from './scene.js';
 
 test('a moderator dismisses one report, and bans on another only once sure', async t => {
   const {ana, beto, moderator, community, write, openQueue} = await startScene(t);
@@ -23,7 +24,7 @@ test('a moderator dismisses one report, and bans on another only once sure', asy
   await page.button('Cancel').click();
   assert.equal(await standing(), 'active');
   await page.button('Ban').click();
-  await inDialog(page, 'Ban').click();
+  await dialogButton(page, 'Ban').click();
   await page.see('No open reports');
   assert.equal(await standing(), 'banned');
 });
@@ -37,7 +38,7 @@ test('the central queue opens from Profile, and suspends an account', async t =>
   await page.see('Nota: Cobra y no aparece');
   await inspect(page, 'safety-queue-es');
   await page.button('Suspender cuenta').click();
-  await inDialog(page, 'Suspender cuenta').click();
+  await dialogButton(page, 'Suspender cuenta').click();
   await page.see('No hay reportes pendientes');
   await owner.refused('unauthenticated', 'GET', '/me');
 });

@@ -3,8 +3,9 @@ import {test} from 'node:test';
 import {makePlan} from '../../server/testing/fixtures.js';
 import {queueOf, report, say} from '../../server/testing/safety.js';
 import {bubble} from '../chat/scene.js';
+import {dialogButton} from '../support/dialogButton.js';
 import {inspect} from '../support/inspect.js';
-import {inDialog, startScene} from './scene.js';
+import {startScene} from './scene.js';
 
 test('check 11: a reported message that the admin removes reads "Removed by moderator"', async t => {
   const {ana, beto, owner, plan, openChat, openQueue} = await startScene(t);
@@ -21,7 +22,7 @@ test('check 11: a reported message that the admin removes reads "Removed by mode
   const admin = await openQueue(owner);
   await admin.see('Note: Third time today');
   await admin.button('Remove content').click();
-  await inDialog(admin, 'Remove content').click();
+  await dialogButton(admin, 'Remove content').click();
   await admin.see('No open reports');
 
   await member.see('Removed by moderator');

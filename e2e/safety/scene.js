@@ -11,7 +11,3 @@ export async function startScene(t) {
     openQueue: opening(`/app/moderation/${scene.community.id}`),
   };
 }
-
-/** The button in the open dialog, where the screen behind has one of the same name. */
-export const inDialog = (page, name) =>
-  page.getByRole('dialog').getByRole('button', {name, exact: true});
