@@ -1,4 +1,5 @@
 import pino from 'pino';
+import {createHolderFinder} from './accounts/createHolderFinder.js';
 import {openDatabase} from './db/openDatabase.js';
 import {transact} from './db/transact.js';
 import {createLive} from './live/createLive.js';
@@ -35,5 +36,6 @@ export async function openContext(
     },
   };
   ctx.courier = createCourier(ctx, print);
+  ctx.findHolder = createHolderFinder(ctx);
   return ctx;
 }

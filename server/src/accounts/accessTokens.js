@@ -1,6 +1,5 @@
 import {Refusal} from '#core/refusals';
 import {MINUTE} from '#core/time';
-import {prepare} from '../db/prepare.js';
 import {notePairUsed} from './refreshTokens.js';
 import {seal, unseal} from './seals.js';
 
@@ -14,21 +13,10 @@ export function readAccessToken(ctx, token) {
   return sessionId && {sessionId, generation: Number(generation), expiresAt: Number(expiresAt)};
 }
 
-const findHolder = prepare((db, {sessionId, now}) =>
-  db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['users.id', 'users.email', 'users.displayName', 'sessions.usedGeneration'])
-    .where('sessions.id', '=', sessionId)
-    .where('sessions.expiresAt', '>', now)
-    .where('users.suspendedAt', 'is', null),
-);
-
 /** Gives the caller, `{id, email, sessionId, hasProfile}`, if the token's session is still open. */
 export async function authenticate(ctx, token) {
   const {sessionId, generation, expiresAt} = readAccessToken(ctx, token) ?? {};
-  const now = ctx.now();
-  const [user] = expiresAt > now ? await findHolder(ctx, {sessionId, now}) : [];
+  const user = expiresAt > ctx.now() && (await ctx.findHolder(sessionId));
   if (!user) throw new Refusal('unauthenticated');
 
   if (generation > user.usedGeneration) {

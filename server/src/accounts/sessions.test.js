@@ -165,3 +165,17 @@ test('ending a session drops its sockets and no others', async t => {
   assert.equal(ctx.live.sockets.sockets.size, 1);
   await eventually(() => onPhone.disconnected);
 });
+
+test('requests that arrive together are each taken for their own sender', async t => {
+  const server = await startRegistration(t);
+  const users = await Promise.all(times(20, () => server.signUp('Socia')));
+  const signedOut = await server.register();
+  await signedOut.post('/auth/signout');
+
+  const senders = [signedOut, ...users, ...users.toReversed(), signedOut];
+  const replies = await Promise.all(senders.map(sender => sender.call('GET', '/me')));
+  assert.deepEqual(
+    replies.map(({body}) => body.id ?? body.code),
+    senders.map(sender => (sender === signedOut ? 'unauthenticated' : sender.id)),
+  );
+});

@@ -1,0 +1,28 @@
+import DataLoader from 'dataloader';
+import {prepare} from '../db/prepare.js';
+
+// Each size of batch is a prepared statement of its own.
+const TOGETHER = {cache: false, batchScheduleFn: setImmediate, maxBatchSize: 16};
+
+const findHolders = prepare((db, {sessionIds, now}) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['users.id', 'users.email', 'users.displayName'])
+    .select(['sessions.id as sessionId', 'sessions.usedGeneration'])
+    .where('sessions.id', 'in', sessionIds)
+    .where('sessions.expiresAt', '>', now)
+    .where('users.suspendedAt', 'is', null),
+);
+
+/**
+ * Gives `findHolder(sessionId)`, which gives the user of a session that is still open. Requests
+ * that arrive together share one query. It starts after the last of them, so no answer is stale.
+ */
+export function createHolderFinder(ctx) {
+  const loader = new DataLoader(async sessionIds => {
+    const holders = await findHolders(ctx, {sessionIds, now: ctx.now()});
+    return sessionIds.map(id => holders.find(({sessionId}) => sessionId === id));
+  }, TOGETHER);
+  return sessionId => loader.load(sessionId);
+}
