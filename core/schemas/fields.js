@@ -90,7 +90,7 @@ export const uploadUrl = () => matching(/^\/uploads\/[\w-]{16,64}\.\w{3,4}$/);
 function isRealTime(typed) {
   const day = ISO_TIME.exec(typed)?.[1];
   // Date.parse takes 30 February for 2 March.
-  return Boolean(day && Date.parse(typed)) && toIso(Date.parse(day)).startsWith(day);
+  return Boolean(day && Date.parse(typed)) && new Date(day).getUTCDate() === Number(day.slice(-2));
 }
 
 /** ISO 8601 with a zone, cast to UTC. */
