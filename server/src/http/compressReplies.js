@@ -1,6 +1,8 @@
 import {gzip} from 'node:zlib';
 import {negotiate} from '@fastify/accept-negotiator';
 
+export const JSON_TYPE = 'application/json; charset=utf-8';
+
 // Replies that hold tokens are shorter than this, so their size gives nothing away.
 const SHORTEST = 2048;
 
@@ -13,7 +15,7 @@ const QUICKLY = {level: 3, memLevel: 6};
  */
 export function compressReplies(app) {
   app.addHook('onSend', (request, reply, payload, done) => {
-    if (typeof payload !== 'string' || payload.length < SHORTEST) return done();
+    if (reply.getHeader('content-type') !== JSON_TYPE || payload.length < SHORTEST) return done();
     reply.header('vary', 'accept-encoding');
     if (!negotiate(request.headers['accept-encoding'], ['gzip'])) return done();
     reply.header('content-encoding', 'gzip');

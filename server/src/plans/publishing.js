@@ -1,4 +1,4 @@
-import {randomUUID} from 'node:crypto';
+import {randomInt, randomUUID} from 'node:crypto';
 import {planTimeProblems} from '#core/planRules';
 import {Refusal} from '#core/refusals';
 import {assertMember, lockCommunity} from '../communities/access.js';
@@ -68,6 +68,9 @@ export async function createPlan(ctx, user, fields) {
   return readPlan(ctx, user, id);
 }
 
+// Not a count, which a database that lost its last writes in a failover would give out twice.
+const newRevision = () => randomInt(1, 2 ** 31);
+
 export const editPlan = (ctx, user, planId, fields) =>
   asOrganizer(ctx, user, planId, async (tx, saved) => {
     const edits = {...fields, ...checkedTimes(fields, tx.now(), saved)};
@@ -75,7 +78,11 @@ export const editPlan = (ctx, user, planId, fields) =>
     if (plan.capacity !== null && plan.capacity < plan.goingCount) {
       throw Refusal.fields({capacity: 'below_going'});
     }
-    await tx.db.updateTable('plans').set(edits).where('id', '=', planId).execute();
+    await tx.db
+      .updateTable('plans')
+      .set({...edits, revision: newRevision()})
+      .where('id', '=', planId)
+      .execute();
 
     const changes = Object.keys(NOTABLE).filter(change =>
       NOTABLE[change].some(field => plan[field] !== saved[field]),

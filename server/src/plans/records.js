@@ -31,10 +31,10 @@ const CARD_COLUMNS = [
   'rsvps.state as myState',
 ];
 
-const MY_POSITION = sql`case when rsvps.state = 'waitlisted' then (
+export const MY_POSITION = sql`case when rsvps.state = 'waitlisted' then (
   select count(*) from rsvps as ahead
   where ahead."planId" = plans.id and ahead.state = 'waitlisted' and ahead.ticket <= rsvps.ticket
-) end`.as('myPosition');
+) end`;
 
 /** Selects what `cardOf` needs. `rsvps` is the user's own, if they have one. */
 export const selectCards = (db, userId) =>
@@ -44,11 +44,19 @@ export const selectCards = (db, userId) =>
     .leftJoin('rsvps', join =>
       join.onRef('rsvps.planId', '=', 'plans.id').on('rsvps.userId', '=', userId),
     )
-    .select([...CARD_COLUMNS, MY_POSITION]);
+    .select([...CARD_COLUMNS, MY_POSITION.as('myPosition')]);
 
 /** A condition on `plans`: neither ended nor cancelled. */
 export const unfinished = now => eb =>
   eb.and([eb('plans.endsAt', '>', now), eb('plans.status', '=', 'published')]);
+
+export const spanOf = ({from, to}) => ({from: from && Date.parse(from), to: to && Date.parse(to)});
+
+export function overlapping(query, {from, to}) {
+  if (from) query = query.where('plans.endsAt', '>', from);
+  if (to) query = query.where('plans.startsAt', '<', to);
+  return query;
+}
 
 export const statusOf = ({status, endsAt}, now) =>
   status === 'published' && now >= endsAt ? 'ended' : status;

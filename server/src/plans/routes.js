@@ -7,18 +7,21 @@ import {
   rsvpSchema,
   slugParams,
 } from '#core/schemas/plans';
+import {JSON_TYPE} from '../http/compressReplies.js';
 import {allowAttendee, listAttendees, removeAttendee} from './attendees.js';
 import {cancelPlan} from './cancelling.js';
+import {createMapWriter} from './createMapWriter.js';
 import {readPlan, readSharedPlan} from './detail.js';
-import {listCalendar, listCommunityPlans, listMapPlans} from './lists.js';
+import {listCalendar, listCommunityPlans} from './lists.js';
 import {createPlan, editPlan} from './publishing.js';
 import {joinPlan, leavePlan} from './rsvp.js';
 
 export async function planRoutes(app, {ctx}) {
+  const writeMap = createMapWriter(ctx);
   app.get(
     '/plans',
     {schema: {summary: "List my communities' plans for the map", querystring: mapQuery}},
-    ({user, query}) => listMapPlans(ctx, user, query),
+    async ({user, query}, reply) => reply.type(JSON_TYPE).send(await writeMap(user, query)),
   );
 
   app.get(

@@ -21,13 +21,6 @@ const BY_ENGINE = {
     `insert into rsvps select ${RSVP_COLUMNS} from former_rsvps order by "userId", "planId"`,
     `drop table former_rsvps`,
     `create index rsvps_in_line on rsvps ("planId", state, ticket)`,
-
-    // A whole card. PostgreSQL would gain nothing: it reads the table for any page changed lately.
-    `drop index plans_by_community`,
-    `create index plans_by_community on plans (
-      "communityId", "endsAt", "startsAt", status, lat, lng, category,
-      id, "organizerId", title, "placeName", capacity, "pricePyg", "goingCount"
-    )`,
   ],
 };
 
