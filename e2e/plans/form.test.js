@@ -159,6 +159,29 @@ test('an edit sends only what changed, and a started plan keeps its start', asyn
   await page.see('3 going');
 });
 
+test('an edit that is typed back after a server fault is undone on the server too', async t => {
+  const {world, oscar, publish, open} = await startClub(t);
+  const plan = await publish({title: 'Fútbol 5'});
+  const url = `/plans/${plan.id}`;
+  const page = await open(oscar, plan);
+  await chooseFromMenu(page, 'Edit plan');
+  await page.field('Title').fill('Pádel');
+  const failAfterSaving = route =>
+    route.fetch().then(() => route.fulfill({status: 500, json: {code: 'internal'}}));
+  await page.route(world.url + url, route =>
+    route.request().method() === 'PUT' ? failAfterSaving(route) : route.fallback(),
+  );
+  await page.button('Save').click();
+  await page.getByText(/went wrong/).waitFor();
+  assert.equal((await oscar.get(url)).title, 'Pádel');
+
+  await page.unroute(world.url + url);
+  await page.field('Title').fill('Fútbol 5');
+  await page.button('Save').click();
+  await page.button('Open chat').waitFor();
+  assert.equal((await oscar.get(url)).title, 'Fútbol 5');
+});
+
 test('someone with no community is led to Discover', async t => {
   const {world} = await startClub(t);
   const page = await world.phone({user: await world.signUp('Diego'), path});

@@ -1,8 +1,9 @@
 import {communitySchema} from '@local-plans/core/schemas/communities';
 import {useNavigation} from '@react-navigation/native';
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useForm} from '../../hooks/useForm';
+import {useSaveChanges} from '../../hooks/useSaveChanges';
 import {useSaveCommunityMutation} from '../../store/communitiesApi';
 
 /** Creates a community, or edits `saved` when it has an id. */
@@ -10,23 +11,16 @@ export function useCommunityForm({id, name, category, description, rules, coverU
   const navigation = useNavigation();
   const [save] = useSaveCommunityMutation();
   const [initialValues] = useState({name, category, description, rules, coverUrl, visibility});
-  const sent = useRef({});
-
-  // Only what changed is sent, so that another admin's edit to the rest stands. A save that timed
-  // out may have gone through, so its fields go again even if they were typed back.
-  function saveChanges(values) {
-    const isChanged = ([key, value]) => value !== initialValues[key] || key in sent.current;
-    sent.current = Object.fromEntries(Object.entries(values).filter(isChanged));
-    return save({id, ...sent.current});
-  }
+  const saveChanges = useSaveChanges(initialValues, changes => save({id, ...changes}));
 
   const form = useForm({
     schema: communitySchema,
     initialValues,
     async onSubmit(values) {
       const result = await (id ? saveChanges(values) : save(values));
-      if (result.data && id) navigation.goBack();
-      else if (result.data) navigation.replace('Community', {id: result.data.id});
+      if (result.error) return result;
+      if (id) navigation.goBack();
+      else navigation.replace('Community', {id: result.data.id});
       return result;
     },
   });

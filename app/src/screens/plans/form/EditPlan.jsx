@@ -5,12 +5,13 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Awaiting} from '../../../components/Awaiting';
 import {Outcome} from '../../../components/Outcome';
+import {useSaveChanges} from '../../../hooks/useSaveChanges';
 import {now} from '../../../services/time';
 import {isDetailed} from '../../../store/planCopies';
 import {useEditPlanMutation} from '../../../store/plansApi';
 import {selectUser} from '../../../store/session';
 import {useKnownPlan} from '../useKnownPlan';
-import {changesTo, draftOf} from './planDraft';
+import {draftOf} from './planDraft';
 import {PlanFields} from './PlanFields';
 
 function refusalToEdit(plan, user) {
@@ -26,17 +27,11 @@ export function EditPlan({id}) {
   const query = useKnownPlan({id});
   const plan = query.currentData;
   const [editPlan] = useEditPlanMutation();
-  // Edits are measured from the plan as it was opened, so that another device's are not undone.
   const [opened, setOpened] = useState(null);
-  const [unanswered, setUnanswered] = useState([]);
+  const saveChanges = useSaveChanges(opened, changes => editPlan({id, ...changes}));
 
   async function save(fields) {
-    // A save that timed out may have gone through, so its fields go again even if typed back.
-    const resent = Object.fromEntries(unanswered.map(name => [name, fields[name]]));
-    const changes = {...resent, ...changesTo(opened, fields)};
-    const names = Object.keys(changes);
-    const result = names.length ? await editPlan({id, ...changes}) : {};
-    if (result.error?.code === 'offline') setUnanswered(names);
+    const result = await saveChanges(fields);
     if (!result.error) navigation.goBack();
     return result;
   }

@@ -8,8 +8,9 @@ import {DISCOVER_ROUTE} from '../../../navigation/discoverRoute';
 import {now} from '../../../services/time';
 import {planPublished, selectLastCommunityId} from '../../../store/planHabits';
 import {useCreatePlanMutation, useEditPlanMutation} from '../../../store/plansApi';
+import {changesTo} from '../../../utils/changesTo';
 import {newClientId} from '../../../utils/newClientId';
-import {changesTo, newDraft} from './planDraft';
+import {newDraft} from './planDraft';
 import {PlanFields} from './PlanFields';
 import {useActiveCommunities} from './useActiveCommunities';
 

@@ -1,7 +1,7 @@
 // Between a plan and what its form holds.
 import {groupThousands} from '@local-plans/core/money';
 import {planTimeProblems} from '@local-plans/core/planRules';
-import {planEditSchema, planSchema} from '@local-plans/core/schemas/plans';
+import {planSchema} from '@local-plans/core/schemas/plans';
 import {savedTimes, suggestedTimes} from './planTimes';
 
 /** The server's own schema, except that an empty price means free. */
@@ -44,11 +44,3 @@ export function draftProblems({startsAt, endsAt, capacity}, now, saved) {
 }
 
 export const fieldsOf = cleaned => ({...cleaned, pricePyg: cleaned.pricePyg ?? 0});
-
-/** Those of `fields` that can be edited and differ from the plan's, or null for none. */
-export function changesTo(plan, fields) {
-  const changed = Object.entries(fields).filter(
-    ([name, value]) => name in planEditSchema.fields && value !== plan[name],
-  );
-  return changed.length ? Object.fromEntries(changed) : null;
-}
