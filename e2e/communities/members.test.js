@@ -33,6 +33,20 @@ test('someone asks to join, withdraws, asks again, is approved, and is then bann
   await guest.see("You've been banned from this community.");
 });
 
+test('approving from an old list does not lift a ban made meanwhile', async t => {
+  const {ana, celia, url, open} = await startClub(t, {visibility: 'approval'});
+  await celia.post(`${url}/membership`);
+  const page = await open(ana, {path: `/app${url}/members`});
+  await page.see('Celia');
+  await ana.put(`${url}/members/${celia.id}`, {status: 'banned'});
+
+  await page.button('Approve: Celia').click();
+  await page.gone('Celia');
+  await page.tab('Banned').click();
+  await page.see('Celia');
+  assert.equal((await celia.get(url)).myMembership.status, 'banned');
+});
+
 test('an admin declines a request and lifts a ban, in Spanish at 320 wide', async t => {
   const {ana, beto, celia, url, open} = await startClub(t, {visibility: 'approval'});
   await celia.post(`${url}/membership`);

@@ -93,6 +93,24 @@ test('a password is set with a code, then changed with itself', async t => {
   await world.visitor.post('/auth/signin', {email: ANA, password: OTHER_PASSWORD});
 });
 
+test('a password saved after going back closes no other screen', async t => {
+  const {world, page} = await openProfile(t);
+  await page.button('Change password').click();
+  await page.field('Current password').fill(PASSWORD);
+  await page.field('New password').fill(OTHER_PASSWORD);
+  const held = new Promise(resolve => page.route(`${world.url}/me/password`, resolve));
+  await page.button('Save password').click();
+  const saving = await held;
+  await page.button('Back').click();
+  await page.button('Devices').click();
+  await page.see('This device');
+
+  await saving.continue();
+  await page.getByText(/Password saved/).waitFor();
+  await page.button('Back').click();
+  await page.button('Edit profile').waitFor();
+});
+
 test('another device is signed out from the list', async t => {
   const {world, page} = await openProfile(t);
   const {refreshToken} = await world.visitor.post(
