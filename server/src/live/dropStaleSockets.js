@@ -1,3 +1,4 @@
+import {isAmong} from '../db/isAmong.js';
 import {rooms} from './createLive.js';
 
 const SOCKETS_AT_ONCE = 200;
@@ -5,7 +6,9 @@ const SOCKETS_AT_ONCE = 200;
 const idsIn = (socket, roomOf) =>
   [...socket.rooms].filter(room => room.startsWith(roomOf(''))).map(room => room.split(':')[1]);
 
-async function readTruth({db, now}, sockets) {
+async function readTruth(ctx, sockets) {
+  const {db, now} = ctx;
+  const sessionIds = sockets.map(({sessionId}) => sessionId);
   const memberships = await db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
@@ -13,11 +16,7 @@ async function readTruth({db, now}, sockets) {
       join.onRef('memberships.userId', '=', 'users.id').on('memberships.status', '=', 'active'),
     )
     .select(['sessions.id', 'memberships.communityId'])
-    .where(
-      'sessions.id',
-      'in',
-      sockets.map(({sessionId}) => sessionId),
-    )
+    .where(isAmong(ctx, 'sessions.id', sessionIds))
     .where('sessions.expiresAt', '>', now())
     .where('users.suspendedAt', 'is', null)
     .execute();
@@ -27,13 +26,11 @@ async function readTruth({db, now}, sockets) {
   }
 
   const planIds = [...new Set(sockets.flatMap(({chats}) => chats))];
-  const plans = planIds.length
-    ? await db
-        .selectFrom('plans')
-        .select(['id', 'communityId'])
-        .where('id', 'in', planIds)
-        .execute()
-    : [];
+  const plans = await db
+    .selectFrom('plans')
+    .select(['id', 'communityId'])
+    .where(isAmong(ctx, 'id', planIds))
+    .execute();
   return {communitiesOf, homeOf: new Map(plans.map(({id, communityId}) => [id, communityId]))};
 }
 
