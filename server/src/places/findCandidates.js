@@ -12,6 +12,10 @@ const COLUMNS = ['name', 'city', 'kind', 'lat', 'lng'];
 
 const hasAll = keywords => eb => eb.and(keywords.map(word => contains('allWords', spaced([word]))));
 
+// PostgreSQL expects few rows to hold all the words, and would sort every use of a word to find the
+// first hundred. Of this form it makes no such guess, and stops early in the index.
+const unestimated = condition => eb => eb.fn.coalesce(condition(eb), eb.lit(false));
+
 /** Where the community's latest plans meet, for its active members only. */
 export async function findCommunityPlaces(ctx, user, communityId) {
   if (!communityId || !isMember(await findCommunity(ctx, user, communityId))) return [];
@@ -54,7 +58,7 @@ export async function findImportedPlaces({db}, typed) {
     .selectFrom('place_words')
     .select('placeId')
     .where(startsWith('word', await wordToSeek(db, keywords)))
-    .where(hasAll(keywords))
+    .where(unestimated(hasAll(keywords)))
     .orderBy('word')
     .orderBy('weight')
     .orderBy('placeId')
