@@ -10,17 +10,19 @@ test('a list is gzipped for a client that takes that, and a session never is', a
   const {app, signUp, register} = await startRegistration(t);
   const beto = await signUp('Beto');
   const community = await makeCommunity(beto);
-  for (let count = 0; count < 8; count++) await makePlan(beto, community);
+  for (let count = 0; count < 40; count++) await makePlan(beto, community);
 
   const headers = {...GZIP, authorization: `Bearer ${await beto.token()}`};
-  const map = await app.inject({url: '/plans', headers});
-  assert.deepEqual(JSON.parse(gunzipSync(map.rawPayload)), await beto.get('/plans'));
+  for (const url of ['/plans', '/me/calendar?limit=8']) {
+    const {rawPayload} = await app.inject({url, headers});
+    assert.deepEqual(JSON.parse(gunzipSync(rawPayload)), await beto.get(url));
+  }
 
   const declined = await app.inject({
     url: '/plans',
     headers: {...headers, 'accept-encoding': 'gzip;q=0'},
   });
-  assert.equal(declined.json().items.length, 8);
+  assert.equal(declined.json().items.length, 40);
 
   const payload = {email: (await register()).user.email, password: PASSWORD};
   const session = await app.inject({method: 'POST', url: '/auth/signin', headers: GZIP, payload});
