@@ -5,15 +5,25 @@ export const CONNECT_PATIENCE = 5 * SECOND;
 const ANSWER_PATIENCE = 8 * SECOND;
 
 // PostgreSQL's classes 08, 53 and 57 (connection, resources, shutdown), a standby that cannot write,
-// the network's own errors, and a SQLite file that another process holds or that has no room.
+// the network's own errors, and a SQLite file that another process holds.
 const OUTAGE_CODE =
-  /^(?:(?:08|53|57)...|25006|E(?:CONN\w+|PIPE|TIMEDOUT|\w+UNREACH|NOTFOUND|AI_AGAIN)|SQLITE_(?:BUSY|FULL)\w*)$/;
+  /^(?:(?:08|53|57)...|25006|E(?:CONN\w+|PIPE|TIMEDOUT|\w+UNREACH|NOTFOUND|AI_AGAIN)|SQLITE_BUSY\w*)$/;
 // pg gives these no code.
 const OUTAGE_MESSAGE = /^Connection terminated|^timeout exceeded when|is not queryable$/;
 
-/** Whether the database is away or overloaded, so that the same request may work later. */
-export const isOutage = ({code, message, syscall}) =>
-  syscall === 'connect' || OUTAGE_CODE.test(code) || OUTAGE_MESSAGE.test(message);
+// PostgreSQL's `disk_full`, and SQLite's. SQLite calls a spent quota a failed write, and has a code
+// of its own for a write-ahead log whose index cannot grow.
+const DISK_FULL_CODES = ['53100', 'SQLITE_FULL', 'SQLITE_IOERR_WRITE', 'SQLITE_IOERR_SHMSIZE'];
+
+/** Whether a write failed for lack of room. The database can still be read. */
+export const isDiskFull = ({code}) => DISK_FULL_CODES.includes(code);
+
+/** Whether the database is away, overloaded or full, so that the same request may work later. */
+export const isOutage = error =>
+  error.syscall === 'connect' ||
+  isDiskFull(error) ||
+  OUTAGE_CODE.test(error.code) ||
+  OUTAGE_MESSAGE.test(error.message);
 
 /** Makes a client fail when its link falls silent, which TCP alone takes many minutes to notice. */
 export function failWhenSilent({connection: {stream}}, patience) {
