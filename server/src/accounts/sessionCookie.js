@@ -5,7 +5,12 @@ import {SESSION_LIMIT, signOut} from './sessions.js';
 
 const NAME = 'local_plans_session';
 
-const oneLoopback = origin => origin.replace(/\/\/(localhost|\[::1\])(?=:|$)/, '//127.0.0.1');
+/** A request with neither header comes from no browser's page, so no other site can have sent it. */
+function isFromOwnPage({headers, host}, publicUrl) {
+  const {'sec-fetch-site': site, origin} = headers;
+  if (site) return site === 'same-origin' || site === 'none';
+  return !origin || [host, new URL(publicUrl).host].includes(URL.parse(origin)?.host);
+}
 
 export function sessionCookie(ctx) {
   const {publicUrl} = ctx.settings;
@@ -13,7 +18,7 @@ export function sessionCookie(ctx) {
   const options = {path: '/auth', httpOnly: true, sameSite: 'strict', secure};
 
   const isAsked = ({headers}) => headers['x-session'] === 'cookie';
-  const isOurPage = ({headers}) => oneLoopback(headers.origin ?? '') === oneLoopback(publicUrl);
+  const isOurPage = request => isFromOwnPage(request, publicUrl);
   const isUsed = request => isAsked(request) && isOurPage(request);
 
   function handOver(reply, tokens) {
