@@ -17,7 +17,9 @@ async function readPlaces(file) {
   if (bytes.length > MAX_BYTES) {
     throw new OperatorError(`The file is over ${MAX_MEGABYTES} MB. Split it.`);
   }
-  return readPlacesCsv(bytes);
+  return readPlacesCsv(bytes, line =>
+    console.log(`Line ${line} is left out as a row of totals. If it is a place, give it a city.`),
+  );
 }
 
 export async function run(file) {

@@ -8,7 +8,8 @@ const HEADER_WITHIN_LINES = 50;
 const HEADER_WITHIN_CHARACTERS = 100_000;
 const MAX_LINES = 200_000;
 
-// As search words, so `@lat`, `addr:city` and `Categoría` fit. Of several, the first filled counts.
+// Headings are compared as search words, so `@lat`, `addr:city` and `Categoría` match. Where a file
+// has several columns for one field, the first that is filled counts.
 const HEADINGS = {
   name: ['name', 'nombre', 'place name', 'nombre del lugar', 'place', 'lugar'],
   lat: ['lat', 'latitude', 'latitud', 'y'],
@@ -52,7 +53,7 @@ function findHeader(text) {
 const countBreaks = cells => cells.join('').match(/\r\n|\n|\r/g)?.length ?? 0;
 
 /**
- * Calls `onRow({line, values, overflows})` for each row that is neither empty nor a heading.
+ * Calls `onRow({line, cells, values, overflows})` for each row that is neither empty nor a heading.
  * `values` holds the text of each field; `overflows` says that the row is wider than the header.
  */
 export function forEachRow(text, onRow) {
@@ -71,7 +72,7 @@ export function forEachRow(text, onRow) {
     } else if (inTable && cells.some(Boolean)) {
       const firstFilled = indexes => indexes.map(index => cells[index]).find(Boolean);
       const values = Object.fromEntries(columns.map(([field, at]) => [field, firstFilled(at)]));
-      onRow({line, values, overflows: cells.slice(header.cells.length).some(Boolean)});
+      onRow({line, cells, values, overflows: cells.slice(header.cells.length).some(Boolean)});
     }
     line += 1 + countBreaks(record);
   }

@@ -7,6 +7,9 @@ const DEGREES = new RegExp(
 export const LATITUDE = {max: 90, letters: {n: 1, s: -1}};
 export const LONGITUDE = {max: 180, letters: {e: 1, w: -1, o: -1}};
 
+/** Whether this is a point in Paraguay with its two numbers exchanged, which lies in open sea. */
+export const isSwapped = ({lat, lng}) => lng > -28 && lng < -19 && lat > -63 && lat < -54;
+
 /** Reads `-25.28`, `-25,28`, `25.28° S` or `25°16'48"S`. Anything else is null. */
 export function parseDegrees(typed, {max, letters}) {
   const plain = typed

@@ -1,10 +1,12 @@
 import {LIMITS} from '#core/limits';
-import {cleanLine, hasVisibleText, textLength} from '#core/text';
+import {cleanLine, hasVisibleText, searchWords, textLength} from '#core/text';
 import {OperatorError} from '../OperatorError.js';
 import {forEachRow} from './csvTable.js';
-import {LATITUDE, LONGITUDE, parseDegrees} from './parseDegrees.js';
+import {isSwapped, LATITUDE, LONGITUDE, parseDegrees} from './parseDegrees.js';
 
 const PROBLEMS_SHOWN = 10;
+const TOTAL_LABEL =
+  /^(grand? |sub ?|suma )?(total|totals|totales|sum|suma|average|promedio)( general)?( \d+)?$/;
 
 class BadRow extends Error {}
 
@@ -32,7 +34,11 @@ function readDegrees(field, typed, axis) {
   throw new BadRow(`the ${field} ${shown} is not degrees from -${axis.max} to ${axis.max}`);
 }
 
-const isInParaguay = (lat, lng) => lat > -28 && lat < -19 && lng > -63 && lng < -54;
+/** A row that a spreadsheet adds below its table: a word such as "Total", and then only figures. */
+function isTotalRow({cells}) {
+  const [label, ...others] = cells.filter(cell => /\p{L}/u.test(cell));
+  return Boolean(label) && !others.length && TOTAL_LABEL.test(searchWords(label).join(' '));
+}
 
 function readPlace({values, overflows}) {
   const quoteAdvice = 'put quotes around a name or number that holds the separator';
@@ -46,20 +52,23 @@ function readPlace({values, overflows}) {
   if (Number.isInteger(lat) && Number.isInteger(lng)) {
     throw new BadRow(`${lat} and ${lng} have no decimals, so they mark no place; ${quoteAdvice}`);
   }
-  // Paraguay's mirror image is open sea.
-  if (isInParaguay(lng, lat)) throw new BadRow('the latitude and longitude are swapped');
+  if (isSwapped({lat, lng})) throw new BadRow('the latitude and longitude are swapped');
 
   return {name, city: readText('city', values.city), kind: readText('kind', values.kind), lat, lng};
 }
 
-/** Gives every place in the file, or throws an error that names the first bad rows by line. */
-export function readPlacesCsv(bytes) {
+/**
+ * Gives every place in the file, or throws an error that names the first bad rows by line. A row of
+ * totals is left out, and its line is given to `onTotalRow`.
+ */
+export function readPlacesCsv(bytes, onTotalRow) {
   const [places, problems] = [[], []];
   const refuse = (...more) => new OperatorError([...problems, ...more].join('\n'));
 
   forEachRow(decode(bytes), row => {
     try {
-      places.push(readPlace(row));
+      if (isTotalRow(row)) onTotalRow?.(row.line);
+      else places.push(readPlace(row));
     } catch (error) {
       if (!(error instanceof BadRow)) throw error;
       if (problems.length === PROBLEMS_SHOWN) throw refuse('There are more bad rows below these.');

@@ -38,12 +38,22 @@ test('city and kind are optional, and quotation marks inside a name are kept', (
   ]);
 });
 
+test('a row of totals is left out and named, and a place called Total is kept', () => {
+  const totals = ['Total,-51.2,-114.5', 'TOTAL GENERAL:', 'Promedio,-25.5,-57.25', ',,,Subtotal,2'];
+  const kept = ['Total,-25.3,-57.6,,fuel', 'Total Fitness,-25.3,-57.6'];
+  const lines = [];
+  const bytes = Buffer.from([HEADER, ...kept, ...totals].join('\n'));
+  const names = readPlacesCsv(bytes, line => lines.push(line)).map(place => place.name);
+  assert.deepEqual(names, ['Total', 'Total Fitness']);
+  assert.deepEqual(lines, [4, 5, 6, 7]);
+});
+
 const BAD_ROWS = [
   [',-25.5,-57.25', /the name is missing/],
   [`${'x'.repeat(121)},-25.5,-57.25`, /the name is over 120 characters/],
   ['A\0,-25.5,-57.25', /the name holds a control character/],
   ['A,-25.5,-57.25,\x1b[32mLuque', /the city holds a control character/],
-  ['Total', /the latitude is missing/],
+  ['Cancha', /the latitude is missing/],
   ['A,-25.280.040,-57.25', /the latitude "-25.280.040" is not degrees from -90 to 90/],
   ['A,-25.5,-5725', /the longitude "-5725" is not degrees/],
   ['A,-2 5.5,-57.25', /the latitude "-2 5.5"/],
