@@ -1,4 +1,5 @@
 // Each query here reads a bounded number of rows through an index. `searchPlaces` ranks them.
+import {VENUES} from '#core/venues';
 import {findCommunity, isMember} from '../communities/access.js';
 import {contains} from '../db/contains.js';
 import {rarestOf, startsWith} from '../db/wordIndex.js';
@@ -12,8 +13,8 @@ const COLUMNS = ['name', 'city', 'kind', 'lat', 'lng'];
 
 const hasAll = keywords => eb => eb.and(keywords.map(word => contains('allWords', spaced([word]))));
 
-// PostgreSQL expects few rows to hold all the words, and would sort every use of a word to find the
-// first hundred. Of this form it makes no such guess, and stops early in the index.
+// PostgreSQL guesses that few rows hold all the words, so it would sort every match to find the first
+// hundred. It cannot estimate a condition inside COALESCE, so it reads the index and stops early.
 const unestimated = condition => eb => eb.fn.coalesce(condition(eb), eb.lit(false));
 
 /** Where the community's latest plans meet, for its active members only. */
@@ -31,14 +32,19 @@ export async function findCommunityPlaces(ctx, user, communityId) {
   return plans.map(({placeName, ...at}) => ({name: placeName, city: null, kind: 'recent', ...at}));
 }
 
-export const findBundledPlaces = ({db}, typed) =>
-  db
+const APPROXIMATE = new Set(VENUES.filter(venue => venue.approximate).map(venue => venue.name));
+const isApproximate = ({name, kind}) => kind === 'city' || APPROXIMATE.has(name);
+
+export async function findBundledPlaces({db}, typed) {
+  const places = await db
     .selectFrom('places')
     .select(COLUMNS)
     .where('rank', 'is not', null)
     .where(hasAll(keywordsOf(typed)))
     .orderBy('rank')
     .execute();
+  return places.map(place => (isApproximate(place) ? {...place, approximate: true} : place));
+}
 
 async function wordToSeek(db, keywords) {
   if (keywords.length === 1) return keywords[0];

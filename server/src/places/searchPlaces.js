@@ -1,10 +1,13 @@
+import {LIMITS} from '#core/limits';
+import {metresBetween} from '#core/places';
 import {Refusal} from '#core/refusals';
-import {searchWords, startsWords} from '#core/text';
+import {searchWords, startsWords, textLength} from '#core/text';
 import {findBundledPlaces, findCommunityPlaces, findImportedPlaces} from './findCandidates.js';
+import {readPastedPoint} from './readPastedPoint.js';
 import {keywordsOf, spaced} from './words.js';
 
-// About 500 metres: two sources seldom pin a park at the same spot.
-const SAME_PLACE_DEGREES = 0.005;
+// Two sources seldom pin a park at the same point.
+const REPEAT_WITHIN_METRES = 550;
 
 const [COMMUNITY, BUNDLED, IMPORTED] = [0, 1, 2];
 
@@ -13,7 +16,7 @@ function describe(place, source) {
   return {place, source, words, text: spaced(words)};
 }
 
-const isNear = (a, b) => Math.hypot(a.lat - b.lat, a.lng - b.lng) < SAME_PLACE_DEGREES;
+const isNear = (a, b) => metresBetween(a, b) < REPEAT_WITHIN_METRES;
 
 function withoutRepeats(candidates) {
   const placesByName = new Map();
@@ -40,8 +43,12 @@ function bestFirst(candidates, typed) {
     .sort((a, b) => a.penalties.reduce((order, own, at) => order || own - b.penalties[at], 0));
 }
 
-async function findPlaces(ctx, user, {q, communityId}) {
-  const typed = searchWords(q ?? '');
+async function findPlaces(ctx, user, {q = '', communityId}) {
+  const point = readPastedPoint(q);
+  if (point) return [{name: `${point.lat}, ${point.lng}`, city: null, kind: 'point', ...point}];
+
+  // Only a pasted location may be longer than a name.
+  const typed = textLength(q) > LIMITS.search.max ? [] : searchWords(q);
   if (q && !typed.length) return [];
 
   const [earlier, bundled, imported] = await Promise.all([

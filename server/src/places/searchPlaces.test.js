@@ -28,13 +28,42 @@ test('a new installation finds its cities and venues, for signed-in users', asyn
   assert.deepEqual(await search({q: 'parque de la salud'}), {items: [VENUES[0]], nextCursor: null});
 
   const {department, ...nemby} = CITIES.find(city => city.name === 'Ñemby');
-  assert.deepEqual((await search({q: 'NEM'})).items, [{...nemby, city: department, kind: 'city'}]);
+  assert.deepEqual((await search({q: 'NEM'})).items, [
+    {...nemby, city: department, kind: 'city', approximate: true},
+  ]);
   assert.equal((await names({q: 'asuncion'}))[0], 'Asunción');
   assert.deepEqual(
     await names({limit: 5}),
     VENUES.slice(0, 5).map(venue => venue.name),
   );
   await visitor.refused('unauthenticated', 'GET', '/places?q=parque');
+});
+
+test('a neighbourhood and a doubtful venue are approximate, and an imported place is not', async t => {
+  const {search} = await start(t, [{name: 'Yvoty', kind: 'city', lat: -24.5, lng: -56.5}]);
+  const first = async q => (await search({q})).items[0];
+  for (const q of ['barrio villa morra', 'sajonia', 'plaza italia', 'ñu guasu', 'playa san jose']) {
+    assert.equal((await first(q)).approximate, true, q);
+  }
+  assert.equal((await first('yvoty')).approximate, undefined);
+});
+
+test('a pasted location gives its point alone, and a shortened link says what to paste', async t => {
+  const {search, names, ana} = await start(t);
+  const point = {
+    name: '-25.2985, -57.5712',
+    city: null,
+    kind: 'point',
+    lat: -25.2985,
+    lng: -57.5712,
+  };
+  const link = 'https://maps.google.com/?q=-25.2985,-57.5712';
+  for (const q of [point.name, link, `Es acá: ${link}&g_ep=${'x'.repeat(1500)}`]) {
+    assert.deepEqual(await search({q}), {items: [point], nextCursor: null});
+  }
+  await ana.refused('link_without_point', 'GET', '/places?q=https://maps.app.goo.gl/Ab12Cd34');
+  assert.deepEqual(await names({q: 'parque '.repeat(200)}), []);
+  await ana.refused('invalid_input', 'GET', `/places?q=${'x'.repeat(2001)}`);
 });
 
 test('words match by their start, in any order, whatever the case and accents', async t => {

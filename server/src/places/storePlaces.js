@@ -22,6 +22,8 @@ const idOf = ({name, lat, lng}) =>
 
 function toRow({name, city, kind, lat, lng}, rank = null) {
   const nameWords = searchWords(name);
+  // People put "barrio" before a neighbourhood's name as often as not.
+  const otherWords = searchWords(`${city ?? ''} ${kind === 'neighbourhood' ? 'barrio' : ''}`);
   return {
     id: idOf({name, lat, lng}),
     name,
@@ -31,7 +33,7 @@ function toRow({name, city, kind, lat, lng}, rank = null) {
     lng,
     rank,
     nameWords: spaced(nameWords),
-    allWords: spaced([...nameWords, ...searchWords(city ?? '')]),
+    allWords: spaced([...nameWords, ...otherWords]),
   };
 }
 

@@ -1,6 +1,6 @@
 const FILLERS = new Set(['de', 'del', 'el', 'la', 'las', 'los', 'y']);
 
-/** The different words that say something, so that "Parque de la Paz" finds "Parque Paz". */
+/** The words without repeats and fillers, so that "Parque de la Paz" finds "Parque Paz". */
 export function keywordsOf(words) {
   const keywords = words.filter(word => !FILLERS.has(word));
   return [...new Set(keywords.length ? keywords : words)];
