@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {createRef} from 'react';
+import {createRef, useState} from 'react';
+import {Platform} from 'react-native';
 import {mapCommands} from '../../../testing/fakeMaps';
 import {renderScreen} from '../../../testing/render';
 import {MapCanvas} from './MapCanvas';
@@ -19,8 +20,13 @@ const tap = (latitude, longitude, action) =>
   fireEvent.press(map(), {nativeEvent: {action, coordinate: {latitude, longitude}}});
 
 beforeEach(() => mapCommands.animateCamera.mockClear());
+const {OS} = Platform;
+afterEach(() => {
+  Platform.OS = OS;
+});
 
-test("Google draws a category's image, and a view that keeps its size for a count", async () => {
+test("Android draws a category's image, and a view that keeps its size for a count", async () => {
+  Platform.OS = 'android';
   await renderScreen(<MapCanvas center={CENTER} zoom={12} pins={PINS} />);
 
   expect(map().props.provider).toBe('google');
@@ -28,6 +34,34 @@ test("Google draws a category's image, and a view that keeps its size for a coun
   const [face] = screen.getByLabelText('3 plans').children;
   expect(face.props.collapsable).toBe(false);
   expect(screen.getByText('3')).toBeTruthy();
+});
+
+test.each(['android', 'ios'])(
+  'on %s a pin is drawn again with a tick once I am going',
+  async os => {
+    Platform.OS = os;
+    function Joining() {
+      const [going, setGoing] = useState(false);
+      const pins = PINS.map(pin => ({...pin, going}));
+      return <MapCanvas center={CENTER} zoom={12} pins={pins} onPress={() => setGoing(true)} />;
+    }
+    await renderScreen(<Joining />);
+    expect(screen.queryByTestId('going-mark')).toBeNull();
+
+    tap(-25.1, -57.2);
+    expect(screen.getAllByTestId('going-mark')).toHaveLength(2);
+    expect(screen.getByLabelText('Peña').props.tracksViewChanges).toBe(true);
+  },
+);
+
+test('iOS, which centres a tapped pin, is sent back to where the map stood', async () => {
+  Platform.OS = 'ios';
+  await renderScreen(<MapCanvas center={CENTER} zoom={12} pins={PINS} />);
+  const center = {latitude: -25.31, longitude: -57.55};
+
+  fireEvent(map(), 'regionChange', center, {isGesture: true});
+  fireEvent.press(screen.getByLabelText('3 plans'));
+  expect(mapCommands.animateCamera.mock.calls).toEqual([[{center}]]);
 });
 
 test("a marker's press is not also a press on the map", async () => {
@@ -90,6 +124,15 @@ test('the spot picker gives the point that was tapped, and closes', async () => 
   fireEvent.press(screen.getByRole('button', {name: 'Use this spot'}));
   expect(onPick).toHaveBeenCalledWith({lat: -25.312346, lng: -57.5});
   expect(onClose).toHaveBeenCalled();
+});
+
+test("the spot picker takes a tap on one of Google's named places", async () => {
+  const onPick = jest.fn();
+  await renderScreen(<SpotPicker visible title="Luque" onPick={onPick} onClose={() => {}} />);
+
+  fireEvent(map(), 'poiClick', {nativeEvent: {coordinate: {latitude: -25.27, longitude: -57.49}}});
+  fireEvent.press(screen.getByRole('button', {name: 'Use this spot'}));
+  expect(onPick).toHaveBeenCalledWith({lat: -25.27, lng: -57.49});
 });
 
 test('the spot picker gives the point under its mark while the map still glides', async () => {

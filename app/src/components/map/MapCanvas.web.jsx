@@ -16,14 +16,14 @@ import {Text} from '../Text';
 import {CITY_ZOOM, NO_INSET} from './geometry';
 import {mapCredits} from './mapCredits';
 
-/** The credit stands below the inset here, so only a margin is left above it. */
-export const LOGO_SPACE = space.ms;
+/** What to leave uncovered above the bottom inset, for the credit. */
+export const LOGO_SPACE = space.lg;
 
 const NO_PINS = [];
 const CONFIG_LASTS_SECONDS = 300;
 
-// One import for Leaflet and the outline: a module that two lazy chunks share would move into what
-// every visitor loads. It starts with the first screens that could show a map.
+// Leaflet and the outline are one lazy chunk, because the bundler moves a module that two chunks share
+// into the main bundle. The download starts as soon as a screen that could show a map is loaded.
 const loadLeaflet = () => import('./leaflet/createMap').catch(() => null);
 loadLeaflet();
 
@@ -39,8 +39,8 @@ function useLeaflet() {
 
 /** The browser's twin of MapCanvas.jsx, which describes the props. */
 export function MapCanvas({ref, center, zoom, pins = NO_PINS, inset = NO_INSET, ...props}) {
-  const {still, here, label, onPinPress, onPress, onMove, onGlide} = props;
-  const {t} = useTranslation();
+  const {still, guided, here, label, onPinPress, onPress, onMove, onGlide} = props;
+  const {t, i18n} = useTranslation();
   const {createMap, hasFailed, load} = useLeaflet();
   const config = useConfigQuery(undefined, {refetchOnMountOrArgChange: CONFIG_LASTS_SECONDS});
   const element = useRef(null);
@@ -53,7 +53,15 @@ export function MapCanvas({ref, center, zoom, pins = NO_PINS, inset = NO_INSET, 
   const pressed = useEffectEvent(point => onPress?.(point));
   const settled = useEffectEvent(view => onMove?.(view));
   const glided = useEffectEvent(point => onGlide?.(point));
-  const opening = useEffectEvent(() => ({center, zoom, inset, still, ...moved}));
+  const opening = useEffectEvent(() => ({
+    center,
+    zoom,
+    inset,
+    still,
+    guided,
+    language: i18n.language,
+    ...moved,
+  }));
 
   useEffect(() => {
     if (!createMap) return;
@@ -90,7 +98,7 @@ export function MapCanvas({ref, center, zoom, pins = NO_PINS, inset = NO_INSET, 
       <div ref={element} role="group" aria-label={label ?? t('common.tabs.Map')} />
       {hasFailed && <LoadFailure query={{error: {code: 'offline'}, refetch: load}} />}
       {map && credit && (
-        <Text variant="credit" color="muted" style={styles.credit}>
+        <Text variant="credit" color="muted" style={[styles.credit, {bottom}]}>
           {credit}
         </Text>
       )}
@@ -104,10 +112,10 @@ const styles = StyleSheet.create({
   credit: {
     position: 'absolute',
     right: 0,
-    bottom: 0,
+    margin: 2,
     paddingHorizontal: space.xs,
     paddingVertical: 1,
-    borderTopLeftRadius: radius.sm,
+    borderRadius: radius.sm,
     backgroundColor: colors.white,
     opacity: 0.95,
   },

@@ -47,6 +47,7 @@ export function SpotMap({center, zoom = CITY_ZOOM + 1, onPick}) {
       <Text color="muted">{t('map.spot.hint')}</Text>
       <View style={[styles.frame, {height: Math.min(height / 2, 420)}]}>
         <MapCanvas
+          guided
           ref={map}
           center={center}
           zoom={zoom}

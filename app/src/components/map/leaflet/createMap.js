@@ -2,6 +2,7 @@ import L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import {colors, fonts, mapColors, shadows} from '../../../theme';
 import {MAX_ZOOM, MIN_ZOOM, wrapLongitude} from '../geometry';
+import {createGuide} from './createGuide';
 import {createLabels} from './createLabels';
 import {createPins} from './createPins';
 import './map.css';
@@ -10,6 +11,7 @@ import {OutlineLayer} from './OutlineLayer';
 const TOKENS = {
   '--ink': colors.primary,
   '--white': colors.white,
+  '--accent': colors.accent,
   '--here': colors.info,
   '--halo': mapColors.halo,
   '--shadow': shadows.floating,
@@ -19,10 +21,14 @@ const TOKENS = {
 
 const GESTURES = ['wheel', 'dblclick', 'keydown', 'touchmove'];
 
+// The room around a pin that the keyboard has reached. On the right it clears the map's buttons.
+const FOCUS_ROOM = 32;
+const FOCUS_ROOM_RIGHT = 88;
+
 const pointOf = ({lat, lng}) => ({lat, lng: wrapLongitude(lng)});
 
 /** A Leaflet map in `element`, driven by the functions that this gives. */
-export function createMap(element, {center, zoom, inset, still}, handlers) {
+export function createMap(element, {center, zoom, inset, still, guided, language}, handlers) {
   const {pinPressed, pressed, glided, settled} = handlers;
   element.classList.add('map');
   Object.entries(TOKENS).forEach(([name, value]) => element.style.setProperty(name, value));
@@ -39,6 +45,7 @@ export function createMap(element, {center, zoom, inset, still}, handlers) {
   });
   const pins = createPins(map, {onPress: still ? null : pinPressed, onFocus: bringIntoView});
   const labels = createLabels(map);
+  if (guided) createGuide(map, language);
   const here = L.marker([0, 0], {
     icon: L.divIcon({className: 'map-here', iconSize: [18, 18]}),
     interactive: false,
@@ -69,8 +76,8 @@ export function createMap(element, {center, zoom, inset, still}, handlers) {
 
   function bringIntoView(point) {
     const margins = {
-      paddingTopLeft: [32, inset.top + 32],
-      paddingBottomRight: [32, inset.bottom + 32],
+      paddingTopLeft: [FOCUS_ROOM, inset.top + FOCUS_ROOM],
+      paddingBottomRight: [FOCUS_ROOM_RIGHT, inset.bottom + FOCUS_ROOM],
     };
     map.panInside(point, margins);
   }
@@ -96,7 +103,7 @@ export function createMap(element, {center, zoom, inset, still}, handlers) {
     byUser = true;
   }
 
-  /** A hidden tab has no size. Leaflet keeps its last one, and so its place, until it shows again. */
+  /** A hidden tab has no size. Leaflet is not told, so it keeps its view until the tab shows again. */
   function resize() {
     if (!element.clientWidth) return;
     const unreached = destination;

@@ -10,7 +10,7 @@ export function createOverlay(map, pane) {
     return [lat, lng + 360 * Math.round((center.lng - lng) / 360)];
   }
 
-  /** An element at rest has no transform, which would make it dearer to draw. */
+  /** Positions by `left` and `top`, because an element with a transform is slower to draw. */
   function rest(point, element) {
     const {x, y} = map.latLngToLayerPoint(nearestCopy(point, map.getCenter()));
     Object.assign(element.style, {left: `${x}px`, top: `${y}px`, transform: ''});

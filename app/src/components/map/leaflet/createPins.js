@@ -3,16 +3,18 @@ import {categoryLooks} from '../../../theme';
 import {createOverlay} from './createOverlay';
 
 const GLYPHS = Ionicons.getRawGlyphMap();
+const glyphOf = icon => String.fromCodePoint(GLYPHS[icon]);
 
 /** Sets what has changed, as text or an attribute, so nothing that a user typed is ever markup. */
-function dress(face, {category, count, label, selected}, before) {
+function dress(face, {category, count, going, label, selected}, before) {
   if (category !== before.category) {
     face.classList.toggle('counted', !category);
     face.style.backgroundColor = categoryLooks[category]?.color ?? '';
   }
   if (category !== before.category || count !== before.count) {
-    face.firstChild.data = count ?? String.fromCodePoint(GLYPHS[categoryLooks[category].icon]);
+    face.firstChild.data = count ?? glyphOf(categoryLooks[category].icon);
   }
+  if (going !== before.going) face.classList.toggle('going', Boolean(going));
   if (label !== before.label) face.setAttribute('aria-label', label);
   if (selected !== before.selected) {
     face.classList.toggle('selected', Boolean(selected));
@@ -24,6 +26,7 @@ function dress(face, {category, count, label, selected}, before) {
 export function createPins(map, {onPress, onFocus}) {
   const overlay = createOverlay(map, map.getPane('markerPane'));
   const drawn = new Map();
+  map.getContainer().style.setProperty('--tick', `'${glyphOf('checkmark')}'`);
 
   function create() {
     const face = document.createElement(onPress ? 'button' : 'div');
@@ -54,7 +57,7 @@ export function createPins(map, {onPress, onFocus}) {
   return {
     set(pins) {
       const wanted = new Set(pins.map(pin => pin.id));
-      // Redressing a pin that has gone costs less than making a new one.
+      // Reusing the element of a pin that has gone costs less than making a new one.
       const spare = [];
       for (const [id, entry] of drawn) {
         if (wanted.has(id)) continue;

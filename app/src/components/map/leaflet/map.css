@@ -16,7 +16,7 @@
   position: absolute;
 }
 
-/* One element a pin: a redraw costs by the element. */
+/* Each pin is one element, because a redraw takes longer the more elements there are. */
 .map-pin {
   width: 44px;
   height: 44px;
@@ -51,6 +51,20 @@
   font-size: 28px;
 }
 
+.map-pin.going::after {
+  content: var(--tick);
+  position: absolute;
+  top: -8px;
+  right: -8px;
+  width: 18px;
+  border: 2px solid var(--white);
+  border-radius: 50%;
+  background: var(--ink);
+  color: var(--accent);
+  font: 13px/18px Ionicons;
+  -webkit-text-stroke: 1px;
+}
+
 .map-pin:active {
   opacity: 0.8;
 }
@@ -65,6 +79,55 @@
   border-radius: 50%;
   background: var(--here);
   box-shadow: 0 0 0 8px color-mix(in srgb, var(--here) 20%, transparent);
+}
+
+.map-guide {
+  position: absolute;
+  top: 8px;
+  left: 8px;
+  z-index: 800;
+  max-width: calc(100% - 68px);
+  margin: 0;
+  padding: 4px 8px;
+  box-sizing: border-box;
+  border-radius: 8px;
+  background: var(--white);
+  color: var(--ink);
+  font: 12px/18px var(--medium);
+  white-space: nowrap;
+  pointer-events: none;
+}
+
+.map-guide:empty {
+  display: none;
+}
+
+.map-guide li {
+  display: flex;
+  gap: 6px;
+}
+
+.map-guide li::before {
+  content: '↑';
+  transform: rotate(var(--bearing));
+}
+
+.map-guide span {
+  flex: 1;
+  overflow: hidden;
+  text-overflow: ellipsis;
+}
+
+/* It stands above the credit, which takes two lines on a narrow screen. */
+.map .leaflet-bottom .leaflet-control-scale {
+  margin: 0 0 36px 8px;
+  pointer-events: none;
+}
+
+.map .leaflet-control-scale-line {
+  border-color: var(--ink);
+  color: var(--ink);
+  font-family: var(--medium);
 }
 
 .map-name {
