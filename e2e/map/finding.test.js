@@ -7,6 +7,7 @@ import {dragMap, pinOf, seePins} from './mapPage.js';
 import {june, SPOTS, startScene} from './scene.js';
 
 const cardTitle = (page, name) => page.getByRole('heading', {name, exact: true});
+const hasTick = pin => pin.evaluate(face => getComputedStyle(face, '::after').content !== 'none');
 
 test('two taps lead from the open map to Going', async t => {
   const scene = await startScene(t);
@@ -30,6 +31,21 @@ test('two taps lead from the open map to Going', async t => {
   await page.see('Going');
   await page.see('2/10 · 8 left');
   assert.equal((await scene.ana.get(`/plans/${plan.id}`)).myRsvp.state, 'going');
+  assert.ok(await hasTick(page.button("Fútbol 5, Sports, Tomorrow 20:00, you're going")));
+});
+
+test('a counted pin shows that I am going to one of its plans, and a waitlist does not', async t => {
+  const scene = await startScene(t);
+  await scene.plan({}, [scene.ana]);
+  await scene.plan();
+  await scene.plan({...SPOTS.olimpia, title: 'Lleno', capacity: 2}, [
+    await scene.member(),
+    scene.ana,
+  ]);
+  const page = await scene.open();
+
+  assert.ok(await hasTick(page.button("2 plans, Parque de la Salud, you're going to 1")));
+  assert.ok(!(await hasTick(pinOf(page, 'Lleno'))));
 });
 
 test('pins hide each other: three plans at one spot are one pin and three cards', async t => {

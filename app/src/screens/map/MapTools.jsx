@@ -1,15 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {RoundButton} from '../../components/RoundButton';
-import {space} from '../../theme';
 
-/** The round buttons: a column over the map, and a row over the list, with the switch in one place. */
+/** The round buttons over the map or the list. PlanFinder lays them out in a column or a row. */
 export function MapTools({isList, onList, onLocate}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
-    <View style={[styles.tools, isList && styles.row]}>
+    <>
       <RoundButton
         kind="floating"
         icon={isList ? 'map-outline' : 'list-outline'}
@@ -30,11 +28,6 @@ export function MapTools({isList, onList, onLocate}) {
         label={t('map.create')}
         onPress={() => navigation.navigate('PlanForm', {})}
       />
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  tools: {gap: space.sm},
-  row: {flexDirection: 'row-reverse'},
-});

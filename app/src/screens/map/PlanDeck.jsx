@@ -5,14 +5,31 @@ import {RoundButton} from '../../components/RoundButton';
 import {Text} from '../../components/Text';
 import {colors, noFocusRing, radius, shadows, space} from '../../theme';
 import {PlanCard} from './PlanCard';
-import {useSwipe} from './useSwipe';
+
+const SWIPE_DISTANCE = 40;
+
+/** Props for a view that calls `onSwipe(1)` when swiped left, and `onSwipe(-1)` when swiped right. */
+function useSwipe(onSwipe) {
+  const start = useRef(0);
+  const travel = ({nativeEvent}) => nativeEvent.pageX - start.current;
+
+  return {
+    onStartShouldSetResponderCapture({nativeEvent}) {
+      start.current = nativeEvent.pageX;
+      return false;
+    },
+    // Taking the touch over also cancels the press of a button that it began on.
+    onMoveShouldSetResponderCapture: event => Math.abs(travel(event)) > SWIPE_DISTANCE,
+    onResponderRelease: event => onSwipe(travel(event) < 0 ? 1 : -1),
+  };
+}
 
 /** The cards of the plans that share a pin, one at a time, turned by arrows or a swipe. */
 export function PlanDeck({group, chosen, onChoose, onZoomIn}) {
   const {t} = useTranslation();
   const deck = useRef(null);
-  const place = group.indexOf(chosen);
-  const turn = step => onChoose(group.at((place + step) % group.length).id);
+  const index = group.indexOf(chosen);
+  const turn = step => onChoose(group.at((index + step) % group.length).id);
   const swipe = useSwipe(turn);
 
   // The keyboard would otherwise have to pass every other pin to reach the card.
@@ -32,7 +49,7 @@ export function PlanDeck({group, chosen, onChoose, onZoomIn}) {
               onPress={() => turn(-1)}
             />
             <Text aria-live="polite" variant="tag" color="white">
-              {t('map.position', {position: place + 1, count: group.length})}
+              {t('map.position', {position: index + 1, count: group.length})}
             </Text>
             <RoundButton
               icon="chevron-forward"

@@ -17,20 +17,31 @@ import {useEmptyState} from './useEmptyState';
 import {useMapPlans} from './useMapPlans';
 import {usePins} from './usePins';
 
-const ROOM_FOR_TWO_NOTES = 720;
+const SHORT_SCREEN = 720;
+const TOOL_COLUMN_HEIGHT = 3 * (sizes.touch + space.ms);
 
 /** The filter and the plans that pass it, as pins or as a list. */
 export function PlanFinder({camera, here, isList, choice, tools, banner}) {
   const {t} = useTranslation();
   const {top} = useSafeAreaInsets();
   const inset = {top: top + space.ms + sizes.touch, bottom: useBottomSpace()};
-  const isShort = useWindowDimensions().height < ROOM_FOR_TWO_NOTES;
+  const {height} = useWindowDimensions();
   const [filter, setFilter] = useState(NO_FILTER);
+  const [notesHeight, setNotesHeight] = useState(0);
+  const [dockHeight, setDockHeight] = useState(0);
+  const covered = {
+    top: notesHeight && notesHeight + space.md,
+    right: space.ms + sizes.touch,
+    bottom: dockHeight,
+  };
 
   const {view} = camera;
   const found = useMapPlans(filter, view.bounds);
   const selection = usePins(found, view, choice);
   const emptyState = useEmptyState(found, isList ? null : view.bounds);
+  // On a short screen, an empty state with the banner below it would cover a column of buttons.
+  const isCrowded =
+    emptyState && height - inset.top - inset.bottom - dockHeight < TOOL_COLUMN_HEIGHT;
 
   function openPin({id}) {
     camera.hold();
@@ -38,14 +49,14 @@ export function PlanFinder({camera, here, isList, choice, tools, banner}) {
   }
 
   function showNearest() {
-    const {center, zoom} = frameNearest(found.plans, view);
+    const {center, zoom} = frameNearest(found.plans, view, covered);
     camera.moveTo(center, zoom);
   }
 
   const empty = emptyState && (
     <EmptyState
       state={emptyState}
-      isShort={isShort}
+      isShort={height < SHORT_SCREEN}
       onClearFilter={() => setFilter(NO_FILTER)}
       onShowNearest={showNearest}
     />
@@ -58,13 +69,19 @@ export function PlanFinder({camera, here, isList, choice, tools, banner}) {
           <FilterBar ground={isList ? 'page' : 'map'} />
         </FilterContext>
         {isList ? (
-          <PlanList found={found} empty={empty} tools={tools} />
+          <PlanList
+            found={found}
+            empty={empty}
+            tools={<View style={styles.toolRow}>{tools}</View>}
+          />
         ) : (
           <View style={styles.row}>
-            <View style={styles.notes}>
+            <View
+              onLayout={({nativeEvent}) => setNotesHeight(nativeEvent.layout.height)}
+              style={styles.notes}>
               <FreshnessNote found={found} />
             </View>
-            {tools}
+            <View style={isCrowded ? styles.toolRow : styles.toolColumn}>{tools}</View>
           </View>
         )}
       </View>
@@ -84,9 +101,9 @@ export function PlanFinder({camera, here, isList, choice, tools, banner}) {
         />
       </View>
       {!isList && (
-        <MapDock selection={selection} camera={camera}>
+        <MapDock selection={selection} camera={camera} covered={covered} onHeight={setDockHeight}>
           {empty}
-          {!(empty && isShort) && banner}
+          {banner}
         </MapDock>
       )}
     </>
@@ -98,9 +115,13 @@ const styles = StyleSheet.create({
   list: {flex: 1, backgroundColor: colors.page, pointerEvents: 'auto'},
   row: {
     flexDirection: 'row',
+    alignItems: 'flex-start',
     gap: space.sm,
     paddingHorizontal: space.ms,
     pointerEvents: 'box-none',
   },
+  toolColumn: {gap: space.sm},
+  // Reversed, so that the switch between map and list stays in the same corner.
+  toolRow: {flexDirection: 'row-reverse', gap: space.sm},
   notes: {flex: 1, gap: space.sm, pointerEvents: 'box-none'},
 });

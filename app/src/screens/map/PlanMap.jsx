@@ -12,7 +12,7 @@ import {useCamera} from './useCamera';
 import {useDeviceLocation} from './useDeviceLocation';
 import {useLocate} from './useLocate';
 
-/** The Map tab: where the user is and looks. What is drawn here stands still when a filter changes. */
+/** The Map tab. It holds the location and the camera, so that a change of filter does not redraw it. */
 export function PlanMap() {
   const isFocused = useIsFocused();
   const [isList, setList] = useState(false);

@@ -15,13 +15,13 @@ export function groupPlans(plans, zoom) {
     extent: worldSize(0),
     radius: sizes.touch + space.ms,
   }).load(
-    plans.map(({lat, lng}, place) => ({properties: {place}, geometry: {coordinates: [lng, lat]}})),
+    plans.map(({lat, lng}, order) => ({properties: {order}, geometry: {coordinates: [lng, lat]}})),
   );
 
   return index
     .getClusters(WORLD, zoom)
     .map(point => (point.properties.cluster ? index.getLeaves(point.id, Infinity) : [point]))
-    .map(points => points.map(point => point.properties.place).sort((a, b) => a - b))
+    .map(points => points.map(point => point.properties.order).sort((a, b) => a - b))
     .sort(([a], [b]) => a - b)
-    .map(places => places.map(place => plans[place]));
+    .map(orders => orders.map(order => plans[order]));
 }

@@ -1,6 +1,6 @@
 import {mapQuery} from '@local-plans/core/schemas/plans';
 import fc from 'fast-check';
-import {boundsAround, isWithin, project} from '../../components/map/geometry';
+import {boundsAround, project} from '../../components/map/geometry';
 import {centerToReveal, frameNearest} from './framing';
 import {groupPlans} from './groupPlans';
 import {bboxOf, withSearches} from './mapSearch';
@@ -31,24 +31,42 @@ test('every plan is under exactly one pin, in start order, and no pin covers ano
   );
 });
 
-test('one move brings a pin clear of its card', () => {
+const covers = fc.record({
+  top: fc.integer({min: 0, max: 100}),
+  right: fc.integer({min: 0, max: 60}),
+  bottom: fc.integer({min: 0, max: 450}),
+});
+
+/** Whether a whole pin at `spot` shows in a view of 390 by 700. */
+function isClear(spot, {center, zoom}, {top, right, bottom}) {
+  const [at, middle] = [project(spot, zoom), project(center, zoom)];
+  const [x, y] = [195 + at.x - middle.x, 350 + at.y - middle.y];
+  return Math.min(x, 390 - right - x, y - top, 700 - bottom - y) >= 28;
+}
+
+test('one move brings a pin clear of its card, the buttons and the notes', () => {
   fc.assert(
-    fc.property(point, point, zooms, fc.integer({min: 0, max: 600}), (pin, from, zoom, covered) => {
+    fc.property(point, point, zooms, covers, (pin, from, zoom, covered) => {
       const view = viewAt(centerToReveal(pin, viewAt(from, zoom), covered) ?? from, zoom);
-      const bottom = project({lat: view.bounds[1], lng: 0}, zoom).y;
-      expect(project(pin, zoom).y).toBeLessThan(bottom - covered - 30);
+      expect(isClear(pin, view, covered)).toBe(true);
       expect(centerToReveal(pin, view, covered)).toBeNull();
     }),
     SEEDED,
   );
 });
 
-test('showing the nearest plans always brings one into view', () => {
+test("showing the nearest plans leaves none of one town's covered", () => {
+  const inTown = ({lat, lng}) => ({lat: -25.3 + (lat + 25.3) / 10, lng: -57.6 + (lng + 57.6) / 10});
   fc.assert(
-    fc.property(points, zooms, (plans, zoom) => {
-      const frame = frameNearest(plans, viewAt({lat: 40.4, lng: -3.7}, zoom));
-      const {bounds} = viewAt(frame.center, frame.zoom);
-      expect(plans.some(plan => isWithin(plan, bounds))).toBe(true);
+    fc.property(points, zooms, covers, (spots, zoom, covered) => {
+      const plans = spots.map(inTown);
+      const farther = {lat: -34.6, lng: -58.4};
+      const frame = frameNearest(
+        [farther, ...plans],
+        viewAt({lat: 40.4, lng: -3.7}, zoom),
+        covered,
+      );
+      expect(plans.filter(plan => !isClear(plan, frame, covered))).toEqual([]);
     }),
     SEEDED,
   );

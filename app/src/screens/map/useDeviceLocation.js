@@ -11,7 +11,7 @@ export function useDeviceLocation() {
 
   async function locate(options) {
     const answer = await findDevice(options);
-    // A fix that fails says nothing against the last one.
+    // When the device cannot be found, its last known point is kept.
     setAnswer(last => (answer.problem === 'unavailable' ? {point: last.point} : answer));
     return answer;
   }

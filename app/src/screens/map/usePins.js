@@ -7,34 +7,37 @@ import {groupPlans} from './groupPlans';
 // Pins just outside the view are drawn too, so that a drag does not uncover an empty map.
 const BEYOND_VIEW = 0.15;
 
-/** Words recur from pin to pin, and translating them anew is the dearest part of a redraw. */
+/** Caches a translation. Pins share their words, and translating is the slowest part of a redraw. */
 function remembering(word) {
   const known = new Map();
   return key => known.get(key) ?? known.set(key, word(key)).get(key);
 }
 
+const labelOf = (...parts) => parts.filter(Boolean).join(', ');
+
 function pinMaker(t, now) {
   const wordCount = remembering(count => t('map.plans', {count}));
   const wordCategory = remembering(category => t(`common.categories.${category}`));
   const wordStart = remembering(startsAt => wordMoment(startsAt, now));
+  const wordGoing = remembering(count => t('map.goingTo', {count}));
+  const goingToThis = t('map.going');
 
   return group => {
     const {id, lat, lng, category, title, placeName, startsAt} = group[0];
     const count = group.length;
-    if (count > 1) return {id, lat, lng, count, label: `${wordCount(count)}, ${placeName}`};
-    return {
-      id,
-      lat,
-      lng,
-      category,
-      label: `${title}, ${wordCategory(category)}, ${wordStart(startsAt)}`,
-    };
+    const mine = group.filter(plan => plan.myRsvp?.state === 'going').length;
+    const pin = {id, lat, lng, going: mine > 0};
+    if (count > 1) {
+      return {...pin, count, label: labelOf(wordCount(count), placeName, mine && wordGoing(mine))};
+    }
+    const label = labelOf(title, wordCategory(category), wordStart(startsAt), mine && goingToThis);
+    return {...pin, category, label};
   };
 }
 
 /**
- * The pins for `plans` in `view`. What is chosen is a plan, so that its card stays put while the
- * plans around it come and go; `group` is all that share its pin.
+ * The pins for `plans` in `view`. The choice is kept as a plan's id and not a pin's, so its card stays
+ * open when pins merge or split. `group` is the plans that share the chosen plan's pin.
  */
 export function usePins({plans, now}, view, {chosenId, choose}) {
   const {t} = useTranslation();
