@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Badge} from '../../../components/Badge';
+import {Banner} from '../../../components/Banner';
 import {Field} from '../../../components/Field';
 import {SPOT_ZOOM} from '../../../components/map/geometry';
 import {SpotPicker} from '../../../components/map/SpotPicker';
@@ -14,30 +15,38 @@ import {homeOf} from '../../../utils/homeOf';
 import {MiniMap} from '../MiniMap';
 import {ChoiceField} from './ChoiceField';
 import {PlaceSearch} from './PlaceSearch';
+import {usePlacePin} from './usePlacePin';
 
 /** A place by search or by pin. Once there is one, its name can be typed over and its pin moved. */
 export function PlaceField({form}) {
   const {t} = useTranslation();
   const home = homeOf(useSelector(selectUser));
+  const {pin, doubt, ...place} = usePlacePin(form);
   const [sheet, setSheet] = useState(null);
-  const nameForPin = useRef('');
-  const {lat, lng, placeName, category, communityId} = form.values;
-  const hasSpot = lat !== null;
+  const onPinPicked = useRef(null);
+  const {category, communityId} = form.values;
+  const name = form.field('placeName', {next: 'capacity'});
   const close = () => setSheet(null);
 
-  function dropPin(name) {
-    nameForPin.current = name;
+  function openPicker(onPicked) {
+    onPinPicked.current = onPicked;
     setSheet('pin');
   }
 
   function pickFound(found) {
-    form.merge({placeName: found.name, lat: found.lat, lng: found.lng});
+    if (found.kind === 'point') place.drop(found, '');
+    else place.choose(found);
     close();
+  }
+
+  function leaveName(event) {
+    place.finishNaming();
+    name.onBlur(event);
   }
 
   return (
     <>
-      {hasSpot ? (
+      {pin ? (
         <Field
           label={t('planForm.place')}
           placeholder={t('planForm.placeName')}
@@ -49,13 +58,25 @@ export function PlaceField({form}) {
               onPress={() => setSheet('search')}
             />
           }
-          {...form.field('placeName', {next: 'capacity'})}>
+          {...name}
+          error={name.error ?? (doubt && form.errorOf('lat') && t('planForm.confirmPinFirst'))}
+          onChangeText={place.rename}
+          onBlur={leaveName}>
           <View style={styles.map}>
-            <MiniMap lat={lat} lng={lng} category={category ?? 'other'} />
-            <Tap onPress={() => dropPin(placeName)} style={[StyleSheet.absoluteFill, styles.move]}>
+            <MiniMap lat={pin.lat} lng={pin.lng} category={category ?? 'other'} />
+            <Tap
+              onPress={() => openPicker(place.confirm)}
+              style={[StyleSheet.absoluteFill, styles.move]}>
               <Badge icon="move" label={t('planForm.movePin')} />
             </Tap>
           </View>
+          {doubt && (
+            <Banner
+              icon="help-circle-outline"
+              text={t(`planForm.pinDoubts.${doubt}`)}
+              action={{label: t('planForm.confirmPin'), onPress: () => place.confirm(pin)}}
+            />
+          )}
         </Field>
       ) : (
         <ChoiceField
@@ -70,15 +91,15 @@ export function PlaceField({form}) {
         visible={sheet === 'search'}
         communityId={communityId}
         onPick={pickFound}
-        onDropPin={dropPin}
+        onDropPin={typed => openPicker(point => place.drop(point, typed))}
         onClose={close}
       />
       <SpotPicker
         visible={sheet === 'pin'}
         title={t('planForm.dropPin')}
-        center={hasSpot ? {lat, lng} : home}
-        zoom={hasSpot ? SPOT_ZOOM : undefined}
-        onPick={spot => form.merge({placeName: nameForPin.current, ...spot})}
+        center={pin ?? home}
+        zoom={pin ? SPOT_ZOOM : undefined}
+        onPick={point => onPinPicked.current(point)}
         onClose={close}
       />
     </>

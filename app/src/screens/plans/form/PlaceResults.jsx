@@ -6,13 +6,19 @@ import {Outcome} from '../../../components/Outcome';
 import {Placeholders} from '../../../components/Placeholders';
 import {Tap} from '../../../components/Tap';
 import {Text} from '../../../components/Text';
+import {wordRefusal} from '../../../services/toasts';
 import {usePlacesQuery} from '../../../store/plansApi';
 import {space} from '../../../theme';
 
 const SHOWN = 8;
 const ROW = 52;
 
-const ICONS = {recent: 'time-outline', city: 'business-outline'};
+const ICONS = {
+  recent: 'time-outline',
+  city: 'business-outline',
+  neighbourhood: 'map-outline',
+  point: 'pin-outline',
+};
 
 /** The best matches for `q`, which before any typing are the community's recent places. */
 export function PlaceResults({q, communityId, onPick}) {
@@ -20,10 +26,23 @@ export function PlaceResults({q, communityId, onPick}) {
   const query = usePlacesQuery({q, communityId: communityId ?? undefined, limit: SHOWN});
   // The last list stays while the next loads, so that typing does not flicker.
   const places = query.error ? undefined : query.data?.items;
+  const isBadLink = query.error?.code === 'link_without_point';
+
+  function wordsOf({kind, name, city}) {
+    if (kind === 'point') return [t('planForm.pastedPoint'), name];
+    return [name, kind === 'recent' ? t('planForm.recentPlace') : city];
+  }
 
   return (
     <View style={styles.results}>
-      {query.error && <LoadFailure query={query} />}
+      {isBadLink && (
+        <Outcome
+          icon="link-outline"
+          title={t('planForm.pasteCoordinates')}
+          hint={wordRefusal(query.error)}
+        />
+      )}
+      {query.error && !isBadLink && <LoadFailure query={query} />}
       {!query.error && !places && <Placeholders height={ROW} />}
       {places?.length === 0 && (
         <Outcome
@@ -33,7 +52,7 @@ export function PlaceResults({q, communityId, onPick}) {
         />
       )}
       {places?.map(place => {
-        const note = place.kind === 'recent' ? t('planForm.recentPlace') : place.city;
+        const [title, note] = wordsOf(place);
         return (
           <Tap
             key={`${place.name} ${place.lat} ${place.lng}`}
@@ -41,7 +60,7 @@ export function PlaceResults({q, communityId, onPick}) {
             style={styles.row}>
             <Icon name={ICONS[place.kind] ?? 'location-outline'} color="muted" />
             <View style={styles.words}>
-              <Text variant="label">{place.name}</Text>
+              <Text variant="label">{title}</Text>
               {note && (
                 <Text variant="caption" color="muted">
                   {note}

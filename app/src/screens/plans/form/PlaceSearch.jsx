@@ -7,7 +7,10 @@ import {Sheet} from '../../../components/Sheet';
 import {useSettled} from '../../../hooks/useSettled';
 import {PlaceResults} from './PlaceResults';
 
-/** A sheet that finds a place by name. `onDropPin(typed)` is called once it has closed. */
+// A link or coordinates would make a poor name for a pin.
+const LOOKS_PASTED = /\.\w+\/|\d[.,]\d{3}|\d°\d/;
+
+/** A sheet that finds a place by name or pasted location. `onDropPin(name)` comes once it has closed. */
 export function PlaceSearch({visible, communityId, onPick, onDropPin, onClose}) {
   const {t} = useTranslation();
   const [typed, setTyped] = useState('');
@@ -20,7 +23,7 @@ export function PlaceSearch({visible, communityId, onPick, onDropPin, onClose}) 
   }
 
   function finish() {
-    if (wantsPin.current) onDropPin(typed.trim());
+    if (wantsPin.current) onDropPin(LOOKS_PASTED.test(typed) ? '' : typed.trim());
     wantsPin.current = false;
     setTyped('');
   }
@@ -43,10 +46,10 @@ export function PlaceSearch({visible, communityId, onPick, onDropPin, onClose}) 
         autoFocus
         role="searchbox"
         aria-label={t('planForm.searchPlaces')}
-        placeholder={t('planForm.searchPlaces')}
+        placeholder={t('planForm.searchExample')}
         autoCorrect={false}
         enterKeyHint="search"
-        maxLength={LIMITS.search.max}
+        maxLength={LIMITS.placeSearch.max}
         value={typed}
         onChangeText={setTyped}
       />
