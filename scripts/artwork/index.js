@@ -63,6 +63,8 @@ async function writePictures() {
     await writeAtEveryScale(`src/assets/pins/${category}`, shapes.marker(mark, 44));
     await writeAtEveryScale(`src/assets/pins/${category}-selected`, shapes.marker(mark, 56));
   }
+  const preview = shapes.linkPreview(`${INTER}/700Bold/Inter_700Bold.ttf`);
+  await write('public/preview.png', await render(preview, 1).removeAlpha().png().toBuffer());
 }
 
 async function writeIcons() {

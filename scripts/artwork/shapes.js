@@ -79,6 +79,7 @@ const DOODLES = [
 ];
 const DOODLE_CELL = 56;
 const DOODLES_A_SIDE = 6;
+const DOODLE_TILE = DOODLE_CELL * DOODLES_A_SIDE;
 
 /** One doodle of a brick-laid grid, nudged and tilted by amounts that look random but are not. */
 function doodle(row, column) {
@@ -90,16 +91,32 @@ function doodle(row, column) {
   return `<use href="#${name}" transform="translate(${x} ${y}) rotate(${wobble(19, 24)})"/>`;
 }
 
-export function doodles() {
-  const side = DOODLE_CELL * DOODLES_A_SIDE;
+function doodleTile() {
   const range = [...Array(DOODLES_A_SIDE).keys()];
   const shapes = DOODLES.map(name => `<path id="${name}" d="${iconPath(`${name}-outline`, 26)}"/>`);
   const grid = range.flatMap(row => range.map(column => doodle(row, column)));
   // The second copy brings back, at the right edge, what the left edge cuts off.
-  return svg(
-    side,
-    side,
+  return (
     `<defs>${shapes.join('')}</defs><g fill="${WHITE}" opacity="0.09">` +
-      `<g id="grid">${grid.join('')}</g><use href="#grid" x="${side}"/></g>`,
+    `<g id="grid">${grid.join('')}</g><use href="#grid" x="${DOODLE_TILE}"/></g>`
+  );
+}
+
+export const doodles = () => svg(DOODLE_TILE, DOODLE_TILE, doodleTile());
+
+/** The picture beside a shared link. Some chat apps crop it to its middle square. */
+export function linkPreview(fontFile) {
+  const [width, height] = [1200, 630];
+  const name = opentype.loadSync(fontFile).getPath('Local Plans', 0, 0, 88);
+  const {x1, x2} = name.getBoundingBox();
+  return svg(
+    width,
+    height,
+    `<pattern id="doodles" width="${DOODLE_TILE}" height="${DOODLE_TILE}"
+      patternUnits="userSpaceOnUse" patternTransform="scale(2)">${doodleTile()}</pattern>
+    <rect width="100%" height="100%" fill="${NAVY}"/>
+    <rect width="100%" height="100%" fill="url(#doodles)"/>
+    <g transform="translate(${(width - height) / 2} -65)">${centredPin(height, 240)}</g>
+    <path transform="translate(${(width - x1 - x2) / 2} 490)" d="${name.toPathData(2)}" fill="${WHITE}"/>`,
   );
 }
