@@ -3,10 +3,11 @@ import assert from 'node:assert/strict';
 import {existsSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 import {test} from 'node:test';
+import {inflateRawSync} from 'node:zlib';
 import plugins from 'expo/config-plugins.js';
 import {fromRoot, listFiles} from '../lib/paths.js';
 import {phoneSettings} from '../lib/phoneSettings.js';
-import {APP_ID, read} from './support.js';
+import {APP_ID, APP_VERSION, linkedPackages, read} from './support.js';
 
 const MAIN = fromRoot('app/android/app/src/main');
 const readXml = file => plugins.XML.readXMLAsync({path: path.resolve(MAIN, file)});
@@ -17,17 +18,50 @@ const [application] = manifest.application;
 const rootGradle = read('app/android/build.gradle');
 const appGradle = read('app/android/app/build.gradle');
 
-test('the app has its id', () => {
+test('the app has its id and version', () => {
+  assert.ok(appGradle.includes(`versionName "${APP_VERSION}"`), APP_VERSION);
   assert.ok(appGradle.includes(`applicationId '${APP_ID}'`));
   assert.ok(existsSync(path.join(MAIN, 'java', ...APP_ID.split('.'), 'MainActivity.kt')));
 });
 
-test('it asks for location, the network, notifications and haptics, and nothing else', () => {
-  const asked = named(manifest['uses-permission'].filter(({$}) => $['tools:node'] !== 'remove'));
-  assert.deepEqual(
-    asked.map(name => name.replace('android.permission.', '')),
-    ['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'INTERNET', 'POST_NOTIFICATIONS', 'VIBRATE'],
+/** Notifee's core is a zip file, which holds its manifest as deflated text. */
+function notifeeCoreManifest() {
+  const libs = listFiles(fromRoot('node_modules/@notifee/react-native/android/libs'));
+  const zip = readFileSync(libs.find(file => file.endsWith('.aar')));
+  const name = 'AndroidManifest.xml';
+  const nameAt = zip.indexOf(name);
+  const extraLength = zip.readUInt16LE(nameAt - 2);
+  return inflateRawSync(zip.subarray(nameAt + name.length + extraLength)).toString();
+}
+
+test('with what its libraries add, it asks for these permissions and no others', async () => {
+  const texts = linkedPackages('android')
+    .map(name => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+    .filter(file => existsSync(fromRoot(file)))
+    .map(read);
+  const libraries = await Promise.all(
+    [...texts, notifeeCoreManifest()].map(plugins.XML.parseXMLAsync),
   );
+  const entries = [{manifest}, ...libraries].flatMap(xml => xml.manifest['uses-permission'] ?? []);
+  const isRemoval = ({$}) => $['tools:node'] === 'remove';
+  const asked = new Set(named(entries.filter(entry => !isRemoval(entry))));
+  for (const name of named(entries.filter(isRemoval))) asked.delete(name);
+
+  assert.deepEqual([...asked].map(name => name.replace('android.permission.', '')).sort(), [
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    // NetInfo's two.
+    'ACCESS_NETWORK_STATE',
+    'ACCESS_WIFI_STATE',
+    'INTERNET',
+    'POST_NOTIFICATIONS',
+    // The keychain's two.
+    'USE_BIOMETRIC',
+    'USE_FINGERPRINT',
+    'VIBRATE',
+    // For WorkManager, which Notifee starts when notifications are turned on or off.
+    'WAKE_LOCK',
+  ]);
 });
 
 test('it opens plan links, and no other page of their domain', () => {
@@ -47,6 +81,15 @@ test('every setting goes through Gradle into the manifest', () => {
     assert.ok(appGradle.includes(`["${name}"] = phoneSettings.getProperty("${name}")`), name);
     assert.ok(JSON.stringify(manifest).includes(`\${${name}}`), name);
   }
+});
+
+test('the task that bundles a release watches the settings, and checks them first', () => {
+  const [, type, block] = appGradle.match(/^tasks\.withType\((.*)\)\.configureEach \{([^]*?)^\}/m);
+  const plugin = 'node_modules/@react-native/gradle-plugin/react-native-gradle-plugin';
+  assert.ok(existsSync(fromRoot(plugin, `src/main/kotlin/${type.replaceAll('.', '/')}.kt`)), type);
+  assert.match(block, /inputs\.files\(.*"\.env\*"/);
+  assert.match(block, /inputs\.property\(.*"EXPO_PUBLIC_"/);
+  assert.match(block, /doFirst \{ readPhoneSettings\("--release"\) \}/);
 });
 
 test('tokens reach no backup and no other phone, and a release speaks only https', async () => {

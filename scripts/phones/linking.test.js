@@ -1,31 +1,17 @@
 // The steps of a native build that need only Node: finding the native modules and generating their glue.
 import assert from 'node:assert/strict';
-import {existsSync} from 'node:fs';
 import path from 'node:path';
 import {test} from 'node:test';
 import {scratchFolder} from '../../server/testing/process.js';
-import {fromRoot, listFiles} from '../lib/paths.js';
-import {read, runTool} from './support.js';
+import {listFiles} from '../lib/paths.js';
+import {NATIVE_PACKAGES, linkedPackages, read, runTool} from './support.js';
 
-const nativePackages = Object.keys(JSON.parse(read('app/package.json')).dependencies).filter(name =>
-  existsSync(fromRoot('node_modules', name, 'android')),
-);
-
-const autolinking = (command, platform) =>
-  JSON.parse(runTool('expo/bin/autolinking', command, '--platform', platform, '--json'));
-
-for (const [platform, expoPlatform] of [
-  ['android', 'android'],
-  ['ios', 'apple'],
-]) {
+for (const platform of ['android', 'ios']) {
   test(`every package with native code is linked on ${platform}`, () => {
-    const linked = [
-      ...Object.keys(autolinking('react-native-config', platform).dependencies),
-      ...autolinking('resolve', expoPlatform).modules.map(({packageName}) => packageName),
-    ];
-    assert.ok(nativePackages.includes('react-native-maps'));
+    const linked = linkedPackages(platform);
+    assert.ok(NATIVE_PACKAGES.includes('react-native-maps'));
     assert.deepEqual(
-      nativePackages.filter(name => !linked.includes(name)),
+      NATIVE_PACKAGES.filter(name => !linked.includes(name)),
       [],
     );
   });
@@ -43,9 +29,9 @@ test('codegen writes the glue of every package that does not ship its own', t =>
     folder,
   );
 
-  const specs = nativePackages
-    .map(name => JSON.parse(read(`node_modules/${name}/package.json`)).codegenConfig)
-    .filter(config => config && !config.includesGeneratedCode);
+  const specs = NATIVE_PACKAGES.map(
+    name => JSON.parse(read(`node_modules/${name}/package.json`)).codegenConfig,
+  ).filter(config => config && !config.includesGeneratedCode);
   const written = listFiles(folder).map(file => path.basename(file));
   assert.ok(specs.length > 0);
   for (const {name} of specs) {

@@ -12,6 +12,13 @@
   <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove"/>
   <uses-permission android:name="android.permission.SYSTEM_ALERT_WINDOW" tools:node="remove"/>
 
+  <!-- Notifee asks for these. The app shows a notification at once, and never schedules one. -->
+  <uses-permission android:name="android.permission.ACCESS_NOTIFICATION_POLICY" tools:node="remove"/>
+  <uses-permission android:name="android.permission.BROADCAST_CLOSE_SYSTEM_DIALOGS" tools:node="remove"/>
+  <uses-permission android:name="android.permission.FOREGROUND_SERVICE" tools:node="remove"/>
+  <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" tools:node="remove"/>
+  <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove"/>
+
   <!-- Without location the map opens on the home city. -->
   <uses-feature android:name="android.hardware.location" android:required="false"/>
 
@@ -39,6 +46,9 @@
       tools:replace="android:allowBackup,android:supportsRtl">
 
     <meta-data android:name="com.google.android.geo.API_KEY" android:value="${MAPS_KEY}"/>
+
+    <!-- Goes with its permission, removed above. -->
+    <service android:name="app.notifee.core.ForegroundService" tools:node="remove"/>
 
     <!-- Has Google Play install the photo picker on versions of Android that lack it. -->
     <service
