@@ -13,11 +13,15 @@ const UNCOMPILED = [
   'supercluster',
 ];
 
-module.exports = {
+const projectFor = platform => ({
+  displayName: platform,
   preset: '@react-native/jest-preset',
+  // As Metro does, this picks each library's `.android.js` or `.ios.js` files, `Platform` among them.
+  haste: {defaultPlatform: platform, platforms: [platform, 'native']},
+  globals: {PLATFORM_UNDER_TEST: platform},
   testMatch: ['<rootDir>/**/*.test.{js,jsx}'],
   modulePathIgnorePatterns: ['<rootDir>/(android|ios|.expo)/'],
-  setupFiles: ['<rootDir>/testing/setup.js'],
+  setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
   // The path is explicit so that core, outside this folder, is compiled the same way.
   transform: Object.fromEntries(
     ['^.+\\.(js|ts|tsx)$', '\\.(jsx|mjs)$'].map(files => [
@@ -26,5 +30,6 @@ module.exports = {
     ]),
   ),
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
-  testTimeout: 60_000,
-};
+});
+
+module.exports = {projects: ['android', 'ios'].map(projectFor), testTimeout: 60_000};

@@ -1,15 +1,19 @@
 import {Component} from 'react';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 
-/** As on iOS, it stays up for a moment after it is hidden, and then reports `onDismiss`. */
+/**
+ * On iOS it stays up for a moment after it is hidden, and then reports `onDismiss`. On Android it
+ * goes at once, and reports nothing.
+ */
 export default class Modal extends Component {
   static defaultProps = {visible: true};
-  static getDerivedStateFromProps = ({visible}) => (visible ? {isPresented: true} : null);
+  static getDerivedStateFromProps = ({visible}) =>
+    visible || Platform.OS === 'android' ? {isPresented: visible} : null;
 
   state = {isPresented: false};
 
   componentDidUpdate(before) {
-    if (before.visible && !this.props.visible) {
+    if (Platform.OS === 'ios' && before.visible && !this.props.visible) {
       setTimeout(() => this.setState({isPresented: false}, this.props.onDismiss));
     }
   }

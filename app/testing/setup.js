@@ -1,16 +1,15 @@
 // Stands in for native code at the edge of each library, so that all of the app's own code runs.
+// The libraries of fakePhone.js run whole, down to their native modules.
+import './fakePhone';
 
 process.env.EXPO_PUBLIC_SERVER_URL = 'https://api.plans.test';
 process.env.EXPO_PUBLIC_LINK_DOMAIN = 'plans.test';
 
-jest.mock('@notifee/react-native', () => {
-  const mock = require('@notifee/react-native/jest-mock');
-  // The library's mock says that every launch came from a notification, in a shape that it never has.
-  mock.default.getInitialNotification.mockResolvedValue(null);
-  return mock;
-});
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-clipboard/clipboard', () =>
+  require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
 );
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
@@ -24,13 +23,14 @@ jest.mock(
 // React Native's own mock never reports a dismissal.
 jest.mock('react-native/Libraries/Modal/Modal', () => require('./fakeModal'));
 
+// The real library, with a way for a test to give the device's position.
+jest.mock('react-native-geolocation-service', () => {
+  const {default: real} = jest.requireActual('react-native-geolocation-service');
+  return {...real, getCurrentPosition: jest.fn()};
+});
+
 // These ship no mock that can be imported.
 jest.mock('expo-image', () => ({Image: require('react-native').Image}));
-jest.mock('react-native-geolocation-service', () => ({
-  getCurrentPosition: jest.fn(),
-  requestAuthorization: jest.fn(async () => 'granted'),
-}));
-jest.mock('react-native-haptic-feedback', () => ({trigger: jest.fn()}));
 jest.mock('react-native-image-picker', () => ({
   launchImageLibrary: jest.fn(async () => ({didCancel: true})),
 }));

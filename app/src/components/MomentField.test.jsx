@@ -1,15 +1,13 @@
-import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
-import {fireEvent, screen} from '@testing-library/react-native';
-import {Platform} from 'react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {NativeModules} from 'react-native';
 import {renderScreen} from '../../testing/render';
+import {testOn} from '../../testing/testOn';
 import {DayPicker} from './DayPicker';
 import {TimePicker} from './TimePicker';
 
-afterEach(() => jest.restoreAllMocks());
-
 const nativePicker = () => screen.UNSAFE_getByType('RNDateTimePicker').props;
 
-test("iOS's own picker gives a day in UTC, whatever zone data the phone has", async () => {
+testOn('ios', 'the picker gives a day in UTC, whatever zone data the phone has', async () => {
   const onChange = jest.fn();
   await renderScreen(
     <DayPicker label="Day" value="2027-06-15" min="2027-06-14" onChange={onChange} />,
@@ -25,16 +23,15 @@ test("iOS's own picker gives a day in UTC, whatever zone data the phone has", as
   expect(onChange).toHaveBeenCalledWith('2027-06-20');
 });
 
-test("Android opens the system's dialog on the 24-hour clock", async () => {
-  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
+testOn('android', "the system's dialog gives a time in UTC, on the 24-hour clock", async () => {
+  const {open} = NativeModules.RNCTimePicker;
+  open.mockResolvedValue({action: 'timeSetAction', timestamp: Date.parse('2000-01-01T20:00Z')});
   const onChange = jest.fn();
-  jest.replaceProperty(Platform, 'OS', 'android');
   await renderScreen(<TimePicker label="Start" value="18:30" onChange={onChange} />);
 
   fireEvent.press(screen.getByRole('button', {name: 'Start', value: {text: '18:30'}}));
-  const [dialog] = open.mock.lastCall;
-  expect(dialog).toMatchObject({mode: 'time', is24Hour: true, timeZoneName: 'UTC'});
-  expect(dialog.value.toISOString()).toContain('T18:30');
-  dialog.onValueChange({}, new Date('2000-01-01T20:00Z'));
-  expect(onChange).toHaveBeenCalledWith('20:00');
+  await waitFor(() => expect(onChange).toHaveBeenCalledWith('20:00'));
+  expect(open.mock.calls).toMatchObject([
+    [{value: Date.parse('2000-01-01T18:30Z'), is24Hour: true, timeZoneName: 'UTC'}],
+  ]);
 });

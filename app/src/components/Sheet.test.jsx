@@ -38,7 +38,7 @@ test('a toast moves into a sheet that opens, and back out as it closes', async (
   jest.useRealTimers();
 });
 
-test('an option runs only once iOS has dismissed the sheet, so it may open another', async () => {
+test('an option runs only once the sheet has gone, so it may open another', async () => {
   const sheetsUp = [];
   await renderScreen(<Menu onChoose={() => sheetsUp.push(Boolean(sheet()))} />);
   press('Open');

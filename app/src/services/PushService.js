@@ -5,8 +5,17 @@ import {Platform} from 'react-native';
 import {colors} from '../theme';
 import {addHandler, deviceToken, forgetDevice, reportMessage, toastMessage} from './pushInbox';
 
-const reportPress = ({id, title, body, data}) =>
-  reportMessage({id, title, body, data}, {isOpened: true});
+const asHtml = text => text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
+const asText = html => html.replaceAll('&lt;', '<').replaceAll('&amp;', '&');
+
+/** Android holds a notification's words as HTML. */
+const convertWords = ({id, title, body, data}, convert) =>
+  Platform.OS === 'android'
+    ? {id, title: convert(title), body: convert(body), data}
+    : {id, title, body, data};
+
+const reportPress = notification =>
+  reportMessage(convertWords(notification, asText), {isOpened: true});
 
 async function onEvent({type, detail}) {
   if (type === EventType.PRESS) reportPress(detail.notification);
@@ -14,8 +23,6 @@ async function onEvent({type, detail}) {
 
 notifee.onForegroundEvent(onEvent);
 notifee.onBackgroundEvent(onEvent);
-
-const asHtml = text => text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
 
 async function isAllowed() {
   const {authorizationStatus} = await notifee.getNotificationSettings();
@@ -53,9 +60,7 @@ export const PushService = {
       importance: AndroidImportance.HIGH,
     });
     await notifee.displayNotification({
-      ...message,
-      // Android reads a notification's words as HTML.
-      ...(Platform.OS === 'android' && {title: asHtml(message.title), body: asHtml(message.body)}),
+      ...convertWords(message, asHtml),
       android: {
         channelId,
         smallIcon: 'ic_notification',

@@ -1,60 +1,78 @@
-import {PermissionsAndroid, Platform} from 'react-native';
+import {NativeModules, Platform} from 'react-native';
 import Geolocation from 'react-native-geolocation-service';
+import {phone} from '../../testing/fakePhone';
+import {testOn} from '../../testing/testOn';
 import {findDevice} from './location';
+
+const {PositionError} = jest.requireActual('react-native-geolocation-service');
+const {PermissionsAndroid, RNFusedLocation} = NativeModules;
 
 const COARSE = 'android.permission.ACCESS_COARSE_LOCATION';
 const FINE = 'android.permission.ACCESS_FINE_LOCATION';
 const FOUND = {point: {lat: -25.3, lng: -57.6}};
+const REFUSALS = Platform.select({
+  android: ['denied', 'never_ask_again'],
+  ios: ['denied', 'disabled', 'restricted'],
+});
 
 beforeEach(() => {
-  jest.clearAllMocks();
-  Geolocation.getCurrentPosition.mockImplementation(found =>
-    found({coords: {latitude: -25.3, longitude: -57.6}}),
-  );
+  Geolocation.getCurrentPosition
+    .mockReset()
+    .mockImplementation(found => found({coords: {latitude: -25.3, longitude: -57.6}}));
 });
 afterEach(() => jest.restoreAllMocks());
 
-test('iOS asks for location while the app is in use', async () => {
-  Geolocation.requestAuthorization.mockResolvedValueOnce('granted');
-  expect(await findDevice()).toEqual(FOUND);
-  expect(Geolocation.requestAuthorization).toHaveBeenCalledWith('whenInUse');
-});
-
-test.each(['denied', 'disabled', 'restricted'])('iOS reads no position when %s', async answer => {
-  Geolocation.requestAuthorization.mockResolvedValueOnce(answer);
+test.each(REFUSALS)('no position is read when the answer is %s', async answer => {
+  phone.locationPermission = answer;
   expect(await findDevice()).toEqual({problem: 'denied'});
+  expect(await findDevice({quietly: true})).toEqual({problem: 'denied'});
   expect(Geolocation.getCurrentPosition).not.toHaveBeenCalled();
 });
 
-describe('Android', () => {
-  function android({isAllowed = false, answers}) {
-    jest.replaceProperty(Platform, 'OS', 'android');
-    jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(isAllowed);
-    return jest.spyOn(PermissionsAndroid, 'requestMultiple').mockResolvedValue(answers);
-  }
+test.each([
+  ['PERMISSION_DENIED', 'denied'],
+  ['POSITION_UNAVAILABLE', 'unavailable'],
+  ['TIMEOUT', 'unavailable'],
+])("the library's %s is %s", async (error, problem) => {
+  Geolocation.getCurrentPosition.mockImplementation((found, failed) =>
+    failed({code: PositionError[error]}),
+  );
+  expect(await findDevice()).toEqual({problem});
+});
 
-  test('an approximate location will do', async () => {
-    const ask = android({answers: {[COARSE]: 'granted', [FINE]: 'denied'}});
-    expect(await findDevice()).toEqual(FOUND);
-    expect(ask).toHaveBeenCalledWith([COARSE, FINE]);
-  });
+test('a quiet look does not offer to turn location on, and no look waits for ever', async () => {
+  expect(await findDevice({quietly: true})).toEqual(FOUND);
+  expect(await findDevice()).toEqual(FOUND);
+  expect(Geolocation.getCurrentPosition.mock.calls.map(([, , options]) => options)).toMatchObject([
+    {showLocationDialog: false, timeout: expect.any(Number)},
+    {showLocationDialog: true, timeout: expect.any(Number)},
+  ]);
+});
 
-  test('a refusal is denied', async () => {
-    android({answers: {[COARSE]: 'never_ask_again', [FINE]: 'never_ask_again'}});
-    expect(await findDevice()).toEqual({problem: 'denied'});
-  });
+testOn('ios', 'it asks for location only while the app is in use', async () => {
+  const ask = jest.spyOn(RNFusedLocation, 'requestAuthorization');
+  await findDevice();
+  expect(ask.mock.calls).toEqual([['whenInUse']]);
+});
 
-  test('no dialog shows once it is allowed, nor for a quiet look', async () => {
-    const ask = android({isAllowed: true});
-    expect(await findDevice()).toEqual(FOUND);
-    android({isAllowed: false});
-    expect(await findDevice({quietly: true})).toEqual({problem: 'denied'});
-    expect(ask).not.toHaveBeenCalled();
-  });
+testOn('android', 'an approximate location will do, and is not asked for again', async () => {
+  let answers = {};
+  jest
+    .spyOn(PermissionsAndroid, 'checkPermission')
+    .mockImplementation(async name => answers[name] === 'granted');
+  const ask = jest
+    .spyOn(PermissionsAndroid, 'requestMultiplePermissions')
+    .mockImplementation(async () => (answers = {[COARSE]: 'granted', [FINE]: 'denied'}));
 
-  test('a timeout is not taken for a refusal', async () => {
-    android({isAllowed: true});
-    Geolocation.getCurrentPosition.mockImplementation((found, failed) => failed({code: 3}));
-    expect(await findDevice()).toEqual({problem: 'unavailable'});
-  });
+  expect(await findDevice()).toEqual(FOUND);
+  expect(await findDevice()).toEqual(FOUND);
+  expect(await findDevice({quietly: true})).toEqual(FOUND);
+  expect(ask.mock.calls).toEqual([[[COARSE, FINE]]]);
+});
+
+testOn('android', 'a quiet look never asks for permission', async () => {
+  phone.locationPermission = 'denied';
+  const ask = jest.spyOn(PermissionsAndroid, 'requestMultiplePermissions');
+  await findDevice({quietly: true});
+  expect(ask).not.toHaveBeenCalled();
 });
