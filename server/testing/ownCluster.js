@@ -2,7 +2,7 @@ import {after, before} from 'node:test';
 import {createDatabase, startPostgres} from './postgres.js';
 
 /** A cluster for one test file to stop and start. `newSettings()` names a new, empty database. */
-export function ownCluster() {
+export function ownCluster(options) {
   const cluster = {
     newSettings: async () => ({
       DATABASE_URL: (await createDatabase(cluster.url)).url,
@@ -10,7 +10,7 @@ export function ownCluster() {
     }),
   };
   before(async () => {
-    Object.assign(cluster, await startPostgres());
+    Object.assign(cluster, await startPostgres(options));
     // The cluster is a daemon, which would outlive a test file that crashed.
     process.once('exit', cluster.stop);
   });

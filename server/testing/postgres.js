@@ -1,9 +1,11 @@
 import {execFileSync} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
-import {chownSync, existsSync, mkdtempSync, readdirSync, rmSync} from 'node:fs';
+import {chownSync, existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {delimiter, join} from 'node:path';
-import pg from 'pg';
+import {sql} from 'kysely';
+import {connect} from '../src/db/connect.js';
+import {makeCertificate} from './certificate.js';
 import {freePort} from './freePort.js';
 
 const DEBIAN = '/usr/lib/postgresql';
@@ -24,8 +26,11 @@ function unprivilegedUser() {
   return {uid: idOf('-u'), gid: idOf('-g')};
 }
 
-/** Starts a throwaway cluster on loopback. Only a `durable` one syncs its commits to disk. */
-export async function startPostgres({durable = false} = {}) {
+/**
+ * Starts a throwaway cluster on loopback. Only a `durable` one syncs its commits to disk. One with
+ * `tls` takes no unencrypted connection, and gives the path of its `certificate`.
+ */
+export async function startPostgres({durable = false, tls = false} = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'local-plans-pg-'));
   const user = unprivilegedUser();
   if (user.uid) chownSync(folder, user.uid, user.gid);
@@ -37,13 +42,16 @@ export async function startPostgres({durable = false} = {}) {
     });
 
   const port = await freePort();
-  const options = `-h 127.0.0.1 -p ${port} -k "" -N 300${durable ? '' : ' -F'}`;
+  const options = `-h 127.0.0.1 -p ${port} -k "" -N 300${durable ? '' : ' -F'} -c ssl=${tls}`;
   const resume = () => run('pg_ctl', '-w', '-l', join(folder, 'log'), '-o', options, 'start');
   const halt = () => run('pg_ctl', '-w', '-m', 'fast', 'stop');
 
   run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
+  const certificate = tls && makeCertificate(folder, user).cert;
+  if (tls) writeFileSync(join(folder, 'pg_hba.conf'), 'hostssl all all 127.0.0.1/32 trust\n');
   resume();
   return {
+    certificate,
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
     halt,
     resume,
@@ -58,9 +66,9 @@ export async function startPostgres({durable = false} = {}) {
 export async function createDatabase(clusterUrl) {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   async function run(statement) {
-    const client = new pg.Client(clusterUrl);
-    await client.connect();
-    await client.query(statement).finally(() => client.end());
+    const {db} = connect({databaseUrl: clusterUrl}, console);
+    const running = sql.raw(statement).execute(db);
+    await running.finally(() => db.destroy());
   }
   await run(`create database ${name}`);
   return {

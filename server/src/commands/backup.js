@@ -1,6 +1,6 @@
-import {spawnSync} from 'node:child_process';
 import {closeSync, existsSync, fsyncSync, openSync, renameSync, rmSync} from 'node:fs';
 import {resolve} from 'node:path';
+import {dumpPostgres} from '../db/dumpPostgres.js';
 import {openExistingSqlite} from '../db/openExistingSqlite.js';
 import {OperatorError} from '../OperatorError.js';
 import {secretFileIn} from '../secret.js';
@@ -14,27 +14,6 @@ function dumpSqlite({sqliteFile}, file) {
   } finally {
     database.close();
   }
-}
-
-function dumpPostgres({databaseUrl}, file) {
-  // Any user of the machine can read a program's arguments, so the password goes apart.
-  const url = new URL(databaseUrl);
-  const password = url.searchParams.get('password') ?? decodeURIComponent(url.password);
-  url.password = '';
-  if (url.searchParams.has('password')) url.searchParams.delete('password');
-
-  const {error, status, stderr} = spawnSync(
-    'pg_dump',
-    ['--format=custom', '--no-password', `--file=${file}`, `--dbname=${url}`],
-    {env: {...process.env, ...(password && {PGPASSWORD: password})}, encoding: 'utf8'},
-  );
-  if (error?.code === 'ENOENT') {
-    throw new Error(
-      "pg_dump is not on PATH. Install PostgreSQL's client programs, or run this where they are:\n" +
-        '  pg_dump --format=custom --file=FILE "$DATABASE_URL"',
-    );
-  }
-  if (status !== 0) throw error ?? new Error(stderr.trim());
 }
 
 /** The file is private to its owner, and appears under its name only once it is whole. */

@@ -36,12 +36,17 @@ async function assertEmpty(db) {
   }
 }
 
-async function copy(sqlite, db) {
+async function copy(sqlite, databaseUrl) {
   holdAlone(sqlite);
   assertSameRelease(sqlite);
-  await assertEmpty(db);
-  await migrate(db, 'postgres');
-  return db.transaction().execute(postgres => copyTables(sqlite, postgres));
+  const {db} = connect({databaseUrl}, console);
+  try {
+    await assertEmpty(db);
+    await migrate(db, 'postgres');
+    return await db.transaction().execute(postgres => copyTables(sqlite, postgres));
+  } finally {
+    await db.destroy();
+  }
 }
 
 export async function run(databaseUrl) {
@@ -53,14 +58,12 @@ export async function run(databaseUrl) {
   }
 
   const sqlite = openExistingSqlite(sqliteFile);
-  const {db} = connect({databaseUrl}, console);
   try {
-    console.log(`Copied ${await copy(sqlite, db)} rows. The SQLite file is unchanged.`);
+    console.log(`Copied ${await copy(sqlite, databaseUrl)} rows. The SQLite file is unchanged.`);
   } catch (error) {
     throw new OperatorError(`Nothing was copied. ${causeOf(error)}`);
   } finally {
     sqlite.close();
-    await db.destroy();
   }
 
   const keeping = secret

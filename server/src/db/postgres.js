@@ -1,6 +1,8 @@
 import {PostgresDialect} from 'kysely';
 import pg from 'pg';
 import {CONNECT_PATIENCE} from './outages.js';
+import {agreeOnTls} from './postgresTls.js';
+import {readPostgresUrl} from './postgresUrl.js';
 import {statementNameOf} from './prepare.js';
 
 class Client extends pg.Client {
@@ -10,13 +12,15 @@ class Client extends pg.Client {
   }
 }
 
-export function openPostgres(connectionString, log) {
+export function openPostgres(databaseUrl, log) {
+  const target = readPostgresUrl(databaseUrl);
   // Times and counts are bigint, which pg would hand over as strings.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
 
   const pool = new pg.Pool({
-    connectionString,
+    connectionString: target.connectionString,
+    enableChannelBinding: target.channelBinding === 'require',
     Client,
     types,
     connectionTimeoutMillis: CONNECT_PATIENCE,
@@ -26,5 +30,5 @@ export function openPostgres(connectionString, log) {
   pool.on('connect', client => client.on('error', report));
   pool.on('error', () => {});
 
-  return {dialect: new PostgresDialect({pool}), pool};
+  return {dialect: new PostgresDialect({pool: () => agreeOnTls(pool, target)}), pool};
 }
