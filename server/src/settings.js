@@ -1,5 +1,6 @@
 import {isIPv6} from 'node:net';
 import {join, resolve} from 'node:path';
+import {VERSION} from '#core/versions';
 import {OperatorError} from './OperatorError.js';
 import * as read from './settingReaders.js';
 
@@ -25,36 +26,41 @@ const RULES = {
     'SHA-256 fingerprints as keytool prints them (AB:CD:…), separated by commas',
   ],
   APPLE_TEAM_ID: [read.matching(/^[A-Z\d]{10}$/), '10 capital letters and digits'],
+  MIN_APP_VERSION: [read.matching(VERSION), 'three numbers, such as 0.3.0'],
+  OPERATOR_NAME: [read.matching(/^.{1,200}$/), 'one line of up to 200 characters'],
+  CONTACT_EMAIL: [read.email, 'one email address'],
+  PAGES_DIR: [resolve],
 };
 
-/** The settings that are set, by name. Refuses with every bad one at once. */
+/** The settings that are set, by name, and what is wrong with each bad one. */
 function readGiven(env) {
   const given = {};
-  const problems = [];
+  const problems = {};
   for (const [name, [readValue, expected]] of Object.entries(RULES)) {
     const text = env[name]?.trim();
     if (!text) continue;
     given[name] = readValue(text);
-    if (given[name] === undefined) problems.push(`${name} must be ${expected}.`);
+    if (given[name] === undefined) problems[name] = `${name} must be ${expected}.`;
   }
   if ('DATABASE_URL' in given && !('SECRET' in given)) {
-    problems.push('DATABASE_URL needs SECRET, which must be the same on every server.');
+    problems.SECRET = 'DATABASE_URL needs SECRET, which must be the same on every server.';
   }
   if (['0.0.0.0', '::'].includes(given.HOST) && !('PUBLIC_URL' in given)) {
-    problems.push('With HOST on every interface, set PUBLIC_URL to the address that people open.');
+    problems.PUBLIC_URL =
+      'With HOST on every interface, set PUBLIC_URL to the address that people open.';
   }
-  if (problems.length) throw new OperatorError(problems.join('\n'));
-  return given;
+  return {given, problems};
 }
 
-export function readSettings(env) {
-  const given = readGiven(env);
+/** Gives `{settings, problems}`. A setting that `problems` names has its default in `settings`. */
+export function inspectSettings(env) {
+  const {given, problems} = readGiven(env);
   const {HOST: host = '127.0.0.1', PORT: port = 3000, DATA_DIR: dataDir = resolve('data')} = given;
   const ownAddress = `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
   const publicUrl = given.PUBLIC_URL ?? read.origin(ownAddress);
-  if (!publicUrl) throw new OperatorError(`HOST must be ${RULES.HOST[1]}.`);
+  if (!publicUrl) problems.HOST = `HOST must be ${RULES.HOST[1]}.`;
 
-  return {
+  const settings = {
     host,
     port,
     publicUrl,
@@ -71,10 +77,23 @@ export function readSettings(env) {
     mapAttribution: given.MAP_ATTRIBUTION ?? null,
     androidCertSha256: given.ANDROID_CERT_SHA256?.map(print => print.toUpperCase()) ?? [],
     appleTeamId: given.APPLE_TEAM_ID ?? null,
+    minAppVersion: given.MIN_APP_VERSION ?? null,
+    operatorName: given.OPERATOR_NAME ?? null,
+    contactEmail: given.CONTACT_EMAIL ?? null,
+    pagesDir: given.PAGES_DIR ?? null,
   };
+  return {settings, problems};
 }
 
-const isLoopback = host => /^(?:localhost|127(?:\.\d+){3}|\[?::1\]?)$/i.test(host);
+/** Refuses with every bad setting at once. */
+export function readSettings(env) {
+  const {settings, problems} = inspectSettings(env);
+  const messages = Object.values(problems);
+  if (messages.length) throw new OperatorError(messages.join('\n'));
+  return settings;
+}
+
+export const isLoopback = host => /^(?:localhost|127(?:\.\d+){3}|\[?::1\]?)$/i.test(host);
 
 /** Codes that are printed in a terminal reach nobody but the operator. */
 export function assertMailCanArrive({smtpUrl, host, publicUrl}) {

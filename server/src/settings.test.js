@@ -20,6 +20,9 @@ const BAD = {
   MAP_TILES_URL: ['https://tiles.test/', '/{z}/{x}/{y}', 'https://a;b.test/{z}/{x}/{y}'],
   ANDROID_CERT_SHA256: ['AB:CD'],
   APPLE_TEAM_ID: ['ABCDE12345.app.localplans'],
+  MIN_APP_VERSION: ['3', '0.3', 'latest'],
+  OPERATOR_NAME: ['Club\nSocial'],
+  CONTACT_EMAIL: ['ana', 'ana@mail.test, beto@mail.test'],
 };
 
 test('a bad setting is refused by name, and its value is not quoted', () => {
