@@ -21,6 +21,7 @@ test('a bad setting, a missing mail server and a taken port each stop the start'
   const DATA_DIR = scratchFolder(t);
   await assertStops({DATA_DIR, SMTP_URL: 'smtp://ana:hunter2#@localhost'}, /SMTP_URL must be like/);
   await assertStops({DATA_DIR, PUBLIC_URL: 'https://plans.example.com'}, /SMTP_URL must be set/);
+  await assertStops({DATA_DIR, PAGES_DIR: join(DATA_DIR, 'none')}, /PAGES_DIR.*ENOENT/);
 
   const {url} = await startProcess(t, {env: {DATA_DIR}});
   await assertStops({DATA_DIR, PORT: new URL(url).port}, /PORT \d+ is taken/);
