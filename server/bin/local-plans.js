@@ -8,6 +8,11 @@ const COMMANDS = {
     summary: 'run it on sample data',
     load: () => import('../src/commands/demo.js'),
   },
+  check: {
+    operands: ['[ADDRESS]'],
+    summary: 'try the settings, and send a test email to ADDRESS',
+    load: () => import('../src/commands/check.js'),
+  },
   backup: {
     operands: ['FILE'],
     summary: 'save the database, even while serving',
@@ -30,6 +35,11 @@ const usage = Object.keys(COMMANDS)
   .map(name => `  ${usageOf(name).padEnd(34)}${COMMANDS[name].summary}`)
   .join('\n');
 
+function takes({operands}, count) {
+  const needed = operands.filter(operand => !operand.startsWith('['));
+  return count >= needed.length && count <= operands.length;
+}
+
 const [name = '--help', ...operands] = process.argv.slice(2);
 
 try {
@@ -37,7 +47,7 @@ try {
     console.log(`Usage:\n${usage}`);
   } else if (!Object.hasOwn(COMMANDS, name)) {
     throw new OperatorError(`There is no command "${name}". Usage:\n${usage}`);
-  } else if (operands.length !== COMMANDS[name].operands.length) {
+  } else if (!takes(COMMANDS[name], operands.length)) {
     throw new OperatorError(`Usage: ${usageOf(name)}`);
   } else {
     const {run} = await COMMANDS[name].load();

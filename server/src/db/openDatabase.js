@@ -8,11 +8,14 @@ const UNKNOWN_MIGRATION = /previously executed migration \S+ is missing/;
 /** A failure to connect has no message of its own when several addresses were tried. */
 export const causeOf = error => error.message || error.code;
 
+export const FROM_NEWER_RELEASE =
+  'was written by a newer release of Local Plans. Upgrade, or restore a backup.';
+
 function explain(error, {databaseUrl}) {
   const database = `The database ${databaseUrl ? 'at DATABASE_URL' : 'in DATA_DIR'}`;
   return new OperatorError(
     UNKNOWN_MIGRATION.test(error.message)
-      ? `${database} was written by a newer release of Local Plans. Upgrade, or restore a backup.`
+      ? `${database} ${FROM_NEWER_RELEASE}`
       : `${database} cannot be used (${causeOf(error)}).`,
   );
 }
