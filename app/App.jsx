@@ -1,6 +1,8 @@
 import {useEffect, useState} from 'react';
 import {StatusBar} from 'react-native';
+import {CrashGuard} from './src/components/CrashGuard';
 import {Providers} from './src/components/Providers';
+import {VersionGuard} from './src/components/VersionGuard';
 import {RootNavigator} from './src/navigation/RootNavigator';
 import {createAppStore} from './src/store/createAppStore';
 import {startApp} from './src/store/startApp';
@@ -16,9 +18,13 @@ export function App() {
   }, [store, restored]);
 
   return (
-    <Providers store={store}>
-      <StatusBar barStyle="light-content" />
-      <RootNavigator />
-    </Providers>
+    <CrashGuard>
+      <Providers store={store}>
+        <StatusBar barStyle="light-content" />
+        <VersionGuard>
+          <RootNavigator />
+        </VersionGuard>
+      </Providers>
+    </CrashGuard>
   );
 }

@@ -4,7 +4,6 @@ import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-con
 import {Provider} from 'react-redux';
 import '../i18n';
 import {colors, sizes} from '../theme';
-import {CrashGuard} from './CrashGuard';
 import {Icon} from './Icon';
 import {paperTheme} from './paperTheme';
 import {ToastHost} from './ToastHost';
@@ -17,9 +16,7 @@ export function Providers({store, children}) {
     <Provider store={store}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.window}>
         <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-          <View style={styles.column}>
-            <CrashGuard>{children}</CrashGuard>
-          </View>
+          <View style={styles.column}>{children}</View>
           <ToastHost />
         </PaperProvider>
       </SafeAreaProvider>

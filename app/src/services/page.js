@@ -1,3 +1,2 @@
 // The web page around the app, which a phone does not have.
 export const declareLanguage = () => {};
-export const reloadPage = () => {};

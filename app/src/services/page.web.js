@@ -2,8 +2,3 @@
 export function declareLanguage(language) {
   document.documentElement.lang = language;
 }
-
-/** Offline, a reload would trade the app and its saved plans for the browser's error page. */
-export function reloadPage() {
-  if (navigator.onLine) window.location.reload();
-}
