@@ -10,7 +10,7 @@ export const MAX_FRAMES = 20;
 /** It has no field for the error's message, which can quote a token or what someone typed. */
 export const crashSchema = object({
   platform: required(choice(['android', 'ios', 'web'])),
-  appVersion: required(matching(VERSION)),
+  version: required(matching(VERSION)),
   name: required(matching(ERROR_NAME)),
   frames: required(listOf(matching(STACK_FRAME), {min: 0, max: MAX_FRAMES})),
 });

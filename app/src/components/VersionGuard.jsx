@@ -3,7 +3,7 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppState, Linking} from 'react-native';
 import {useSelector} from 'react-redux';
-import {appVersion} from '../services/appVersion';
+import {installedVersion} from '../services/installedVersion';
 import {request} from '../services/http';
 import {storePageUrl} from '../services/storePage';
 import {selectStage} from '../store/launch';
@@ -38,7 +38,7 @@ export function VersionGuard({children}) {
   const {t} = useTranslation();
   const minimum = useMinAppVersion();
   const [hasNoStore, setHasNoStore] = useState(false);
-  if (!minimum || !isOlder(appVersion, minimum)) return children;
+  if (!minimum || !isOlder(installedVersion, minimum)) return children;
 
   const url = storePageUrl();
   return (
@@ -46,7 +46,7 @@ export function VersionGuard({children}) {
       icon="arrow-up-circle-outline"
       title={t('service.update.title')}
       hint={t(hasNoStore ? 'service.update.noStore' : 'service.update.hint', {
-        version: appVersion,
+        version: installedVersion,
       })}>
       {url && (
         <Button

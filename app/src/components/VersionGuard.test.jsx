@@ -3,7 +3,7 @@ import {AppState, Linking, Platform, Text} from 'react-native';
 import {network} from '../../testing/network';
 import {startServer} from '../../testing/realServer';
 import {renderScreen} from '../../testing/render';
-import {appVersion} from '../services/appVersion';
+import {installedVersion} from '../services/installedVersion';
 import {VersionGuard} from './VersionGuard';
 
 const launch = () =>
@@ -25,7 +25,7 @@ test('an app asks to be updated for as long as it is older than the minimum', as
   await screen.findByText('Update Local Plans');
   expect(screen.queryByText('The app')).toBeNull();
 
-  await startServer({MIN_APP_VERSION: appVersion});
+  await startServer({MIN_APP_VERSION: installedVersion});
   await returnToApp();
   await screen.findByText('The app');
 });

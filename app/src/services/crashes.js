@@ -1,6 +1,6 @@
 import {ERROR_NAME, MAX_FRAMES, STACK_FRAME} from '@local-plans/core/schemas/service';
 import {Platform} from 'react-native';
-import {appVersion} from './appVersion';
+import {installedVersion} from './installedVersion';
 import {request} from './http';
 
 const MAX_CRASHES_A_RUN = 5;
@@ -18,7 +18,7 @@ function frameOf(line) {
 /** Where in the code an error arose. Its message is left out: it can quote a token or typed text. */
 export const describeCrash = ({name, message, stack = ''}) => ({
   platform: Platform.OS,
-  appVersion,
+  version: installedVersion,
   name: ERROR_NAME.test(name) ? name : 'Error',
   frames: stack
     .replace(`: ${message}`, '')

@@ -5,7 +5,7 @@ import {startServer} from '../../testing/server.js';
 
 const CRASH = {
   platform: 'android',
-  appVersion: '0.2.0',
+  version: '0.2.0',
   name: 'TypeError',
   frames: ['PlanCard@index.android.bundle:1:88213'],
 };

@@ -1,4 +1,4 @@
 import manifest from '../../package.json';
 
 /** The native projects state the same version, which a test holds them to. */
-export const appVersion = manifest.version;
+export const installedVersion = manifest.version;
