@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {ASUNCION, CITIES, findCities} from './cities.js';
+import {ASUNCION, CITIES, citiesMeant, findCities} from './cities.js';
 
 const namesFor = (query, limit) => findCities(query, limit).map(city => city.name);
 
@@ -56,4 +56,24 @@ test('an empty search suggests the largest cities, and a foreign one finds nothi
   assert.deepEqual(namesFor('', 3), ['Asunción', 'Ciudad del Este', 'Luque']);
   assert.deepEqual(namesFor('Buenos Aires'), []);
   assert.deepEqual(namesFor('???'), []);
+});
+
+test('a city is understood as people write it, and a doubt or a city abroad is not guessed', () => {
+  const meant = text => citiesMeant(text).map(({name}) => name);
+  const clear = {
+    'Ciudad del Este, Paraguay': 'Ciudad del Este',
+    'San Lorenzo, Central': 'San Lorenzo',
+    CDE: 'Ciudad del Este',
+    Encar: 'Encarnación',
+    'Fdo de la Mora': 'Fernando de la Mora',
+    'Cnel. Oviedo': 'Coronel Oviedo',
+    'asuncion - py': 'Asunción',
+  };
+  for (const [typed, name] of Object.entries(clear)) assert.deepEqual(meant(typed), [name], typed);
+  assert.ok(meant('San').length > 1);
+  for (const abroad of ['Madrid', 'San Lorenzo, Argentina', 'Buenos Aires', 'NY', '...']) {
+    assert.deepEqual(meant(abroad), [], abroad);
+  }
+  for (const city of CITIES)
+    assert.deepEqual(citiesMeant(`${city.name}, ${city.department}`), [city]);
 });

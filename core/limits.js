@@ -18,6 +18,7 @@ export const LIMITS = {
   message: {min: 1, max: 1000},
   reportNote: {min: 0, max: 500},
   search: {min: 0, max: 120},
+  placeSearch: {min: 0, max: 2000},
   pageSize: {min: 1, max: 100},
 };
 
@@ -28,5 +29,5 @@ export const MAX_MAP_PLANS = 500;
 export const MAX_PLAN_DURATION = 7 * DAY;
 export const CANCELLED_IN_CALENDAR = 7 * DAY;
 export const MAX_IMAGE_BYTES = 10 * 1024 * 1024;
-export const MAX_IMAGE_PIXELS = 50_000_000;
+export const MAX_IMAGE_PIXELS = 210_000_000;
 export const MAX_IMAGE_SIDE = 1600;

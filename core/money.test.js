@@ -13,7 +13,7 @@ test('an amount is read however people write it', () => {
 });
 
 test('decimals, signs and other currencies are not guessed at', () => {
-  const unclear = ['25,5', '25.50', '25.000,50', '1.000,000', '0.500', '2500.000', '25 mil'];
+  const unclear = ['25,5', '25.50', '25.000,50', '1.000,000', '0.500', '2500.000', '1.500 mil'];
   for (const typed of [...unclear, '', 'Gs.', '-5', '1e3', '$25', '.000']) {
     assert.equal(parseGuaranies(typed), null, typed);
   }
@@ -34,4 +34,15 @@ test('whatever is shown reads back as the same amount', () => {
     assert.equal(parseGuaranies(groupThousands(amount)), amount);
     assert.equal(parseGuaranies(amount.toLocaleString('en-US')), amount);
   });
+});
+
+test('an amount can be said in thousands or millions', () => {
+  const amounts = {
+    '50 mil': 50_000,
+    'Gs. 25mil': 25_000,
+    '7,5 MIL gs': 7500,
+    '1,2 millones': 1_200_000,
+  };
+  for (const [typed, amount] of Object.entries(amounts))
+    assert.equal(parseGuaranies(typed), amount);
 });

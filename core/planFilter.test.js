@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
 import {CATEGORIES, TIME_BANDS} from './choices.js';
-import {bandOf, filterPlans, filterSpan, NO_FILTER} from './planFilter.js';
+import {filterPlans, NO_FILTER} from './planFilter.js';
 import {planPhase} from './planRules.js';
 import {forAll, inAsuncion, planBetween, setDeviceZone} from './testing/helpers.js';
-import {HOUR, PARAGUAY, shiftDay, toIso, wallClock} from './time.js';
+import {HOUR, PARAGUAY, toIso, wallClock} from './time.js';
 
 const clock = wallClock(PARAGUAY);
 const WEDNESDAY = inAsuncion('2027-06-16 10:00');
@@ -29,7 +29,12 @@ for (const day of ['2027-06-15', '2027-01-15']) {
     test(`bands change at 06:00, 12:00 and 18:00 on ${day}, with the data of ${deviceZone}`, t => {
       setDeviceZone(t, deviceZone);
       for (const [time, band] of Object.entries(BAND_EDGES)) {
-        assert.equal(bandOf(inAsuncion(`${day} ${time}`), clock), band, time);
+        const plan = planBetween(`${day} ${time}`, `${day} ${time}:30`);
+        assert.deepEqual(
+          TIME_BANDS.filter(one => shows(plan, {bands: [one]}, 0)),
+          [band],
+          time,
+        );
       }
     });
   }
@@ -62,22 +67,38 @@ test('the small hours of Saturday are also Friday night, but not plain Friday', 
   assert.ok(!shows(startingAt('06:00'), {day: FRIDAY, bands: ['night', 'morning']}));
 });
 
+test("Saturday night has a weekend's trip, and not Friday's plan that ran past midnight", () => {
+  const trip = planBetween(`${FRIDAY} 16:00`, '2027-06-20 12:00');
+  for (const band of TIME_BANDS) assert.ok(shows(trip, {day: SATURDAY, bands: [band]}), band);
+  const late = planBetween(`${FRIDAY} 22:00`, `${SATURDAY} 00:30`);
+  assert.ok(!shows(late, {day: SATURDAY, bands: ['night']}));
+});
+
+test('a plan is also in the band that it is under way in', () => {
+  const lunch = planBetween(`${FRIDAY} 11:00`, `${FRIDAY} 14:00`);
+  assert.ok(!shows(lunch, {bands: ['afternoon']}));
+  assert.ok(shows(lunch, {day: 'today', bands: ['afternoon']}, inAsuncion(`${FRIDAY} 13:00`)));
+});
+
 test('this week runs from today through Sunday, and tomorrow follows the local day', () => {
-  const span = (day, now) => filterSpan({...NO_FILTER, day}, inAsuncion(now), clock);
-  const days = (first, next) => ({from: clock.instantAt(first), to: clock.instantAt(next)});
-  assert.deepEqual(span('week', '2027-06-16 10:00'), days('2027-06-16', '2027-06-21'));
-  assert.deepEqual(span('week', '2027-06-20 23:30'), days('2027-06-20', '2027-06-21'));
-  assert.deepEqual(span('tomorrow', '2027-06-16 23:30'), days('2027-06-17', '2027-06-18'));
-  assert.equal(span(null, '2027-06-16 10:00'), null);
+  const on = day => planBetween(`${day} 23:40`, `${day} 23:50`);
+  assert.ok(shows(on('2027-06-16'), {day: 'week'}));
+  assert.ok(shows(on('2027-06-20'), {day: 'week'}));
+  assert.ok(!shows(on('2027-06-21'), {day: 'week'}, inAsuncion('2027-06-20 23:30')));
+  assert.ok(shows(on('2027-06-17'), {day: 'tomorrow'}, inAsuncion('2027-06-16 23:30')));
 });
 
-test('a day on which the clocks change is covered whole', t => {
+test('a day on which the clocks change ends at its own midnight', t => {
   setDeviceZone(t, 'Europe/Madrid');
-  const span = filterSpan({...NO_FILTER, day: '2025-03-30'}, 0, wallClock('Europe/Madrid'));
-  assert.deepEqual(span, {from: Date.parse('2025-03-29T23:00Z'), to: span.from + 23 * HOUR});
+  const plans = ['21:59', '22:00'].map(time => ({
+    startsAt: `2025-03-30T${time}Z`,
+    endsAt: '2025-03-30T23:00Z',
+  }));
+  const filter = {...NO_FILTER, day: '2025-03-30'};
+  assert.deepEqual(filterPlans(plans, filter, 0, wallClock('Europe/Madrid')), [plans[0]]);
 });
 
-test('the filter agrees with the days that the calendar dots and the band of the start', () => {
+test("a day alone agrees with the calendar's dots, and several bands add up", () => {
   const anyPlan = fc
     .tuple(fc.integer({min: -48, max: 120}), fc.integer({min: 1, max: 60}))
     .chain(([offset, hours]) =>
@@ -99,14 +120,10 @@ test('the filter agrees with the days that the calendar dots and the band of the
     const expected = plans.filter(plan => {
       const [start, end] = [plan.startsAt, plan.endsAt].map(Date.parse);
       const days = clock.daysCovered(start, end);
-      if (bands.includes('night') && clock.timeOf(start) < '06:00')
-        days.push(shiftDay(days[0], -1));
-      return (
-        end > WEDNESDAY &&
-        allows(categories, plan.category) &&
-        allows(bands, bandOf(start, clock)) &&
-        (!day || days.includes(day))
-      );
+      const isInTime = bands.length
+        ? bands.some(band => shows(plan, {day, bands: [band]}))
+        : !day || days.includes(day);
+      return end > WEDNESDAY && allows(categories, plan.category) && isInTime;
     });
     assert.deepEqual(filterPlans(plans, filter, WEDNESDAY, clock), expected);
   });

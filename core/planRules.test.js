@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {isPlanOver, placesLeft, planPhase, planTimeProblems} from './planRules.js';
+import {isPlanOver, seatsLeft, planPhase, planTimeProblems} from './planRules.js';
 import {forAll, inAsuncion, planBetween} from './testing/helpers.js';
 import {DAY, HOUR} from './time.js';
 
@@ -31,8 +31,8 @@ test("cancelled is final, and the server's word that a plan ended beats a slow c
 });
 
 test('places left are endless with no capacity', () => {
-  assert.equal(placesLeft({capacity: 10, goingCount: 9}), 1);
-  assert.equal(placesLeft({capacity: null, goingCount: 900}), Infinity);
+  assert.equal(seatsLeft({capacity: 10, goingCount: 9}), 1);
+  assert.equal(seatsLeft({capacity: null, goingCount: 900}), Infinity);
 });
 
 test('a new plan starts in the future and lasts up to seven days', () => {

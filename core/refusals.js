@@ -8,7 +8,7 @@ export const REFUSALS = {
   profile_required: [403, 'Finish your profile first.'],
   not_found: [404, "That doesn't exist any more."],
   too_large: [413, "That's too large to send."],
-  rate_limited: [429, 'Too many requests. Try again in a moment.'],
+  rate_limited: [429, 'Too many tries.'],
   internal: [500, 'Something went wrong on our side. Try again.'],
   unavailable: [503, 'The server is busy or restarting. Try again shortly.'],
 
@@ -19,15 +19,16 @@ export const REFUSALS = {
   code_expired: [403, 'That code no longer works. Ask for a new one.'],
   account_suspended: [403, 'This account has been suspended.'],
   wrong_origin: [403, "To sign in, open Local Plans at the server's own address."],
+  email_taken: [409, 'That address already has an account.'],
   resend_too_soon: [429, 'Wait a moment before asking for the code again.'],
-  too_many_codes: [429, 'Too many codes were sent to this address. Try again later.'],
-  too_many_wrong_codes: [429, 'Too many wrong codes for this address. Try again later.'],
+  too_many_codes: [429, 'Too many codes were sent to this address.'],
+  too_many_wrong_codes: [429, 'Too many wrong codes for this address.'],
   too_many_passwords: [429, 'Too many wrong passwords. Wait, or sign in with a code.'],
 
   // Uploads
-  image_too_large: [413, 'Choose an image of up to 10 MB and 50 megapixels.'],
+  image_too_large: [413, 'That image is too large. Choose a smaller one, of up to 10 MB.'],
   not_an_image: [415, 'Choose a JPEG, PNG or WebP image.'],
-  upload_quota: [429, "You've uploaded many images today. Try again tomorrow."],
+  upload_quota: [429, "You've uploaded many images today."],
 
   // Communities
   members_only: [403, 'Only members of the community can do that.'],
@@ -40,16 +41,22 @@ export const REFUSALS = {
   hand_over_first: [409, 'Hand the community over to someone else before you leave.'],
 
   // Plans
+  link_without_point: [
+    400,
+    'That link is shortened, or holds no location. Open it, press and hold the place on the map, and paste the coordinates that appear.',
+  ],
   organizer_only: [403, 'Only the organizer can do that.'],
   removed_from_plan: [403, 'The organizer removed you from this plan.'],
   plan_not_found: [404, 'Plan not found'],
   plan_ended: [409, 'This plan has ended.'],
   plan_cancelled: [409, 'This plan was cancelled.'],
+  plan_changed: [409, 'This plan has just changed. Take another look.'],
   organizer_must_stay: [409, "The organizer can't leave the plan. Cancel it instead."],
 
   // Chat and safety
   cannot_message: [403, "This message couldn't be sent."],
   chat_archived: [409, 'This chat is archived.'],
+  message_expired: [409, 'This message took too long to arrive.'],
   already_reported: [409, "You've already reported this."],
   report_closed: [409, 'This report has already been handled.'],
 };

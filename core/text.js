@@ -3,10 +3,29 @@ const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]/u;
 const UNSTORABLE = /[\0\p{Cs}]/u;
 const APOSTROPHES = /[‘’ʼ`ꞌ]/g;
 
+// Embeddings, overrides and isolates, which would also reorder whatever is written after a name.
+const DIRECTION_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
+
 export const cleanText = text => text.normalize('NFC').trim();
 
 /** For names and titles, which stand on one line. */
-export const cleanLine = text => cleanText(text).replace(/\s+/g, ' ');
+export const cleanLine = text =>
+  cleanText(text.replace(DIRECTION_CONTROLS, '')).replace(/\s+/g, ' ');
+
+/** For an address, a code or a link, into which copying can slip characters that draw nothing. */
+export const cleanCopied = text => cleanText(text.replace(/\p{Cf}/gu, ''));
+
+/** A share link's slug, without what a sentence adds after it. */
+export const cleanSlug = typed => /[a-z\d]*/.exec(cleanCopied(typed).toLowerCase())[0];
+
+/** The first letter or digit of each of the first two words that have one. */
+export const initialsOf = name =>
+  name
+    .split(/\s+/)
+    .flatMap(word => word.match(/[\p{L}\p{N}]\p{M}*/u) ?? [])
+    .slice(0, 2)
+    .join('')
+    .toUpperCase();
 
 export const textLength = text => [...text].length;
 

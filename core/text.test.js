@@ -4,8 +4,10 @@ import fc from 'fast-check';
 import {forAll} from './testing/helpers.js';
 import {
   cleanLine,
+  cleanSlug,
   cleanText,
   hasVisibleText,
+  initialsOf,
   isStorable,
   nameKey,
   searchKey,
@@ -78,4 +80,19 @@ test('keys ignore case, and a search for a name finds every name that is the sam
     assert.equal(nameKey(text.toUpperCase()), nameKey(text));
     assert.equal(searchKey(nameKey(text)), searchKey(text));
   });
+});
+
+test('a name loses its direction overrides, and keeps right-to-left letters', () => {
+  assert.equal(cleanLine('Ana\u202enimda'), 'Ananimda');
+  for (const name of ['ليلى حداد', 'נועה לוי']) assert.equal(cleanLine(name), name);
+});
+
+test('initials are whole letters', () => {
+  assert.deepEqual(['🇵🇾 Ana', 'óscar (el) Benítez', '⚽⚽'].map(initialsOf), ['A', 'ÓE', '']);
+});
+
+test("a link's slug loses what a sentence adds", () => {
+  for (const typed of ['X7k2q9.', 'x7k2q9/', 'x7k2q9),', '\u200bx7k2q9\u200b']) {
+    assert.equal(cleanSlug(typed), 'x7k2q9');
+  }
 });

@@ -17,6 +17,10 @@ export const shiftDay = (day, count) => utcDay(Date.parse(day) + count * DAY);
 /** Monday is 0 and Sunday is 6. */
 export const weekdayOf = day => (new Date(day).getUTCDay() + 6) % 7;
 
+/** What people call a zone: `Paraguay`, `Madrid`, `Buenos Aires`. */
+export const zoneName = zone =>
+  zone === PARAGUAY ? 'Paraguay' : zone.split('/').at(-1).replaceAll('_', ' ');
+
 /**
  * Converts between instants and the wall clock of a device in the named zone.
  *
@@ -32,6 +36,7 @@ export function wallClock(zone) {
   const dayOf = instant => utcDay(onWall(instant));
 
   return {
+    offsetAt,
     dayOf,
 
     /** `HH:mm`, on the 24-hour clock. */

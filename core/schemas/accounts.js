@@ -1,10 +1,11 @@
 import {object, string} from 'yup';
 import {CATEGORIES, LANGUAGES} from '../choices.js';
 import {CODE_DIGITS, LIMITS} from '../limits.js';
-import {cleanText, isStorable, textLength} from '../text.js';
+import {cleanCopied, isStorable, textLength} from '../text.js';
 import {
   checked,
   choice,
+  flag,
   id,
   latitude,
   line,
@@ -20,10 +21,16 @@ import {
 const ADDRESS =
   /^[\w!#$%&'*+/=?^`{|}~-]+(?:\.[\w!#$%&'*+/=?^`{|}~-]+)*@(?:[\p{L}\d-]+\.)+[\p{L}\d-]{2,}$/u;
 
-export const cleanEmail = typed => cleanText(typed).toLowerCase();
+/** An address is often copied as `Name <address>`, as a `mailto:` link, or out of a sentence. */
+export function cleanEmail(typed) {
+  const text = cleanCopied(typed).toLowerCase();
+  if (text.length > 2 * LIMITS.email.max) return text;
+  const bare = /^[^<>]*<([^<>]+)>[\s.,;]*$/.exec(text)?.[1] ?? text;
+  return bare.replace(/^[\s"(«“]*(?:mailto:)?|[\s".,;)»”]+$/g, '');
+}
 
 /** A pasted code often comes as `042 517` or `042-517`. */
-const cleanCode = typed => typed.replace(/[\s.-]/g, '');
+const cleanCode = typed => cleanCopied(typed).replace(/[\s\p{P}]/gu, '');
 
 const email = checked(
   text(LIMITS.email, cleanEmail),
@@ -49,7 +56,10 @@ const language = choice(LANGUAGES);
 export const emailSchema = object({email: required(email)});
 const newPasswordSchema = object({password: required(newPassword)});
 
-export const signUpSchema = emailSchema.concat(newPasswordSchema).shape({language});
+/** `continues` is the id of the client's last attempt, which is kept if it still fits. */
+export const signUpSchema = emailSchema
+  .concat(newPasswordSchema)
+  .shape({language, continues: id()});
 export const signInSchema = emailSchema.shape({password: required(knownPassword)});
 
 /** Holds `email` for a new attempt, or `attemptId` to send its code again. */
@@ -57,16 +67,21 @@ export const codeRequestSchema = object({
   email,
   purpose: choice(['signin', 'reset', 'proof']).default('signin'),
   attemptId: id(),
+  continues: id(),
   language,
 });
 
-export const codeSchema = object({attemptId: required(id()), code: required(code)});
+export const attemptSchema = object({attemptId: required(id())});
+
+export const codeSchema = attemptSchema.shape({code: required(code)});
 export const passwordResetSchema = codeSchema.concat(newPasswordSchema);
 export const refreshSchema = object({refreshToken: text({min: 0, max: 200}).nullable()});
 
 /** Holds `password`, or `attemptId` and `code`. */
 export const proofSchema = object({password: knownPassword, attemptId: id(), code});
 export const passwordChangeSchema = proofSchema.shape({newPassword: required(newPassword)});
+
+export const emailChangeSchema = proofSchema.concat(emailSchema);
 
 export const languageSchema = object({language: required(language)});
 
@@ -78,4 +93,7 @@ export const profileSchema = object({
   homeLng: longitude().nullable(),
   photoUrl: uploadUrl().nullable(),
   language,
+  acceptsTerms: flag(),
 });
+
+export const accountChangeSchema = profileSchema.partial().shape({planEmails: flag()});

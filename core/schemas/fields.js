@@ -69,6 +69,8 @@ export const wholeNumber = (limits, parse = digitsOf) =>
     .typeError('not_whole')
     .meta({type: 'integer'});
 
+export const sequenceNumber = () => wholeNumber({min: 0, max: Number.MAX_SAFE_INTEGER});
+
 export const guaranies = limits => wholeNumber(limits, parseGuaranies);
 
 const degrees = max =>

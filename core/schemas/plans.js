@@ -13,7 +13,9 @@ import {
   line,
   listOf,
   longitude,
+  pageFields,
   required,
+  sequenceNumber,
   text,
   timestamp,
   wholeNumber,
@@ -33,10 +35,30 @@ const editable = object({
   pricePyg: guaranies(LIMITS.pricePyg),
 });
 
-export const planSchema = editable.shape({communityId: required(id()), clientId: clientId()});
+export const planSchema = editable.shape({
+  communityId: required(id()),
+  clientId: clientId(),
+  repeatOf: id(),
+});
 export const planEditSchema = editable.partial();
 
-export const rsvpSchema = object({joinCommunity: flag()});
+// Each `seen` field is what the person was shown when they decided.
+export const rsvpSchema = object({
+  joinCommunity: flag(),
+  seenPricePyg: wholeNumber(LIMITS.pricePyg),
+  seenStartsAt: timestamp(),
+  seenEndsAt: timestamp(),
+  seenPlaceName: line(LIMITS.placeName),
+  seenLat: latitude(),
+  seenLng: longitude(),
+});
+
+export const leaveSchema = object({
+  seenState: choice(['going', 'waitlisted']),
+  seenOthersWaiting: flag(),
+});
+
+export const attendeesQuery = pageQuery.shape({withDropouts: flag()});
 export const slugParams = object({slug: required(line({min: 1, max: 100}))});
 
 /** West, south, east, north. West lies beyond east in a box that spans the antimeridian. */
@@ -50,12 +72,15 @@ export const mapQuery = object({
   category: listOf(choice(CATEGORIES), {min: 0, max: CATEGORIES.length}),
   from: timestamp(),
   to: timestamp(),
+  cursor: pageFields.cursor,
 });
 
 export const calendarQuery = pageQuery.shape({from: timestamp(), to: timestamp()});
 
 export const noticesQuery = pageQuery.shape({
-  after: wholeNumber({min: 0, max: Number.MAX_SAFE_INTEGER}).default(0),
+  after: sequenceNumber().default(0),
+  // Left empty, it starts from the newest.
+  before: sequenceNumber().nullable(),
 });
 
-export const placesQuery = pageQuery.shape({q: line(LIMITS.search), communityId: id()});
+export const placesQuery = pageQuery.shape({q: line(LIMITS.placeSearch), communityId: id()});

@@ -6,7 +6,7 @@ import {fileURLToPath} from 'node:url';
 import fc from 'fast-check';
 import {ObjectSchema} from 'yup';
 import {forAll} from '../testing/helpers.js';
-import {codeSchema, profileSchema, signInSchema, signUpSchema} from './accounts.js';
+import {codeSchema, emailSchema, profileSchema, signInSchema, signUpSchema} from './accounts.js';
 import {pageQuery} from './common.js';
 import {communityEditSchema, communitySchema, postSchema} from './communities.js';
 import {mapQuery, planEditSchema, planSchema} from './plans.js';
@@ -149,3 +149,17 @@ for (const [name, schema] of everySchema) {
     });
   });
 }
+
+test('an address and a code lose what a copy adds around them', () => {
+  const copies = [
+    'socia@example.com\u200b',
+    'Socia <socia@example.com>',
+    'mailto:Socia@example.com',
+    '"socia@example.com".',
+  ];
+  for (const email of copies) {
+    assert.deepEqual(validate(emailSchema, {email}).value, {email: 'socia@example.com'}, email);
+  }
+  assert.ok(validate(emailSchema, {email: 'A <a@example.com>, B <b@example.com>'}).fields);
+  assert.equal(validate(codeSchema.pick(['code']), {code: '\u200e042 517.'}).value.code, '042517');
+});
