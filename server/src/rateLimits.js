@@ -1,7 +1,7 @@
 // Counted in each server's own memory. The code and password counters are apart, in the database.
 import proxyAddress from '@fastify/proxy-addr';
 import {normalizeIP} from '@fastify/rate-limit';
-import LocalStore from '@fastify/rate-limit/store/LocalStore.js';
+import {LRUCache} from 'lru-cache';
 import {Refusal} from '#core/refusals';
 import {HOUR, MINUTE, SECOND} from '#core/time';
 
@@ -11,6 +11,7 @@ export const BUDGETS = {
   // For each user.
   reads: [1200, MINUTE],
   writes: [120, MINUTE],
+  addresses: [10, HOUR],
   communities: [20, HOUR],
   plans: [60, HOUR],
   posts: [60, HOUR],
@@ -25,6 +26,7 @@ export const BUDGETS = {
   codes: [300, HOUR],
   proofs: [600, 10 * MINUTE],
   previews: [600, MINUTE],
+  crashes: [30, HOUR],
   connections: [1200, MINUTE],
 };
 
@@ -42,11 +44,13 @@ export function createRateLimits({rateLimits, trustedProxies}) {
 
   function spend(budget, client) {
     const [max, window] = BUDGETS[budget];
-    function judge(error, {current, ttl}) {
-      if (current > max) throw new Refusal('rate_limited', {retryAfter: Math.ceil(ttl / SECOND)});
+    const store = (stores[budget] ??= new LRUCache({max: CLIENTS_REMEMBERED}));
+    const now = Date.now();
+    if (!(store.get(client)?.endsAt > now)) store.set(client, {count: 0, endsAt: now + window});
+    const use = store.get(client);
+    if (++use.count > max) {
+      throw new Refusal('rate_limited', {retryAfter: Math.ceil((use.endsAt - now) / SECOND)});
     }
-    stores[budget] ??= new LocalStore(false, false, CLIENTS_REMEMBERED);
-    stores[budget].incr(client, judge, window, max);
   }
 
   return {

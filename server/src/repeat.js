@@ -1,20 +1,23 @@
-/** Runs `job` now, and again `pause` after each end. Gives `stop()`, which waits for a run to end. */
+/**
+ * Runs `job(signal)` now, and again `pause` after each end. Gives `stop()`, which aborts the signal
+ * and waits for a run to end.
+ */
 export function repeat(job, pause, onError) {
   let timer;
   let running;
-  let stopped = false;
+  const stopping = new AbortController();
 
   function run() {
-    running = job()
+    running = job(stopping.signal)
       .catch(onError)
       .then(() => {
-        if (!stopped) timer = setTimeout(run, pause).unref();
+        if (!stopping.signal.aborted) timer = setTimeout(run, pause).unref();
       });
   }
 
   run();
   return function stop() {
-    stopped = true;
+    stopping.abort();
     clearTimeout(timer);
     return running;
   };

@@ -14,15 +14,19 @@ const TYPES = {
   postgres: {key: 'text collate "C"', bytes: 'bytea'},
 };
 
-/** A migration's default export takes the engine and its column types, and gives its statements. */
+/**
+ * A migration's default export takes the engine and its column types, and gives its steps: each a
+ * statement, or a function of the database for what SQL cannot do.
+ */
 async function loadMigrations(engine) {
   const migrations = {};
   for (const name of MIGRATIONS) {
-    const {default: statements} = await import(new URL(`${name}.js`, FOLDER));
+    const {default: steps} = await import(new URL(`${name}.js`, FOLDER));
     migrations[name] = {
       async up(db) {
-        for (const statement of statements({engine, ...TYPES[engine]}))
-          await sql.raw(statement).execute(db);
+        for (const step of steps({engine, ...TYPES[engine]})) {
+          await (typeof step === 'string' ? sql.raw(step).execute(db) : step(db));
+        }
       },
     };
   }

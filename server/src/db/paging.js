@@ -14,32 +14,35 @@ export const descending = (column, type) => ({column, type, direction: 'desc', b
 // PostgreSQL would read the number as its column's type, which can be too narrow for it.
 const widened = value => (typeof value === 'number' ? sql`cast(${value} as bigint)` : value);
 
-function readCursor(cursor, keys) {
+export function readCursor(cursor, keys) {
   try {
     const values = JSON.parse(Buffer.from(cursor, 'base64url'));
-    if (keys.every(({type}, index) => FITS[type](values[index]))) return values.map(widened);
+    if (keys.every(({type}, index) => FITS[type](values[index])))
+      return values.slice(0, keys.length);
   } catch {
     // Refused below, like a cursor from another list.
   }
   throw Refusal.fields({cursor: 'invalid'});
 }
 
-function writeCursor(row, keys) {
+export function writeCursor(row, keys) {
   const values = keys.map(({column}) => row[column.split('.').pop()]);
   return Buffer.from(JSON.stringify(values)).toString('base64url');
 }
 
-function after(eb, [{column, beyond}, ...keys], [value, ...values]) {
+/** A condition that a row comes after the one with these values of `keys`. */
+export function comesAfter(eb, [{column, beyond}, ...keys], [value, ...values]) {
   const past = eb(column, beyond, value);
   if (!keys.length) return past;
   // The first term repeats the second in a form that an index can seek to.
-  return eb.and([eb(column, `${beyond}=`, value), eb.or([past, after(eb, keys, values)])]);
+  return eb.and([eb(column, `${beyond}=`, value), eb.or([past, comesAfter(eb, keys, values)])]);
 }
 
 /** Runs `query` as one page of a list, ordered by `keys`, which together must be unique. */
 export async function readPage(query, keys, {cursor, limit}, present = row => row) {
   for (const {column, direction} of keys) query = query.orderBy(column, direction);
-  if (cursor) query = query.where(eb => after(eb, keys, readCursor(cursor, keys)));
+  if (cursor)
+    query = query.where(eb => comesAfter(eb, keys, readCursor(cursor, keys).map(widened)));
 
   const rows = await query.limit(limit + 1).execute();
   const page = rows.slice(0, limit);

@@ -3,13 +3,13 @@ const names = new Map();
 /** The name under which a connection keeps this SQL parsed, if it came from `prepare`. */
 export const statementNameOf = text => names.get(text);
 
-const steers = value => value === undefined || typeof value === 'boolean';
+const changesTheSql = value => value === undefined || typeof value === 'boolean';
 
 function shapeOf(values) {
   let shape = '';
   for (const name in values) {
     const value = values[name];
-    shape += `${name}:${steers(value) ? value : Array.isArray(value) && `[${value.length}]`} `;
+    shape += `${name}:${changesTheSql(value) ? value : Array.isArray(value) && `[${value.length}]`} `;
   }
   return shape;
 }
@@ -17,7 +17,7 @@ function shapeOf(values) {
 function compile({db, pool}, build, values) {
   const readers = new Map();
   function slotFor(value, read) {
-    if (steers(value)) return value;
+    if (changesTheSql(value)) return value;
     if (Array.isArray(value)) return value.map((item, at) => slotFor(item, all => read(all)[at]));
     const slot = Symbol('a value that is not known yet');
     readers.set(slot, read);

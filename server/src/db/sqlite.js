@@ -3,29 +3,15 @@ import {dirname} from 'node:path';
 import Database from 'better-sqlite3';
 import {CompiledQuery, SqliteAdapter, SqliteDialect} from 'kysely';
 import {statementNameOf} from './prepare.js';
-import {rowMaker} from './rowMaker.js';
 
 export const IN_MEMORY = ':memory:';
-
-/** Naming the columns in JavaScript takes half the time that the driver takes to do it. */
-function withQuickRows(statement) {
-  if (!statement.reader) return statement;
-  const rowOf = rowMaker(
-    statement
-      .raw()
-      .columns()
-      .map(({name}) => name),
-  );
-  const all = parameters => statement.all(parameters).map(values => rowOf(at => values[at]));
-  return {reader: true, all};
-}
 
 class Connection extends Database {
   #statements = new Map();
 
   prepare(text) {
     if (!statementNameOf(text)) return super.prepare(text);
-    if (!this.#statements.has(text)) this.#statements.set(text, withQuickRows(super.prepare(text)));
+    if (!this.#statements.has(text)) this.#statements.set(text, super.prepare(text));
     return this.#statements.get(text);
   }
 }

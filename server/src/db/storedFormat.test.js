@@ -1,9 +1,10 @@
-// If this fails after a change to the schema, add a migration. The sample is never made again.
+// If this fails after a change to the schema, add a migration. The samples are never made again.
 import assert from 'node:assert/strict';
 import {readFileSync} from 'node:fs';
 import {test} from 'node:test';
 import Database from 'better-sqlite3';
 import {createClient} from '../../testing/client.js';
+import {eventually} from '../../testing/eventually.js';
 import {createDatabase} from '../../testing/postgres.js';
 import {scratchFolder} from '../../testing/process.js';
 import {withDatabase} from '../../testing/withDatabase.js';
@@ -13,8 +14,6 @@ import {readSettings} from '../settings.js';
 import {copyTables} from './copyTables.js';
 import {migrate} from './migrate.js';
 
-const SAMPLE = new URL('../../testing/samples/format-1.sql', import.meta.url);
-const LAST_STEP_OF_SAMPLE = '011-relay';
 const PASSWORD = 'tereré con yuyos';
 const BEFORE_THE_PLAN = Date.parse('2027-06-15T14:00:00Z');
 
@@ -68,16 +67,18 @@ async function assertSampleIsServed(app) {
 }
 
 /** Gives the settings of an installation that holds the sample, on the engine under test. */
-async function installSample(t) {
+async function installSample(t, name, lastMigration) {
   const cluster = process.env.TEST_DATABASE_URL;
   const database = cluster && (await createDatabase(cluster));
   const env = {DATA_DIR: scratchFolder(t), DATABASE_URL: database?.url, SECRET: 's'.repeat(32)};
   const settings = readSettings(env);
-  const sqlite = new Database(settings.sqliteFile).exec(readFileSync(SAMPLE, 'utf8'));
+  const sqlite = new Database(settings.sqliteFile).exec(
+    readFileSync(new URL(`../../testing/samples/${name}.sql`, import.meta.url), 'utf8'),
+  );
   if (database) {
     t.after(database.drop);
     await withDatabase(env, async db => {
-      await migrate(db, 'postgres', LAST_STEP_OF_SAMPLE);
+      await migrate(db, 'postgres', lastMigration);
       await copyTables(sqlite, db);
     });
   }
@@ -85,12 +86,45 @@ async function installSample(t) {
   return settings;
 }
 
-test('an installation of format 1 opens, serves its data and takes changes', async t => {
-  const surroundings = {now: () => BEFORE_THE_PLAN, print() {}};
-  const app = await buildApp(await openContext(await installSample(t), surroundings));
-  try {
-    await assertSampleIsServed(app);
-  } finally {
-    await app.close();
-  }
-});
+async function assertSecondSampleIsServed(app, printed) {
+  const [ana, beto] = [await signIn(app, 'ana@example.com'), await signIn(app, 'beto@example.com')];
+  const [older, twin] = (await ana.get('/communities?q=martes')).items;
+  assertHolds(older, {name: 'Fútbol Martes', reportCount: 1});
+  assertHolds(await beto.put(`/communities/${twin.id}`, {rules: 'Sin barridas'}), {
+    name: 'Fútbol Martes.',
+  });
+  await ana.refused('name_taken', 'POST', '/communities', {
+    name: 'Fútbol Martes!',
+    category: 'food',
+  });
+
+  const [member] = (await ana.get(`/communities/${older.id}/members?q=caro`)).items;
+  assert.equal(member.user.displayName, 'Caronimda');
+  const [{imageUrls}] = (await ana.get(`/reports?communityId=${older.id}`)).items;
+  for (const url of [older.coverUrl, imageUrls[0]]) await ana.get(url);
+  assertHolds(await beto.get('/me/notices'), {latestSeq: 2, readSeq: 2});
+
+  // Two unsent emails for each of two people have become one each.
+  await eventually(() => printed.length === 2);
+  for (const email of printed) assert.match(email, /new place and price[^]+Cancha del barrio/);
+}
+
+const SAMPLES = [
+  ['format-1', '011-relay', assertSampleIsServed],
+  ['format-2', '014-plan-revisions', assertSecondSampleIsServed],
+];
+
+for (const [name, lastMigration, assertServed] of SAMPLES) {
+  test(`an installation of ${name} opens, serves its data and takes changes`, async t => {
+    const printed = [];
+    const surroundings = {now: () => BEFORE_THE_PLAN, print: email => printed.push(email)};
+    const app = await buildApp(
+      await openContext(await installSample(t, name, lastMigration), surroundings),
+    );
+    try {
+      await assertServed(app, printed);
+    } finally {
+      await app.close();
+    }
+  });
+}

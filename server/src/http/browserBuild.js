@@ -6,13 +6,13 @@ import fastifyStatic from '@fastify/static';
 const ROOT = fileURLToPath(new URL('../../../dist/web', import.meta.url));
 const HASHED_NAME = /[.-][\da-f]{32}[.@]/;
 
-/** Sends the app's one page, with `head` as extra markup for its head. */
-export async function sendAppPage(reply, head = '') {
+/** Sends the app's one page, with any extra markup for its `head` and `body`. */
+export async function sendAppPage(reply, extra = {}) {
   const page = await readFile(join(ROOT, 'index.html'), 'utf8');
   return reply
     .type('text/html; charset=utf-8')
     .header('cache-control', 'no-cache')
-    .send(page.replace('<!--preview-->', () => head));
+    .send(page.replace(/<!--(head|body)-->/g, (slot, part) => extra[part] ?? ''));
 }
 
 export async function browserBuild(app) {

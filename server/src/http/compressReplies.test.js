@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {gunzipSync} from 'node:zlib';
+import {brotliDecompressSync, gunzipSync} from 'node:zlib';
 import {makeCommunity, makePlan} from '../../testing/fixtures.js';
 import {PASSWORD, startRegistration} from '../../testing/registration.js';
 
 const GZIP = {'accept-encoding': 'gzip'};
 
-test('a list is gzipped for a client that takes that, and a session never is', async t => {
+test('a list is compressed for a client that takes that, and a session never is', async t => {
   const {app, signUp, register} = await startRegistration(t);
   const beto = await signUp('Beto');
   const community = await makeCommunity(beto);
@@ -16,6 +16,8 @@ test('a list is gzipped for a client that takes that, and a session never is', a
   for (const url of ['/plans', '/me/calendar?limit=8']) {
     const {rawPayload} = await app.inject({url, headers});
     assert.deepEqual(JSON.parse(gunzipSync(rawPayload)), await beto.get(url));
+    const brotli = await app.inject({url, headers: {...headers, 'accept-encoding': 'gzip, br'}});
+    assert.deepEqual(brotliDecompressSync(brotli.rawPayload), gunzipSync(rawPayload));
   }
 
   const declined = await app.inject({

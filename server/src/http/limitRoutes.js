@@ -5,13 +5,16 @@ export const ROUTE_BUDGETS = {
   'POST /auth/code/verify': 'proofs',
   'POST /auth/signin': 'proofs',
   'POST /auth/password/reset': 'proofs',
+  'POST /me/email': 'addresses',
   'POST /uploads': 'uploads',
   'POST /communities': 'communities',
   'POST /communities/:id/posts': 'posts',
   'POST /plans': 'plans',
   'POST /reports': 'reports',
+  'POST /crashes': 'crashes',
   'GET /plans/by-slug/:slug': 'slugs',
-  'GET /p/:slug': 'previews',
+  'GET /links/:slug': 'previews',
+  'GET /p/*': 'previews',
 };
 
 /** Counts each request against its user, or else its address, before any body is read. */

@@ -54,7 +54,7 @@ function describeRoute({schema: {params, querystring, body, ...rest} = {}, url, 
     ...(body && {body: jsonSchemaOf(body.describe())}),
     ...(rest.consumes && {body: FILE_FORM}),
     security: route.config?.access === PUBLIC.access ? [] : [{accessToken: []}],
-    response: {'2xx': {description: 'Success.', type: 'null'}, default: REFUSAL},
+    response: {...rest.response, default: REFUSAL},
   };
   return {schema, url};
 }

@@ -31,3 +31,16 @@ test('the OpenAPI document gives the rules that the routes enforce', async t => 
     }
   }
 });
+
+test('every route declares the shape of its reply', async t => {
+  const {paths} = await (await startServer(t)).visitor.get('/openapi.json');
+  for (const [path, methods] of Object.entries(paths)) {
+    for (const [method, {responses}] of Object.entries(methods)) {
+      const success = responses[200] ?? responses[201] ?? responses[202];
+      assert.ok(
+        responses[204] || Object.values(success.content)[0].schema.type,
+        `${method} ${path}`,
+      );
+    }
+  }
+});

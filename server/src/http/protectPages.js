@@ -23,7 +23,8 @@ function policyFor({publicUrl, mapTilesUrl}) {
     // Older Safaris do not count a socket as 'self'.
     connectSrc: [SELF, publicUrl.replace('http', 'ws')],
     baseUri: NONE,
-    formAction: NONE,
+    workerSrc: SELF,
+    formAction: SELF,
     frameAncestors: NONE,
   };
 }

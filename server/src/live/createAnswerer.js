@@ -2,7 +2,6 @@ import {Refusal} from '#core/refusals';
 import {validate} from '#core/schemas/validate';
 import {createGate} from '../createGate.js';
 import {refusalFor} from '../http/errors.js';
-import {callerOf} from './callerOf.js';
 
 const MAX_UNANSWERED = 100;
 
@@ -14,7 +13,7 @@ const IN_TURN = {
 };
 
 async function perform(ctx, socket, {schema, handle}, payload) {
-  const user = await callerOf(ctx, socket);
+  const user = await socket.data.authenticate();
   const {value, fields} = validate(schema, payload);
   if (fields) throw Refusal.fields(fields);
   return handle(ctx, user, value, socket);

@@ -45,7 +45,7 @@ function isCurrent({sessionId, communities, chats}, {communitiesOf, homeOf}) {
  * This catches an eviction that another server committed and then failed to announce.
  */
 export async function dropStaleSockets(ctx) {
-  const ready = [...ctx.live.sockets.sockets.values()].filter(({data}) => data.isReady);
+  const ready = [...ctx.live.io.sockets.sockets.values()].filter(({data}) => data.isReady);
   while (ready.length) {
     const batch = ready.splice(0, SOCKETS_AT_ONCE).map(socket => ({
       socket,

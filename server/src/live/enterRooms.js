@@ -1,13 +1,16 @@
-import {callerOf} from './callerOf.js';
+import {prepare} from '../db/prepare.js';
 import {rooms} from './createLive.js';
 
-async function communityRoomsOf(ctx, userId) {
-  const memberships = await ctx.db
+const findMemberships = prepare((db, {userId}) =>
+  db
     .selectFrom('memberships')
     .select('communityId')
     .where('userId', '=', userId)
-    .where('status', '=', 'active')
-    .execute();
+    .where('status', '=', 'active'),
+);
+
+async function communityRoomsOf(ctx, userId) {
+  const memberships = await findMemberships(ctx, {userId});
   return memberships.map(({communityId}) => rooms.community(communityId));
 }
 
@@ -26,7 +29,6 @@ export async function enterRooms(ctx, socket) {
   // Its own rooms first, and the checks after, so that no eviction can fall in between.
   socket.join([rooms.user(id), rooms.session(sessionId)]);
   await enterCommunities(ctx, socket);
-  await callerOf(ctx, socket);
+  await socket.data.authenticate();
   socket.data.isReady = true;
-  socket.emit('ready');
 }

@@ -2,15 +2,15 @@ import {Refusal} from '#core/refusals';
 import {SECOND} from '#core/time';
 import {repeat} from '../repeat.js';
 import {dropStaleSockets} from './dropStaleSockets.js';
-import {handshakeError} from './handshakeError.js';
 import {openRelay} from './relay.js';
+import {handshakeError} from './sockets.js';
 
 const CHECK_EVERY = 15 * SECOND;
 
 /** Lets sockets hear what happens on every server of the installation. Gives `leave()`. */
 export async function joinOtherServers(ctx) {
   const relay = await openRelay(ctx);
-  ctx.live.use((socket, next) =>
+  ctx.live.io.use((socket, next) =>
     relay.isHearing() ? next() : next(handshakeError(new Refusal('unavailable'))),
   );
   const stopChecking = repeat(

@@ -1,4 +1,5 @@
 // Carries socket events between the servers of one PostgreSQL database, by LISTEN and NOTIFY.
+import {randomUUID} from 'node:crypto';
 import {createAdapter} from '@socket.io/postgres-adapter';
 import pg from 'pg';
 import {SECOND} from '#core/time';
@@ -50,33 +51,21 @@ function createListener({options}, onDeaf) {
   };
 }
 
-/** The adapter would make this server's own sockets wait until the others have been told. */
-function publishInBackground(adapter, report) {
-  const publish = adapter.doPublish.bind(adapter);
-  const pending = new Set();
-  adapter.doPublish = async message => {
-    const sending = publish(message)
-      .catch(report)
-      .finally(() => pending.delete(sending));
-    pending.add(sending);
-    return '';
-  };
-  return () => Promise.all(pending);
-}
-
 /**
  * Gives `{isHearing(), close()}`. When this server stops hearing the others it drops its sockets,
  * which may miss an eviction; they rejoin their rooms by the database.
  */
 export async function openRelay({pool: {options}, live, log}) {
+  const {io} = live;
   const report = error => log.warn(`Other servers may have missed an event: ${error.message}`);
-  // A pool of its own, so that events never queue behind requests.
-  const pool = new pg.Pool({...options, max: 3});
+  // One connection of its own, so that events keep their order and never queue behind requests.
+  const pool = new pg.Pool({...options, max: 1});
   pool.on('connect', client => client.on('error', () => {})).on('error', () => {});
   limitWaits(pool);
 
   const listener = createListener(pool, () => {
-    for (const connection of Object.values(live.engine?.clients ?? {})) connection.close();
+    live.epoch = randomUUID();
+    for (const connection of Object.values(io.engine?.clients ?? {})) connection.close();
   });
   let first = await listener.connect();
   async function connect() {
@@ -85,16 +74,21 @@ export async function openRelay({pool: {options}, live, log}) {
     return client ?? listener.connect();
   }
 
-  live.adapter(createAdapter({connect, query: pool.query.bind(pool)}, {errorHandler: report}));
-  const {adapter} = live.sockets;
-  const allPublished = publishInBackground(adapter, report);
+  let lastSent;
+  function query(...statement) {
+    const sending = pool.query(...statement);
+    lastSent = sending.catch(() => {});
+    return sending;
+  }
+
+  io.adapter(createAdapter({connect, query}, {errorHandler: report}));
 
   return {
     isHearing: listener.isHearing,
     async close() {
-      adapter.close();
+      io.sockets.adapter.close();
       listener.close();
-      await allPublished();
+      await lastSent;
       await pool.end();
     },
   };

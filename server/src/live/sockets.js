@@ -1,23 +1,37 @@
 import {setImmediate} from 'node:timers/promises';
-import {readAccessToken} from '../accounts/accessTokens.js';
+import {Refusal} from '#core/refusals';
+import {MINUTE} from '#core/time';
 import {refusalFor} from '../http/errors.js';
-import {callerOf} from './callerOf.js';
 import {createAnswerer} from './createAnswerer.js';
 import {enterRooms} from './enterRooms.js';
-import {handshakeError} from './handshakeError.js';
 
-/** Listening needs a live token too. */
-function dropAtExpiry(ctx, socket) {
-  const {expiresAt} = readAccessToken(ctx, socket.handshake.auth.token);
-  const timer = setTimeout(() => socket.disconnect(true), expiresAt - ctx.now());
-  socket.on('disconnect', () => clearTimeout(timer));
+const RENEW_AHEAD = MINUTE;
+
+/** A refusal in the form that reaches a client's `connect_error` handler, as `error.data`. */
+export const handshakeError = refusal =>
+  Object.assign(new Error(refusal.message), {data: refusal.toJSON()});
+
+const stopTimers = socket => socket.data.timers?.forEach(clearTimeout);
+
+/** Lets the socket listen for as long as this token lasts, and asks for the next one in time. */
+export function holdToken(ctx, socket, token, expiresAt) {
+  stopTimers(socket);
+  if (!socket.connected) return;
+  const life = expiresAt - ctx.now();
+  socket.data.token = token;
+  socket.data.timers = [
+    setTimeout(() => socket.emit('token:expiring'), life - RENEW_AHEAD),
+    setTimeout(() => socket.disconnect(true), life),
+  ];
 }
 
 /**
  * Serves sockets beside the routes. `events` maps each name that a client may send to
- * `{schema, handle(ctx, user, payload, socket)}`. A socket hears `ready` once it is in its rooms.
+ * `{schema, handle(ctx, user, payload, socket)}`. Once a socket is in its rooms it hears `ready`,
+ * with what `greet(ctx, user)` gives.
  */
-export function serveSockets(app, ctx, events) {
+export function serveSockets(app, ctx, {events, authenticate, greet}) {
+  const {io} = ctx.live;
   const answerer = createAnswerer(ctx, events);
   let isClosing = false;
 
@@ -29,11 +43,23 @@ export function serveSockets(app, ctx, events) {
     }
     decide(null, !isClosing);
   }
-  ctx.live.attach(app.server, {allowRequest});
+  async function callerOf({data}) {
+    const user = await authenticate(data.token);
+    if (!user.hasProfile) throw new Refusal('profile_required');
+    return user;
+  }
 
-  ctx.live.use(async (socket, next) => {
+  async function welcome(socket) {
+    await enterRooms(ctx, socket);
+    socket.emit('ready', {epoch: ctx.live.epoch, ...(await greet(ctx, socket.data.user))});
+  }
+
+  io.attach(app.server, {allowRequest});
+
+  io.use(async (socket, next) => {
     try {
-      socket.data.user = await callerOf(ctx, socket);
+      socket.data = {token: socket.handshake.auth.token, authenticate: () => callerOf(socket)};
+      socket.data.user = await callerOf(socket);
       ctx.limits.spend('handshakes', socket.data.user.id);
       next();
     } catch (error) {
@@ -41,10 +67,11 @@ export function serveSockets(app, ctx, events) {
     }
   });
 
-  ctx.live.on('connection', socket => {
-    dropAtExpiry(ctx, socket);
+  io.on('connection', socket => {
+    holdToken(ctx, socket, socket.data.token, socket.data.user.expiresAt);
+    socket.on('disconnect', () => stopTimers(socket));
     answerer.serve(socket);
-    enterRooms(ctx, socket).catch(error => {
+    welcome(socket).catch(error => {
       if (isClosing) return;
       // A client reconnects by itself, after a pause, when only its connection is closed.
       if (refusalFor(error, ctx.log).status >= 500) socket.conn.close();
@@ -57,6 +84,6 @@ export function serveSockets(app, ctx, events) {
     await answerer.finish();
     // The last acknowledgements leave before their connections close.
     await setImmediate();
-    ctx.live.engine.close();
+    io.engine.close();
   });
 }

@@ -1,91 +1,101 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
+import {sql} from 'kysely';
 import {MINUTE, SECOND} from '#core/time';
-import {idsOf} from '../db/idsOf.js';
-import {composeMail} from './layout.js';
-import {openTransport} from './transport.js';
+import {isDiskFull} from '../db/outages.js';
+import {prepare} from '../db/prepare.js';
+import {deliver} from './deliver.js';
+import {CONNECTIONS, openTransport} from './transport.js';
 
-const AT_ONCE = 4;
 const POLL = SECOND;
 // Far longer than the transport's timeouts let one sending take.
-const LEASE = 10 * MINUTE;
+const CLAIM_LASTS = 10 * MINUTE;
 
-const backoff = tries => Math.min(2 ** tries * SECOND, 10 * MINUTE);
+// Codes have connections of their own, so that no other email can hold one up.
+const LANES = [sql`kind = 'code'`, sql`kind <> 'code'`].map(isInLane =>
+  prepare((db, {now, until}, {pool}) => {
+    const first = db
+      .selectFrom('outbox')
+      .select('id')
+      .where(isInLane)
+      .where('dueAt', '<=', now)
+      .where('claimedUntil', '<=', now)
+      .orderBy('dueAt')
+      .limit(sql.lit(1));
+    return db
+      .updateTable('outbox')
+      .set(eb => ({claimedUntil: until, tries: eb('tries', '+', 1)}))
+      .where('id', '=', pool ? first.forUpdate().skipLocked() : first)
+      .returning([
+        'id',
+        'userId',
+        'recipient',
+        'language',
+        'topic',
+        'kind',
+        'data',
+        'reasons',
+        'tries',
+        'expiresAt',
+      ]);
+  }),
+);
 
-// Other 5xx replies, to the login for one, are faults of the settings, which can be mended.
-const isUndeliverable = error => error.command === 'RCPT TO' && error.responseCode >= 500;
+/** Each email that is found starts another sender, up to one for each connection. */
+function openLane(ctx, templates, transport, claimNext) {
+  const senders = new Set();
+  let isOpen = true;
 
-/** Soonest to expire first, so that a code never waits behind a cancelled plan's 500 emails. */
-async function claimDue({db, now}) {
-  const due = await db
-    .selectFrom('outbox')
-    .select('id')
-    .where('dueAt', '<=', now())
-    .orderBy('expiresAt')
-    .limit(AT_ONCE)
-    .execute();
-  if (!due.length) return [];
-  // Of two servers that saw the same row, only the first still finds it due.
-  return db
-    .updateTable('outbox')
-    .set(eb => ({dueAt: now() + LEASE, tries: eb('tries', '+', 1)}))
-    .where('id', 'in', idsOf(due))
-    .where('dueAt', '<=', now())
-    .returningAll()
-    .execute();
-}
-
-async function deliver(ctx, transport, mail) {
-  const startedAt = ctx.now();
-  try {
-    if (mail.expiresAt > startedAt) await transport.send(composeMail(ctx, mail));
-  } catch (error) {
-    // Not the mail server's own words, which can quote a subject and so a code.
-    const cause = error.responseCode ? `${error.command} got ${error.responseCode}` : error.message;
-    ctx.log.warn(`An email (${mail.kind}) was not sent on try ${mail.tries}: ${cause}`);
-    if (!isUndeliverable(error)) {
-      const dueAt = startedAt + backoff(mail.tries);
-      return ctx.db.updateTable('outbox').set({dueAt}).where('id', '=', mail.id).execute();
-    }
-  }
-  return ctx.db.deleteFrom('outbox').where('id', '=', mail.id).execute();
-}
-
-/** Empties the outbox between `start` and `stop`, at once on `wake` and otherwise every second. */
-export function createCourier(ctx, print) {
-  let transport = null;
-  let poll = null;
-  let round = null;
-  let woken = false;
-
-  async function drain() {
-    while (poll && woken) {
-      woken = false;
-      const mails = await claimDue(ctx);
-      const outcomes = await Promise.allSettled(mails.map(mail => deliver(ctx, transport, mail)));
-      const failed = outcomes.find(({status}) => status === 'rejected');
-      if (failed) throw failed.reason;
-      woken ||= mails.length > 0;
+  async function sendAll() {
+    while (isOpen) {
+      const [mail] = await claimNext(ctx, {now: ctx.now(), until: ctx.now() + CLAIM_LASTS});
+      if (!mail) return;
+      addSender();
+      await deliver(ctx, transport, templates[mail.kind], mail);
+      // Neither SQLite nor the terminal waits for anything, so requests would get no turn.
+      await nextTurn();
     }
   }
 
-  function run() {
-    woken = true;
-    round ??= drain()
-      .catch(error => ctx.log.warn(`The outbox could not be reached: ${error.message}`))
-      .finally(() => (round = null));
+  function addSender() {
+    if (!isOpen || senders.size >= CONNECTIONS) return;
+    const sender = sendAll()
+      // A full disk has been logged once already.
+      .catch(
+        error =>
+          isDiskFull(error) || ctx.log.warn(`The outbox could not be reached: ${error.message}`),
+      )
+      .finally(() => senders.delete(sender));
+    senders.add(sender);
   }
+
+  async function close() {
+    isOpen = false;
+    await Promise.all(senders);
+    transport.close();
+  }
+
+  return {addSender, close};
+}
+
+/**
+ * Empties the outbox between `start` and `stop`, at once on `wake` and otherwise every second.
+ * `templates` holds what `deliver` needs for each kind of email.
+ */
+export function createCourier(ctx, templates, print) {
+  let lanes = [];
+  let poll;
+  const run = () => lanes.forEach(lane => lane.addSender());
 
   return {
     start() {
-      transport = openTransport(ctx.settings, print);
+      lanes = LANES.map(lane => openLane(ctx, templates, openTransport(ctx.settings, print), lane));
       poll = setInterval(run, POLL).unref();
     },
     // Deferred, so that the reply goes first and takes no longer for having sent an email.
     wake: () => setImmediate(run),
     async stop() {
       clearInterval(poll);
-      poll = null;
-      await round;
-      transport?.close();
+      await Promise.all(lanes.map(lane => lane.close()));
     },
   };
 }

@@ -1,12 +1,16 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import pino from 'pino';
 import {HOUR, MINUTE} from '#core/time';
 import {eventually} from '../../testing/eventually.js';
 import {makeCommunity, makePlan, makeUsers} from '../../testing/fixtures.js';
 import {startMailbox} from '../../testing/mailbox.js';
+import {times} from '../../testing/registration.js';
 import {startServer} from '../../testing/server.js';
+import {ACCOUNT_EMAILS} from '../accounts/emails.js';
 import {createCourier} from './courier.js';
 import {queueMail} from './outbox.js';
+import {CONNECTIONS} from './transport.js';
 
 const ANA = 'ana@example.com';
 const notice = (to, more) => ({to, language: 'es', kind: 'password_changed', ...more});
@@ -14,12 +18,12 @@ const waiting = ({db}) => db.selectFrom('outbox').selectAll().execute();
 const emptied = ctx => eventually(async () => !(await waiting(ctx)).length);
 const failedOnce = ctx =>
   eventually(async () =>
-    (await waiting(ctx)).every(({tries, dueAt}) => tries === 1 && dueAt < ctx.now() + MINUTE),
+    (await waiting(ctx)).every(({tries, claimedUntil}) => tries === 1 && !claimedUntil),
   );
 
-async function start(t) {
+async function start(t, options) {
   const mailbox = await startMailbox(t);
-  return {mailbox, ...(await startServer(t, {env: mailbox.env}))};
+  return {mailbox, ...(await startServer(t, {env: mailbox.env, ...options}))};
 }
 
 test('an email goes out as text and HTML, unless its transaction is undone', async t => {
@@ -67,7 +71,7 @@ test('with no mail server, emails are printed', async t => {
 
 test('two couriers on one database send each email once', async t => {
   const {ctx, mailbox} = await start(t);
-  const second = createCourier(ctx);
+  const second = createCourier(ctx, ACCOUNT_EMAILS);
   second.start();
   const addresses = Array.from({length: 24}, (_, index) => `member${index}@example.com`);
   await queueMail(
@@ -92,4 +96,47 @@ test("users' words stay text in an email's HTML", async t => {
   assert.ok(text.includes(title));
   assert.ok(html.includes('&#60;a href=&#34;//example.com&#34;&#62;Tú &#38; yo'));
   assert.ok(!html.includes(title));
+});
+
+test('when our login or relay is refused, the email is kept and the log names the setting', async t => {
+  const lines = [];
+  const {ctx, clock, mailbox} = await start(t, {
+    log: pino({level: 'warn'}, {write: line => lines.push(line)}),
+  });
+  mailbox.beforeEach(() => Promise.reject(new Error('5.7.1 Relaying denied')));
+  await queueMail(ctx, notice(ANA));
+  await failedOnce(ctx);
+  assert.match(lines.join(), /SMTP_URL/);
+
+  mailbox.beforeEach(null);
+  clock.advance(MINUTE);
+  await mailbox.next(ANA);
+});
+
+test('many emails share a few connections, and a code passes them while they hang', async t => {
+  const {ctx, visitor, mailbox} = await start(t);
+  let release;
+  const released = new Promise(resolve => (release = resolve));
+  mailbox.beforeEach(address => address !== ANA && released);
+  await queueMail(
+    ctx,
+    times(30, index => notice(`member${index}@example.com`)),
+  );
+
+  await visitor.post('/auth/code/request', {email: ANA});
+  await mailbox.nextCode(ANA).finally(release);
+  await emptied(ctx);
+  assert.ok(mailbox.connections() <= CONNECTIONS + 1);
+});
+
+test('an attempt says whether the mail server took its code', async t => {
+  const {clock, visitor, mailbox} = await start(t);
+  mailbox.beforeEach(() => Promise.reject(new Error('5.7.1 Relaying denied')));
+  const {attemptId} = await visitor.post('/auth/code/request', {email: ANA});
+  const becomes = state =>
+    eventually(async () => (await visitor.get(`/auth/attempts/${attemptId}`)).delivery === state);
+  await becomes('failed');
+  mailbox.beforeEach(null);
+  clock.advance(MINUTE);
+  await becomes('sent');
 });
