@@ -5,19 +5,42 @@ import {CODE_TRIES} from '#core/limits';
 import {Refusal} from '#core/refusals';
 import {MINUTE, SECOND, toIso} from '#core/time';
 import {lockingRows} from '../db/lockingRows.js';
+import {shape} from '../http/replySchemas.js';
 import {queueMail} from '../mail/outbox.js';
+import {isSameSecret} from '../seals.js';
+import {findUser} from '../users/records.js';
 import {codeOf} from './codes.js';
 import {codesSent, holdCounters, transactCounting, wrongCodes} from './counters.js';
-import {isSameSecret} from './seals.js';
-import {findUser} from './users.js';
 
 const LIFETIME = 10 * MINUTE;
 const RESEND_WAIT = 30 * SECOND;
 
-async function sendCode(tx, client, {id, email, purpose, language, expiresAt, resendAt}) {
+export const ATTEMPT = shape.record({
+  attemptId: shape.id,
+  expiresAt: shape.time,
+  resendAt: shape.time,
+});
+
+const attemptOf = ({id, expiresAt, resendAt}) => ({
+  attemptId: id,
+  expiresAt: toIso(expiresAt),
+  resendAt: toIso(resendAt),
+});
+
+export const amendAttempt = (ctx, id, changes) =>
+  ctx.db.updateTable('attempts').set(changes).where('id', '=', id).execute();
+
+/** `match` is `{id}`, `{email}` or `{userId}`. */
+export const dropAttempts = (ctx, match) =>
+  ctx.db
+    .deleteFrom('attempts')
+    .where(eb => eb.and(match))
+    .execute();
+
+async function sendCode(tx, client, attempt) {
+  const {id, email, purpose, language, expiresAt} = attempt;
   const countOne = await holdCounters(tx, codesSent(tx, email, client));
   await countOne();
-
   const user = await findUser(tx, {email});
   await queueMail(tx, {
     to: email,
@@ -26,42 +49,65 @@ async function sendCode(tx, client, {id, email, purpose, language, expiresAt, re
     data: {attemptId: id, occasion: user && purpose === 'signup' ? 'known' : purpose},
     expiresAt,
   });
-  return {attemptId: id, expiresAt: toIso(expiresAt), resendAt: toIso(resendAt)};
+  return attemptOf(attempt);
 }
 
-export function startAttempt(ctx, client, {email, purpose, language, passwordHash = null}) {
+export async function storeAttempt(
+  tx,
+  {email, purpose, language, passwordHash = null, userId = null},
+) {
   const attempt = {
     id: randomUUID(),
     email,
     purpose,
     passwordHash,
-    language: language ?? client.language,
+    userId,
+    language,
+    delivery: 'waiting',
     triesLeft: CODE_TRIES,
-    resendAt: ctx.now() + RESEND_WAIT,
-    expiresAt: ctx.now() + LIFETIME,
+    resendAt: tx.now() + RESEND_WAIT,
+    expiresAt: tx.now() + LIFETIME,
   };
-  return ctx.transact(async tx => {
-    await tx.db.insertInto('attempts').values(attempt).execute();
-    return sendCode(tx, client, attempt);
+  await tx.db.insertInto('attempts').values(attempt).execute();
+  return attempt;
+}
+
+const selectUnfinished = (ctx, id) =>
+  ctx.db
+    .selectFrom('attempts')
+    .selectAll()
+    .where('id', '=', id)
+    .where('expiresAt', '>', ctx.now())
+    .where('triesLeft', '>', 0);
+
+const lockAttempt = (ctx, id) =>
+  selectUnfinished(ctx, id).$call(lockingRows(ctx)).executeTakeFirst();
+
+/** If the attempt that it `continues` has the same address and purpose, its code stays the one. */
+export const startAttempt = (ctx, client, {continues, ...wanted}) =>
+  ctx.transact(async tx => {
+    const earlier = continues && (await lockAttempt(tx, continues));
+    if (earlier?.email === wanted.email && earlier.purpose === wanted.purpose) {
+      await amendAttempt(tx, earlier.id, {passwordHash: wanted.passwordHash ?? null});
+      return attemptOf(earlier);
+    }
+    const language = wanted.language ?? client.language;
+    return sendCode(tx, client, await storeAttempt(tx, {...wanted, language}));
   });
+
+/** Every address is sent a code, so this says nothing of whether it has an account. */
+export async function readDelivery(ctx, attemptId) {
+  const attempt = await selectUnfinished(ctx, attemptId).executeTakeFirst();
+  if (!attempt) throw new Refusal('code_expired');
+  return {delivery: attempt.delivery};
 }
 
 /** Locks an attempt that can still be finished and that `fits`, or refuses. */
 export async function holdAttempt(ctx, attemptId, fits = () => true) {
-  const attempt = await ctx.db
-    .selectFrom('attempts')
-    .selectAll()
-    .where('id', '=', attemptId)
-    .where('expiresAt', '>', ctx.now())
-    .where('triesLeft', '>', 0)
-    .$call(lockingRows(ctx))
-    .executeTakeFirst();
+  const attempt = await lockAttempt(ctx, attemptId);
   if (!attempt || !fits(attempt)) throw new Refusal('code_expired');
   return attempt;
 }
-
-const amend = (tx, {id}, changes) =>
-  tx.db.updateTable('attempts').set(changes).where('id', '=', id).execute();
 
 function resendCode(ctx, client, attemptId) {
   return ctx.transact(async tx => {
@@ -70,15 +116,15 @@ function resendCode(ctx, client, attemptId) {
     if (wait > 0) throw new Refusal('resend_too_soon', {retryAfter: Math.ceil(wait / SECOND)});
 
     const resendAt = tx.now() + RESEND_WAIT;
-    await amend(tx, attempt, {resendAt});
+    await amendAttempt(tx, attemptId, {resendAt, delivery: 'waiting'});
     return sendCode(tx, client, {...attempt, resendAt});
   });
 }
 
-export function requestCode(ctx, client, {attemptId, email, purpose, language}) {
+export function requestCode(ctx, client, {attemptId, ...wanted}) {
   if (attemptId) return resendCode(ctx, client, attemptId);
-  if (!email) throw Refusal.fields({email: 'required'});
-  return startAttempt(ctx, client, {email, purpose, language});
+  if (!wanted.email) throw Refusal.fields({email: 'required'});
+  return startAttempt(ctx, client, wanted);
 }
 
 /** Spends the code and runs `act(tx, attempt)` together, so an action that fails spends nothing. */
@@ -88,11 +134,11 @@ export function withCode(ctx, client, {attemptId, code, fits}, act) {
     const countOne = await holdCounters(tx, wrongCodes(tx, attempt.email, client));
     if (!isSameSecret(code, codeOf(tx, attempt.id))) {
       const triesLeft = attempt.triesLeft - 1;
-      await amend(tx, attempt, {triesLeft});
+      await amendAttempt(tx, attemptId, {triesLeft});
       await countOne();
       return new Refusal('wrong_code', {triesLeft});
     }
-    await tx.db.deleteFrom('attempts').where('id', '=', attempt.id).execute();
+    await dropAttempts(tx, {id: attemptId});
     return act(tx, attempt);
   });
 }

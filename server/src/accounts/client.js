@@ -1,5 +1,6 @@
 import {unescape} from 'node:querystring';
 import {cleanLine} from '#core/text';
+import {languageOf} from '../http/languageOf.js';
 import {networkOf} from '../rateLimits.js';
 
 const DEVICE_NAME_LENGTH = 60;
@@ -39,5 +40,5 @@ function deviceOf({'x-device': given = '', 'user-agent': agent = ''}) {
 export const clientOf = ({ip, headers}) => ({
   network: networkOf(ip),
   device: deviceOf(headers),
-  language: /^(es|gn)\b/i.test(headers['accept-language'] ?? '') ? 'es' : 'en',
+  language: languageOf(headers),
 });

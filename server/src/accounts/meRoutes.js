@@ -1,56 +1,84 @@
 import {
+  accountChangeSchema,
+  attemptSchema,
+  codeSchema,
+  emailChangeSchema,
   languageSchema,
   passwordChangeSchema,
   profileSchema,
-  proofSchema,
 } from '#core/schemas/accounts';
 import {idParams, pageQuery} from '#core/schemas/common';
 import {BEFORE_PROFILE} from '../http/guard.js';
+import {shape} from '../http/replySchemas.js';
+import {routesOf} from '../http/routesOf.js';
+import {ACCOUNT} from '../users/records.js';
+import {ATTEMPT} from './attempts.js';
 import {clientOf} from './client.js';
-import {deleteAccount} from './deleteAccount.js';
-import {changePassword} from './newPassword.js';
-import {readAccount, saveProfile, setLanguage} from './profile.js';
-import {withProof} from './proofs.js';
+import {finishAddressChange, startAddressChange} from './newAddress.js';
+import {acceptPassword, changePassword} from './newPassword.js';
+import {readAccount, saveProfile} from './profile.js';
 import {endOwnSession, listSessions} from './sessions.js';
 
-const route = (summary, schemas) => ({config: BEFORE_PROFILE, schema: {summary, ...schemas}});
+const DEVICE = shape.record({
+  id: shape.id,
+  device: shape.text,
+  createdAt: shape.time,
+  lastUsedAt: shape.time,
+  current: shape.flag,
+});
 
-export async function meRoutes(app, {ctx, cookie}) {
-  app.get('/me', route('Read my account'), ({user}) => readAccount(ctx, user));
+export async function meRoutes(app, {ctx}) {
+  const route = (name, options, handle) =>
+    routesOf(app)(name, {config: BEFORE_PROFILE, ...options}, handle);
+  const save = ({user, body}) => saveProfile(ctx, user, body);
+  const fromClient = action => request =>
+    action(ctx, request.user, clientOf(request), request.body);
 
-  app.put('/me', route('Save my profile', {body: profileSchema}), ({user, body}) =>
-    saveProfile(ctx, user, body),
+  route('GET /me', {summary: 'Read my account', reply: ACCOUNT}, ({user}) =>
+    readAccount(ctx, user),
+  );
+  route('PUT /me', {summary: 'Save my profile', body: profileSchema, reply: ACCOUNT}, save);
+  route(
+    'PATCH /me',
+    {summary: 'Change parts of my account', body: accountChangeSchema, reply: ACCOUNT},
+    save,
+  );
+  route(
+    'PUT /me/language',
+    {summary: 'Change my language', body: languageSchema, reply: ACCOUNT},
+    save,
   );
 
-  app.put('/me/language', route('Change my language', {body: languageSchema}), ({user, body}) =>
-    setLanguage(ctx, user, body),
+  route(
+    'PUT /me/password',
+    {summary: 'Set or change my password', body: passwordChangeSchema},
+    fromClient(changePassword),
+  );
+  route(
+    'POST /me/password/accept',
+    {summary: 'Take the password that I signed up with', body: attemptSchema},
+    ({user, body}) => acceptPassword(ctx, user, body),
   );
 
-  app.put(
-    '/me/password',
-    route('Set or change my password', {body: passwordChangeSchema}),
-    async (request, reply) => {
-      await changePassword(ctx, request.user, clientOf(request), request.body);
-      return reply.code(204).send();
-    },
+  route(
+    'POST /me/email',
+    {summary: 'Start to change my address', body: emailChangeSchema, reply: ATTEMPT, status: 202},
+    fromClient(startAddressChange),
+  );
+  route(
+    'POST /me/email/verify',
+    {summary: 'Finish changing my address', body: codeSchema, reply: ACCOUNT},
+    fromClient(finishAddressChange),
   );
 
-  app.delete('/me', route('Delete my account', {body: proofSchema}), async (request, reply) => {
-    const {user, body} = request;
-    await withProof(ctx, user, clientOf(request), body, tx => deleteAccount(tx, user.id));
-    return cookie.clear(reply).code(204).send();
-  });
-
-  app.get('/me/sessions', route('List my devices', {querystring: pageQuery}), ({user, query}) =>
-    listSessions(ctx, user, query),
+  route(
+    'GET /me/sessions',
+    {summary: 'List my devices', querystring: pageQuery, reply: shape.page(DEVICE)},
+    ({user, query}) => listSessions(ctx, user, query),
   );
-
-  app.delete(
-    '/me/sessions/:id',
-    route('Sign one of my devices out', {params: idParams}),
-    async ({user, params}, reply) => {
-      await endOwnSession(ctx, user, params.id);
-      return reply.code(204).send();
-    },
+  route(
+    'DELETE /me/sessions/:id',
+    {summary: 'Sign one of my devices out', params: idParams},
+    ({user, params}) => endOwnSession(ctx, user, params.id),
   );
 }

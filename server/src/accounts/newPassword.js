@@ -1,14 +1,17 @@
 import {queueMail} from '../mail/outbox.js';
-import {holdAttempt, withCode} from './attempts.js';
+import {claimAccount, lockUser, updateUser} from '../users/records.js';
+import {dropAttempts, holdAttempt, withCode} from './attempts.js';
 import {clearCounters, wrongPasswords} from './counters.js';
 import {assertGoodPassword, hashPassword} from './passwords.js';
 import {withProof} from './proofs.js';
 import {endOtherSessions, endSessions} from './sessions.js';
 import {admit} from './signIn.js';
-import {claimAccount} from './users.js';
 
 async function replacePassword(tx, {id, email, language}, passwordHash) {
-  await tx.db.updateTable('users').set({passwordHash}).where('id', '=', id).execute();
+  await updateUser(tx, id, {passwordHash});
+  await clearCounters(tx, wrongPasswords(tx, email));
+  // Whoever knew the old password may have begun to change the address.
+  await dropAttempts(tx, {userId: id});
   await queueMail(tx, {to: email, language, kind: 'password_changed'});
 }
 
@@ -36,8 +39,16 @@ export async function changePassword(ctx, caller, client, {newPassword, ...proof
   const passwordHash = await hashPassword(newPassword);
 
   await withProof(ctx, caller, client, proof, async (tx, user) => {
-    await clearCounters(tx, wrongPasswords(tx, user.email));
     await replacePassword(tx, user, passwordHash);
     await endOtherSessions(tx, caller);
   });
 }
+
+/** Sets the password that a sign-up offered. That sign-up's code is the proof. */
+export const acceptPassword = (ctx, caller, {attemptId}) =>
+  ctx.transact(async tx => {
+    const isTheirs = ({purpose, userId}) => purpose === 'offer' && userId === caller.id;
+    const {passwordHash} = await holdAttempt(tx, attemptId, isTheirs);
+    await replacePassword(tx, await lockUser(tx, {id: caller.id}), passwordHash);
+    await endOtherSessions(tx, caller);
+  });

@@ -2,6 +2,7 @@ import {Algorithm, hash, verify} from '@node-rs/argon2';
 import {judgePassword} from '#core/passwordPolicy';
 import {Refusal} from '#core/refusals';
 import {createGate} from '../createGate.js';
+import {findUser, lockUser} from '../users/records.js';
 import {
   assertNotBlocked,
   clearCounters,
@@ -9,7 +10,6 @@ import {
   transactCounting,
   wrongPasswords,
 } from './counters.js';
-import {findUser, lockUser} from './users.js';
 
 const OWASP_ARGON2 = {
   algorithm: Algorithm.Argon2id,

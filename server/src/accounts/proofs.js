@@ -1,7 +1,7 @@
 import {Refusal} from '#core/refusals';
+import {lockUser} from '../users/records.js';
 import {withCode} from './attempts.js';
 import {withPassword} from './passwords.js';
-import {lockUser} from './users.js';
 
 /** Runs `act(tx, user)` once the caller has given their password or a fresh code of their own. */
 export function withProof(ctx, {id, email}, client, {password, attemptId, code}, act) {

@@ -2,7 +2,7 @@
 // are stored. The seal is what tells a retired token, which ends its session, from a forged one.
 import {createHash, randomBytes} from 'node:crypto';
 import {SECOND} from '#core/time';
-import {seal, unseal} from './seals.js';
+import {seal, unseal} from '../seals.js';
 
 const GRACE = 30 * SECOND;
 
@@ -46,12 +46,7 @@ export async function rotateRefreshToken(tx, sessionId, token) {
     .where('sessionId', '=', sessionId)
     .where('graceEndsAt', '<', tx.now())
     .execute();
-  const held = await tx.db
-    .selectFrom('refresh_tokens')
-    .select('generation')
-    .where('sessionId', '=', sessionId)
-    .where('hash', '=', hashOf(token))
-    .executeTakeFirst();
+  const held = await findRefreshToken(tx, sessionId, token);
   if (!held) return null;
 
   await notePairUsed(tx, sessionId, held.generation);
@@ -59,3 +54,14 @@ export async function rotateRefreshToken(tx, sessionId, token) {
   const refreshToken = await store(tx, sessionId, generation, tx.sign('successor', token));
   return {generation, refreshToken};
 }
+
+/** The user and generation of a token that still works. It writes nothing. */
+export const findRefreshToken = ({db, now}, sessionId, token) =>
+  db
+    .selectFrom('refresh_tokens')
+    .innerJoin('sessions', 'sessions.id', 'sessionId')
+    .select(['userId', 'generation'])
+    .where(eb => eb.and({sessionId, hash: hashOf(token)}))
+    .where('expiresAt', '>', now())
+    .where(eb => eb.or([eb('graceEndsAt', 'is', null), eb('graceEndsAt', '>=', now())]))
+    .executeTakeFirst();

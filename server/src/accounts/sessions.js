@@ -1,10 +1,16 @@
 import {randomUUID} from 'node:crypto';
 import {Refusal} from '#core/refusals';
 import {DAY, toIso} from '#core/time';
+import {isDiskFull} from '../db/outages.js';
 import {ascending, descending, readPage} from '../db/paging.js';
 import {rooms} from '../live/createLive.js';
 import {issueAccessToken, readAccessToken} from './accessTokens.js';
-import {issueRefreshToken, rotateRefreshToken, sessionOfRefreshToken} from './refreshTokens.js';
+import {
+  findRefreshToken,
+  issueRefreshToken,
+  rotateRefreshToken,
+  sessionOfRefreshToken,
+} from './refreshTokens.js';
 
 const IDLE_LIMIT = 60 * DAY;
 export const SESSION_LIMIT = 365 * DAY;
@@ -30,7 +36,7 @@ async function endWhere(ctx, narrow) {
   const ended = await narrow(ctx.db.deleteFrom('sessions')).returning('id').execute();
   const theirRooms = ended.map(({id}) => rooms.session(id));
   // An empty list of rooms would mean every socket.
-  if (ended.length) ctx.afterCommit(() => ctx.live.in(theirRooms).disconnectSockets(true));
+  if (ended.length) ctx.afterCommit(() => ctx.live.everywhere('drop', theirRooms));
 }
 
 export const endSessions = (tx, userId) => endWhere(tx, all => all.where('userId', '=', userId));
@@ -75,9 +81,27 @@ async function renew(tx, id, token) {
   return {userId: session.userId, accessToken, refreshToken: next.refreshToken};
 }
 
+/** With the disk full the refresh token cannot be replaced, but people must still be able to read. */
+async function renewWithoutWriting(ctx, id, refreshToken) {
+  const held = await findRefreshToken(ctx, id, refreshToken);
+  return (
+    held && {
+      userId: held.userId,
+      accessToken: issueAccessToken(ctx, id, held.generation),
+      refreshToken,
+    }
+  );
+}
+
 export async function refreshSession(ctx, token) {
   const id = sessionOfRefreshToken(ctx, token);
-  const tokens = id && (await ctx.transact(tx => renew(tx, id, token)));
+  if (!id) throw new Refusal('unauthenticated');
+  const tokens = await ctx
+    .transact(tx => renew(tx, id, token))
+    .catch(error => {
+      if (!isDiskFull(error)) throw error;
+      return renewWithoutWriting(ctx, id, token);
+    });
   if (!tokens) throw new Refusal('unauthenticated');
   return tokens;
 }

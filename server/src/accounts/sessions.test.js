@@ -158,11 +158,11 @@ test('ending a session drops its sockets and no others', async t => {
 
   await tablet.post('/auth/signout');
   await tablet.post('/auth/signout');
-  assert.equal(ctx.live.sockets.sockets.size, 2);
+  assert.equal(ctx.live.io.sockets.sockets.size, 2);
   await eventually(() => onTablet.disconnected);
 
   await ctx.transact(tx => endSessions(tx, ana.user.id));
-  assert.equal(ctx.live.sockets.sockets.size, 1);
+  assert.equal(ctx.live.io.sockets.sockets.size, 1);
   await eventually(() => onPhone.disconnected);
 });
 

@@ -30,6 +30,9 @@ test('an account exists only once its address is proved', async t => {
   const ana = await verify({attemptId: body.attemptId, code: await mailbox.nextCode(ANA)});
   assert.equal(ana.created, true);
   assert.deepEqual(ana.user, {
+    hasChosenLanguage: false,
+    planEmails: true,
+    termsAcceptedAt: null,
     id: ana.user.id,
     email: ANA,
     displayName: null,

@@ -4,7 +4,7 @@ import {prepare} from '../db/prepare.js';
 // Each size of batch is a prepared statement of its own.
 const TOGETHER = {cache: false, batchScheduleFn: setImmediate, maxBatchSize: 16};
 
-const findHolders = prepare((db, {sessionIds, now}) =>
+const findSessions = prepare((db, {sessionIds, now}) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
@@ -16,13 +16,13 @@ const findHolders = prepare((db, {sessionIds, now}) =>
 );
 
 /**
- * Gives `findHolder(sessionId)`, which gives the user of a session that is still open. Requests
+ * Gives `findSession(sessionId)`, which gives the user of a session that is still open. Requests
  * that arrive together share one query. It starts after the last of them, so no answer is stale.
  */
-export function createHolderFinder(ctx) {
+export function createSessionFinder(ctx) {
   const loader = new DataLoader(async sessionIds => {
-    const holders = await findHolders(ctx, {sessionIds, now: ctx.now()});
-    return sessionIds.map(id => holders.find(({sessionId}) => sessionId === id));
+    const sessions = await findSessions(ctx, {sessionIds, now: ctx.now()});
+    return sessionIds.map(id => sessions.find(({sessionId}) => sessionId === id));
   }, TOGETHER);
   return sessionId => loader.load(sessionId);
 }
