@@ -4,9 +4,10 @@ import {test} from 'node:test';
 import {toIso} from '#core/time';
 import {enterChat} from '../../testing/chat.js';
 import {makeCommunity, makePlan, makeUsers} from '../../testing/fixtures.js';
+import {stageCommunity} from '../../testing/safety.js';
 import {startServer} from '../../testing/server.js';
-import {deleteAccount} from '../accounts/deleteAccount.js';
-import {removeMessage} from './removing.js';
+import {deleteAccount} from '../members/deleteAccount.js';
+import {removeMessages} from './removing.js';
 
 /** Ana owns the community, Beto organizes the plan, and Caro has not signed up for it. */
 async function start(t) {
@@ -158,7 +159,7 @@ test('a removal that is rolled back changes nothing and tells nobody', async t =
   const chat = await enterChat(ana, plan);
   const message = await chat.say('Hola');
   const failing = ctx.transact(async tx => {
-    await removeMessage(tx, message.id, {byModerator: true});
+    await removeMessages(tx, message, {byModerator: true});
     throw new Error('Undone');
   });
   await assert.rejects(failing, /Undone/);
@@ -216,4 +217,17 @@ test("a deleted account's messages stay, unnamed, and can still be removed", asy
 
   await ana.delete(`/messages/${message.id}`);
   assert.equal((await ana.get(history)).items[0].removedByModerator, true);
+});
+
+test('a message that arrives after its sender gave up is not stored', async t => {
+  const {clock, ana, plan} = await stageCommunity(await startServer(t));
+  const {socket} = await enterChat(ana, plan);
+  const draft = {
+    planId: plan.id,
+    clientId: 'late',
+    text: 'Hola',
+    expiresAt: toIso(clock.now() - 1),
+  };
+  assert.equal((await socket.emitWithAck('message:send', draft)).code, 'message_expired');
+  assert.deepEqual((await ana.get(`/plans/${plan.id}/messages`)).items, []);
 });

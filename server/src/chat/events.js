@@ -1,6 +1,7 @@
 import {joinPlanEvent, sendMessageEvent} from '#core/schemas/chat';
 import {rooms} from '../live/createLive.js';
 import {findChat} from './access.js';
+import {latest} from './records.js';
 import {sendMessage} from './sending.js';
 
 async function joinChat(ctx, user, {planId}, socket) {
@@ -11,6 +12,7 @@ async function joinChat(ctx, user, {planId}, socket) {
     socket.leave(rooms.chat(planId));
     throw error;
   });
+  return {revision: await latest(ctx, planId, 'revision')};
 }
 
 export const chatEvents = {

@@ -1,4 +1,4 @@
-import {notBlockedBy} from '../blocks/access.js';
+import {messageShownTo} from '../blocks/access.js';
 import {ascending, descending, readPage} from '../db/paging.js';
 import {findChat} from './access.js';
 import {latest, messageOf, selectMessages} from './records.js';
@@ -10,7 +10,7 @@ async function openHistory(ctx, user, planId) {
     revision: await latest(ctx, planId, 'revision'),
     messages: selectMessages(ctx.db)
       .where('messages.planId', '=', planId)
-      .where(notBlockedBy(user.id, 'messages.authorId')),
+      .where(messageShownTo(user.id)),
   };
 }
 

@@ -1,5 +1,8 @@
 import {toIso} from '#core/time';
-import {personOf} from '../accounts/person.js';
+import {lockingRows} from '../db/lockingRows.js';
+import {shape} from '../http/replySchemas.js';
+import {PLAN_COLUMNS} from '../plans/records.js';
+import {PERSON, personOf} from '../users/records.js';
 
 export const selectMessages = db =>
   db
@@ -8,7 +11,7 @@ export const selectMessages = db =>
     .selectAll('messages')
     .select(['users.displayName', 'users.photoUrl']);
 
-/** A plan's highest `seq` or `revision`. Whoever holds the plan's lock may take the next one. */
+/** A plan's highest `seq` or `revision`. Whoever holds the chat's lock may take the next one. */
 export async function latest(ctx, planId, counter) {
   const {highest} = await ctx.db
     .selectFrom('messages')
@@ -17,6 +20,30 @@ export async function latest(ctx, planId, counter) {
     .executeTakeFirst();
   return highest ?? 0;
 }
+
+/** Holds these plans' rows without raising their versions. `planIds` is a list or a query. */
+export const lockChats = (tx, planIds) =>
+  tx.db
+    .selectFrom('plans')
+    .select(PLAN_COLUMNS)
+    .where('id', 'in', planIds)
+    .orderBy('id')
+    .$call(lockingRows(tx))
+    .execute();
+
+export const MESSAGE = shape.record({
+  id: shape.id,
+  planId: shape.id,
+  authorId: shape.orNull(shape.id),
+  author: shape.orNull(PERSON),
+  clientId: shape.text,
+  seq: shape.integer,
+  revision: shape.integer,
+  text: shape.text,
+  status: shape.choice('visible', 'deleted'),
+  removedByModerator: shape.flag,
+  createdAt: shape.time,
+});
 
 export const messageOf = row => ({
   id: row.id,

@@ -1,33 +1,58 @@
-import {lockPlan} from '../plans/locks.js';
+import {sql} from 'kysely';
+import {blockersOf} from '../blocks/access.js';
+import {announce, rooms} from '../live/createLive.js';
 import {assertCanDelete, findMessage} from './access.js';
-import {announce} from './announce.js';
-import {latest} from './records.js';
+import {lockChats} from './records.js';
 
-/** Erases a message's text, alone or as part of a transaction. The caller decides who may. */
-export const removeMessage = (ctx, messageId, {byModerator}) =>
+const NEXT_REVISION = sql`row_number() over (partition by "planId" order by seq) + (
+  select max(revision) from messages as earlier where earlier."planId" = messages."planId"
+)`;
+
+/**
+ * Erases the text of one author's messages: the one with `id`, those in a `communityId`, or with
+ * neither all of them. The caller decides who may.
+ */
+export const removeMessages = (ctx, {authorId, id, communityId}, {byModerator}) =>
   ctx.transact(async tx => {
-    const message = await tx.db
+    const {db} = tx;
+    const chosen = db
       .selectFrom('messages')
-      .select(['planId', 'authorId'])
-      .where('id', '=', messageId)
-      .executeTakeFirstOrThrow();
-    const {planId} = message;
-    await lockPlan(tx, planId);
-
-    const change = {status: 'deleted', revision: (await latest(tx, planId, 'revision')) + 1};
-    const {numUpdatedRows} = await tx.db
+      .where(eb => eb.and({authorId, id, status: 'visible'}))
+      .$if(Boolean(communityId), query =>
+        query.where(
+          'planId',
+          'in',
+          db.selectFrom('plans').select('id').where('communityId', '=', communityId),
+        ),
+      );
+    await lockChats(tx, chosen.select('planId'));
+    const removed = await db
       .updateTable('messages')
-      .set({...change, text: '', removedByModerator: Number(byModerator)})
-      .where(eb => eb.and({id: messageId, status: 'visible'}))
-      .executeTakeFirst();
-    if (!numUpdatedRows) return;
+      .from(chosen.select(['id as messageId', NEXT_REVISION.as('next')]).as('chosen'))
+      .set({
+        status: 'deleted',
+        text: '',
+        removedByModerator: Number(byModerator),
+        revision: sql`chosen.next`,
+      })
+      .whereRef('id', '=', 'messageId')
+      .returning(['id', 'planId', 'status', 'revision'])
+      .execute();
 
-    const news = {id: messageId, planId, ...change, removedByModerator: byModerator};
-    await announce(tx, message, 'message:deleted', news);
+    const except = (await blockersOf(tx, authorId)).map(rooms.user);
+    announce(
+      tx,
+      removed.map(message => ({
+        to: rooms.chat(message.planId),
+        except,
+        event: 'message:deleted',
+        payload: {...message, removedByModerator: byModerator},
+      })),
+    );
   });
 
 export async function deleteMessage(ctx, user, messageId) {
   const {message, plan} = await findMessage(ctx, user, messageId);
   assertCanDelete(plan, user, message);
-  await removeMessage(ctx, messageId, {byModerator: message.authorId !== user.id});
+  await removeMessages(ctx, message, {byModerator: message.authorId !== user.id});
 }

@@ -1,27 +1,44 @@
 import {changesQuery} from '#core/schemas/chat';
-import {idParams, pageQuery} from '#core/schemas/common';
+import {idParams, pageQuery, readMarkSchema} from '#core/schemas/common';
+import {IDEMPOTENT} from '../http/replayWrites.js';
+import {shape} from '../http/replySchemas.js';
+import {routesOf} from '../http/routesOf.js';
 import {listChanges, listMessages} from './history.js';
+import {MESSAGE} from './records.js';
 import {deleteMessage} from './removing.js';
+import {markChatRead} from './unread.js';
+
+const HISTORY = shape.page(MESSAGE, {revision: shape.integer});
+const CHANGES = shape.record({
+  items: shape.list(MESSAGE),
+  truncated: shape.flag,
+  revision: shape.integer,
+});
 
 export async function chatRoutes(app, {ctx}) {
-  app.get(
-    '/plans/:id/messages',
-    {schema: {summary: "List a plan's messages", params: idParams, querystring: pageQuery}},
+  const route = routesOf(app);
+
+  route(
+    'GET /plans/:id/messages',
+    {summary: "List a plan's messages", params: idParams, querystring: pageQuery, reply: HISTORY},
     ({user, params, query}) => listMessages(ctx, user, params.id, query),
   );
-
-  app.get(
-    '/plans/:id/messages/changes',
-    {schema: {summary: 'List what changed in a chat', params: idParams, querystring: changesQuery}},
+  route(
+    'GET /plans/:id/messages/changes',
+    {
+      summary: 'List what changed in a chat',
+      params: idParams,
+      querystring: changesQuery,
+      reply: CHANGES,
+    },
     ({user, params, query}) => listChanges(ctx, user, params.id, query),
   );
-
-  app.delete(
-    '/messages/:id',
-    {schema: {summary: 'Delete a message', params: idParams}},
-    async ({user, params}, reply) => {
-      await deleteMessage(ctx, user, params.id);
-      return reply.code(204).send();
-    },
+  route(
+    'PUT /plans/:id/messages/read',
+    {summary: 'Mark a chat as read', params: idParams, body: readMarkSchema, config: IDEMPOTENT},
+    ({user, params, body}) => markChatRead(ctx, user, params.id, body.seq),
+  );
+  route('DELETE /messages/:id', {summary: 'Delete a message', params: idParams}, ({user, params}) =>
+    deleteMessage(ctx, user, params.id),
   );
 }

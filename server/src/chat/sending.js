@@ -1,8 +1,11 @@
 import {randomUUID} from 'node:crypto';
-import {lockMyMembership, lockPlan} from '../plans/locks.js';
+import {Refusal} from '#core/refusals';
+import {blockersOf} from '../blocks/access.js';
+import {announce, rooms} from '../live/createLive.js';
+import {lockMyMembership} from '../plans/locks.js';
 import {assertCanSend, findChat} from './access.js';
-import {announce} from './announce.js';
-import {latest, messageOf, selectMessages} from './records.js';
+import {latest, lockChats, messageOf, selectMessages} from './records.js';
+import {markUnread} from './unread.js';
 
 async function findSent(tx, key) {
   const row = await selectMessages(tx.db)
@@ -12,17 +15,19 @@ async function findSent(tx, key) {
 }
 
 /** A repeat of a `clientId` gives the stored message, whatever has become of the chat since. */
-export const sendMessage = (ctx, user, {planId, clientId, text}) =>
+export const sendMessage = (ctx, user, {planId, clientId, text, expiresAt}) =>
   ctx.transact(async tx => {
     await lockMyMembership(tx, user, planId);
     await findChat(tx, user, planId);
-    const plan = await lockPlan(tx, planId);
+    const [plan] = await lockChats(tx, [planId]);
 
     const key = {authorId: user.id, planId, clientId};
     const stored = await findSent(tx, key);
     if (stored) return stored;
 
     await assertCanSend(tx, user, plan);
+    // Its sender has been told by now that it was not sent, and may have discarded it.
+    if (Date.parse(expiresAt) < tx.now()) throw new Refusal('message_expired');
     await tx.db
       .insertInto('messages')
       .values({
@@ -36,6 +41,13 @@ export const sendMessage = (ctx, user, {planId, clientId, text}) =>
       })
       .execute();
     const message = await findSent(tx, key);
-    await announce(tx, message, 'message:new', message);
+    const blockers = await blockersOf(tx, user.id);
+    announce(tx, {
+      to: rooms.chat(planId),
+      except: blockers.map(rooms.user),
+      event: 'message:new',
+      payload: message,
+    });
+    await markUnread(tx, plan, message, blockers);
     return message;
   });

@@ -1,62 +1,58 @@
-import {LANGUAGES} from '#core/choices';
-import {formatGuaranies} from '#core/money';
-import {describeTimes} from '../plans/describeTimes.js';
+// The emails about a community. Those about a plan are in plans/planEmail.js.
 
-const LABELS = {
-  es: {time: 'Horario', place: 'Lugar', price: 'Precio', free: 'Gratis', open: 'Ver el plan'},
-  en: {time: 'Time', place: 'Place', price: 'Price', free: 'Free', open: 'Open the plan'},
-};
-
-function describePlan(plan, language) {
-  const {time, place, price, free} = LABELS[language];
-  const when = `${time}: ${describeTimes(plan, language)}`;
-  // A plan that a moderator removed has no place left to name.
-  if (!plan.placeName) return [when];
-  const amount = plan.pricePyg ? formatGuaranies(plan.pricePyg) : free;
-  return [when, `${place}: ${plan.placeName}`, `${price}: ${amount}`];
-}
-
-const listChanges = (changes, language) =>
-  new Intl.ListFormat(language).format(
-    changes.map(change => LABELS[language][change].toLowerCase()),
-  );
-
-/** `openings` gives, for each language, the subject and the first paragraph. */
-function planEmail(openings) {
-  const inLanguage = language => plan => {
-    const [subject, opening] = openings[language](plan);
+/** `wording` gives, for each language, the subject, the text and the link's label. */
+const email =
+  ({pathOf, isOptional, ...wording}) =>
+  ({settings}, {language, communityId, title}) => {
+    const [subject, text, label] = wording[language](title ?? 'Local Plans');
     return {
       subject,
-      paragraphs: [opening, ...describePlan(plan, language)],
-      link: {label: LABELS[language].open, url: plan.url},
+      paragraphs: [text],
+      link: {label, url: settings.publicUrl + pathOf(communityId)},
+      isOptional,
     };
   };
-  return Object.fromEntries(LANGUAGES.map(language => [language, inLanguage(language)]));
-}
 
 export const NOTICE_EMAILS = {
-  plan_promoted: planEmail({
-    es: ({title}) => [
-      `Ya tenés lugar: ${title}`,
-      'Se liberó un lugar y ahora es tuyo. Si ya no podés ir, salí del plan para que lo aproveche otra persona.',
+  approved: email({
+    pathOf: id => `/app/communities/${id}`,
+    en: name => [
+      `You're in: ${name}`,
+      'Your request was approved. You can now see and join its plans.',
+      'Open the community',
     ],
-    en: ({title}) => [
-      `You're going: ${title}`,
-      "A place opened up and it's yours. If you can no longer go, leave the plan so that someone else can have it.",
+    es: name => [
+      `Ya sos miembro: ${name}`,
+      'Aprobaron tu solicitud. Ya podés ver sus planes y anotarte.',
+      'Ver la comunidad',
     ],
   }),
-  plan_cancelled: planEmail({
-    es: ({title}) => [`Se canceló: ${title}`, 'Se canceló un plan en el que te anotaste.'],
-    en: ({title}) => [`Cancelled: ${title}`, 'A plan that you signed up for was cancelled.'],
-  }),
-  plan_changed: planEmail({
-    es: ({title, changes}) => [
-      `Hay cambios: ${title}`,
-      `Un plan en el que te anotaste cambió de ${listChanges(changes, 'es')}. Así queda ahora:`,
+  requested: email({
+    isOptional: true,
+    pathOf: id => `/app/communities/${id}/members`,
+    en: name => [
+      `A request to join ${name}`,
+      'Someone is waiting for an answer. We email you about this at most once a day.',
+      'See the requests',
     ],
-    en: ({title, changes}) => [
-      `Changed: ${title}`,
-      `A plan that you signed up for has a new ${listChanges(changes, 'en')}. It now stands like this:`,
+    es: name => [
+      `Una solicitud para unirse a ${name}`,
+      'Alguien espera tu respuesta. Te avisamos por correo una vez al día como máximo.',
+      'Ver las solicitudes',
+    ],
+  }),
+  reported: email({
+    isOptional: true,
+    pathOf: id => `/app/moderation/${id ?? ''}`,
+    en: name => [
+      `A new report in ${name}`,
+      'A report is waiting for review. We email you about this at most once a day.',
+      'See the reports',
+    ],
+    es: name => [
+      `Un reporte nuevo en ${name}`,
+      'Hay un reporte para revisar. Te avisamos por correo una vez al día como máximo.',
+      'Ver los reportes',
     ],
   }),
 };

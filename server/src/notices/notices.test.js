@@ -23,14 +23,19 @@ test("a promotion arrives by socket, by list and by email, in Paraguay's time", 
   const notice = await camisSocket.hears('notice:new');
   assert.deepEqual([notice.type, notice.planId, notice.title], ['promoted', plan.id, plan.title]);
   assert.deepEqual(await cami.get('/me/notices'), {
+    readSeq: 0,
     items: [notice],
     nextCursor: null,
     latestSeq: 1,
   });
-  assert.deepEqual(await anasSocket.hears('plan:changed'), {
-    planId: plan.id,
-    communityId: community.id,
-  });
+  const {planId, communityId} = await anasSocket.hears('plan:changed');
+  assert.deepEqual(
+    {planId, communityId},
+    {
+      planId: plan.id,
+      communityId: community.id,
+    },
+  );
   assert.deepEqual(anasSocket.heard('notice:new'), []);
 
   const {subject, text} = await mailbox.next(cami.email);
@@ -58,7 +63,12 @@ test('only a new time, place or price is news, and a cursor gives what came afte
     ],
   );
   assert.deepEqual((await cami.get('/me/notices?after=1')).items, items.slice(1));
-  assert.deepEqual(await ana.get('/me/notices'), {items: [], nextCursor: null, latestSeq: 0});
+  assert.deepEqual(await ana.get('/me/notices'), {
+    items: [],
+    nextCursor: null,
+    latestSeq: 0,
+    readSeq: 0,
+  });
 });
 
 test('a device that polls while notices are written at once skips none', async t => {

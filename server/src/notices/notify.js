@@ -1,85 +1,97 @@
 import {randomUUID} from 'node:crypto';
-import {rooms} from '../live/createLive.js';
+import {DAY} from '#core/time';
+import {isAmong} from '../db/isAmong.js';
+import {prepareInsert} from '../db/prepareInsert.js';
+import {announce, rooms} from '../live/createLive.js';
 import {queueMail} from '../mail/outbox.js';
 import {NOTICE_EMAILS} from './emails.js';
 import {noticeOf} from './records.js';
 
-// A waitlist has no limit, but the parameters of one statement have.
-const BATCH = 1000;
+const EMAILED_ABOUT_A_PLAN = [
+  'promoted',
+  'cancelled',
+  'changed',
+  'removed',
+  'reminder',
+  'repeated',
+  'left',
+];
 
-/** A counter's row stays locked until the commit, so a user's numbers rise in commit order. */
-async function withNumbers(tx, notices) {
-  const counts = new Map();
-  for (const {userId} of notices) counts.set(userId, (counts.get(userId) ?? 0) + 1);
-  const counters = await tx.db
-    .insertInto('noticeCounters')
-    .values([...counts].map(([userId, seq]) => ({userId, seq})))
+const raiseCounters = prepareInsert('noticeCounters', {userId: 'text', seq: 'bigint'}, insert =>
+  insert
     .onConflict(conflict =>
       conflict
         .column('userId')
         .doUpdateSet(eb => ({seq: eb('noticeCounters.seq', '+', eb.ref('excluded.seq'))})),
     )
-    .returning(['userId', 'seq'])
-    .execute();
+    .returning(['userId', 'seq']),
+);
+
+const addNotices = prepareInsert('notices', {
+  id: 'text',
+  userId: 'text',
+  seq: 'bigint',
+  type: 'text',
+  communityId: 'text',
+  planId: 'text',
+  changes: 'text',
+  isEmailed: 'bigint',
+  createdAt: 'bigint',
+});
+
+/** A counter's row stays locked until the commit, so a user's numbers rise in commit order. */
+async function withNumbers(tx, notices) {
+  const counts = new Map();
+  for (const {userId} of notices) counts.set(userId, (counts.get(userId) ?? 0) + 1);
+  // In one order, so that two transactions cannot each hold a counter that the other needs.
+  const userIds = [...counts.keys()].sort();
+  const counters = await raiseCounters(
+    tx,
+    userIds.map(userId => ({userId, seq: counts.get(userId)})),
+  );
   const used = Object.fromEntries(
     counters.map(({userId, seq}) => [userId, seq - counts.get(userId)]),
   );
   return notices.map(notice => ({...notice, seq: ++used[notice.userId]}));
 }
 
-async function store(tx, notices) {
-  const numbered = await withNumbers(tx, notices);
-  const rows = numbered.map(({userId, seq, type, communityId, planId = null, changes}) => ({
+function emailFor({userId, type, communityId, planId, title, changes = [], skipsEmail}) {
+  if (EMAILED_ABOUT_A_PLAN.includes(type)) {
+    return {userId, kind: 'plan', topic: planId, reasons: [type, ...changes]};
+  }
+  return type in NOTICE_EMAILS && !skipsEmail && {userId, kind: type, data: {communityId, title}};
+}
+
+/** Stores, announces and emails each `{userId, type, communityId, planId?, title, changes?}`. */
+export async function notify(tx, notices) {
+  const rows = (await withNumbers(tx, notices)).map(notice => ({
+    planId: null,
+    ...notice,
     id: randomUUID(),
-    userId,
-    seq,
-    type,
-    communityId,
-    planId,
-    changes: changes ? JSON.stringify(changes) : null,
+    changes: notice.changes && JSON.stringify(notice.changes),
+    isEmailed: emailFor(notice) ? 1 : 0,
     createdAt: tx.now(),
   }));
-  await tx.db.insertInto('notices').values(rows).execute();
-  tx.afterCommit(() => {
-    rows.forEach((row, at) => {
-      const notice = noticeOf({...row, title: notices[at].title});
-      tx.live.to(rooms.user(row.userId)).emit('notice:new', notice);
-    });
-  });
+  await addNotices(tx, rows);
+  await queueMail(tx, notices.map(emailFor).filter(Boolean));
+  announce(
+    tx,
+    rows.map(row => ({to: rooms.user(row.userId), event: 'notice:new', payload: noticeOf(row)})),
+  );
 }
 
-const emailKindOf = ({type}) => `plan_${type}`;
-
-async function email(tx, notices) {
-  if (!notices.length) return;
-  const userIds = notices.map(({userId}) => userId);
-  const users = await tx.db
-    .selectFrom('users')
-    .select(['id', 'email as to', 'language'])
-    .where('id', 'in', userIds)
+/** Tells those who run a queue that it has something new. Each gets at most one email a day for it. */
+export async function notifyOfQueue(tx, userIds, {type, communityId, title}) {
+  const emailed = await tx.db
+    .selectFrom('notices')
+    .select('userId')
+    .where(isAmong(tx, 'userId', userIds))
+    .where(eb => eb.and({type, communityId, isEmailed: 1}))
+    .where('createdAt', '>', tx.now() - DAY)
     .execute();
-  const recipients = new Map(users.map(({id, ...recipient}) => [id, recipient]));
-  const mails = notices.map(notice => ({
-    ...recipients.get(notice.userId),
-    kind: emailKindOf(notice),
-    data: {title: notice.title, changes: notice.changes, ...notice.facts},
-  }));
-  await queueMail(tx, mails);
-}
-
-/**
- * Delivers notices, each `{userId, type, communityId, planId?, title, changes?, facts?}`. One whose
- * type has an email is also mailed, with its `facts` about the plan.
- */
-export async function notify(tx, notices) {
-  // In one order, so that two transactions cannot each hold a counter that the other needs.
-  const sorted = notices.toSorted((a, b) => (a.userId > b.userId) - (a.userId < b.userId));
-  for (let start = 0; start < sorted.length; start += BATCH) {
-    const batch = sorted.slice(start, start + BATCH);
-    await store(tx, batch);
-    await email(
-      tx,
-      batch.filter(notice => emailKindOf(notice) in NOTICE_EMAILS),
-    );
-  }
+  const skipsEmail = userId => emailed.some(notice => notice.userId === userId);
+  await notify(
+    tx,
+    userIds.map(userId => ({userId, type, communityId, title, skipsEmail: skipsEmail(userId)})),
+  );
 }

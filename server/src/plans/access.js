@@ -2,8 +2,7 @@
 // communities/access.js, such as `assertMember`, take its result too.
 import {Refusal} from '#core/refusals';
 import {assertCanRead, isMember} from '../communities/access.js';
-import {MY_STANDING, withMyMembership} from '../communities/records.js';
-import {statusOf} from './records.js';
+import {MY_MEMBERSHIP, withMyMembership} from '../communities/records.js';
 
 /** Refuses a plan that does not exist. Those of an archived community exist only for its members. */
 export function assertFound(plan) {
@@ -17,7 +16,7 @@ export async function findPlan(ctx, user, planId) {
     .innerJoin('communities', 'communities.id', 'plans.communityId')
     .$call(withMyMembership(user.id))
     .selectAll('plans')
-    .select(['communities.visibility', 'communities.archivedAt', ...MY_STANDING])
+    .select(['communities.visibility', 'communities.archivedAt', ...MY_MEMBERSHIP])
     .where('plans.id', '=', planId)
     .executeTakeFirst();
   assertFound(plan);
@@ -30,7 +29,7 @@ export function assertVisible(plan) {
 }
 
 /** Neither ended nor cancelled. */
-export const isOpen = (plan, now) => statusOf(plan, now) === 'published';
+export const isOpen = ({status, endsAt}, now) => status === 'published' && now < endsAt;
 
 export function assertOpen(plan, now) {
   if (plan.status === 'cancelled') throw new Refusal('plan_cancelled');

@@ -1,35 +1,41 @@
+import {SECOND} from '#core/time';
 import {idsOf} from '../db/idsOf.js';
 import {isAmong} from '../db/isAmong.js';
-import {rooms} from '../live/createLive.js';
+import {queueMail} from '../mail/outbox.js';
 import {notify} from '../notices/notify.js';
-import {SIGNED_UP, shareUrlOf} from './records.js';
+import {SIGNED_UP} from './records.js';
 
-/** Tells the community's open apps to read the plan again. */
-export function announceChange(tx, {id: planId, communityId}) {
-  tx.afterCommit(() =>
-    tx.live.to(rooms.community(communityId)).emit('plan:changed', {planId, communityId}),
+// Time for someone who tapped by mistake to leave again, and so get no email at all.
+const SEAT_EMAIL_DELAY = 20 * SECOND;
+
+/** Has the user's calendar entry for each plan brought up to date by email, with no notice. */
+export const emailCalendarEntries = (tx, plans, userId, reason) =>
+  queueMail(
+    tx,
+    plans.map(({id}) => ({
+      userId,
+      kind: 'plan',
+      topic: id,
+      reasons: [reason],
+      delay: SEAT_EMAIL_DELAY,
+    })),
   );
-}
-
-function aboutPlan({settings}, plan) {
-  const {id: planId, communityId, title, placeName, startsAt, endsAt, pricePyg} = plan;
-  const facts = {placeName, startsAt, endsAt, pricePyg, url: shareUrlOf(settings, plan)};
-  return {planId, communityId, title, facts};
-}
 
 /**
- * Tells the holder of each `{planId, userId}` about that one of `plans`. `news` is the notice's
+ * Tells the user of each `{planId, userId}` about that one of `plans`. `news` is the notice's
  * `type`, and its `changes` if it has any.
  */
 export function tell(tx, plans, rsvps, news) {
-  const about = new Map(plans.map(plan => [plan.id, aboutPlan(tx, plan)]));
+  const about = new Map(
+    plans.map(({id, communityId, title}) => [id, {planId: id, communityId, title}]),
+  );
   return notify(
     tx,
     rsvps.map(({planId, userId}) => ({...news, ...about.get(planId), userId})),
   );
 }
 
-/** Tells everyone who is going or waiting, except whoever caused the news. */
+/** Tells everyone who is going or waiting, except whoever caused the news: only their calendar follows. */
 export async function tellSignedUp(tx, plans, news, causedById) {
   const rsvps = await tx.db
     .selectFrom('rsvps')
@@ -39,4 +45,6 @@ export async function tellSignedUp(tx, plans, news, causedById) {
     .execute();
   const others = rsvps.filter(({userId}) => userId !== causedById);
   await tell(tx, plans, others, news);
+  const own = rsvps.filter(({userId}) => userId === causedById).map(({planId}) => ({id: planId}));
+  await emailCalendarEntries(tx, own, causedById, 'own_change');
 }

@@ -1,17 +1,18 @@
 import {sql} from 'kysely';
 import {Refusal} from '#core/refusals';
-import {personOf} from '../accounts/person.js';
 import {assertMember} from '../communities/access.js';
 import {ascending, readPage} from '../db/paging.js';
+import {personOf} from '../users/records.js';
 import {findPlan} from './access.js';
-import {announceChange} from './announcements.js';
 import {asOrganizer} from './asOrganizer.js';
-import {SIGNED_UP} from './records.js';
-import {POSITION, unseat} from './seating.js';
+import {announceChange} from './liveChanges.js';
+import {POSITION, SIGNED_UP} from './records.js';
+import {unseat} from './seating.js';
 
-const SECTION = sql`case state when 'going' then 0 when 'waitlisted' then 1 else 2 end`.as(
-  'section',
-);
+const SECTION =
+  sql`case state when 'going' then 0 when 'waitlisted' then 1 when 'left' then 2 else 3 end`.as(
+    'section',
+  );
 const IN_ORDER = [ascending('section', 'number'), ascending('ticket', 'number')];
 
 const attendeeOf = row => ({
@@ -20,15 +21,17 @@ const attendeeOf = row => ({
   position: row.state === 'waitlisted' ? row.position : null,
 });
 
-/** Those going, then those waiting, and for the organizer then those whom they removed. */
-export async function listAttendees(ctx, user, planId, page) {
+/** Those going and waiting. The organizer also gets whom they removed, and may ask who dropped out. */
+export async function listAttendees(ctx, user, planId, {withDropouts, ...page}) {
   const plan = await findPlan(ctx, user, planId);
   assertMember(plan);
+  const gone = withDropouts ? ['removed', 'left'] : ['removed'];
   const everyone = ctx.db
     .selectFrom('rsvps')
     .select(['userId', 'state', 'ticket', SECTION, POSITION])
     .where(eb => eb.and({planId, removedByBan: 0}))
-    .where('state', 'in', plan.organizerId === user.id ? [...SIGNED_UP, 'removed'] : SIGNED_UP);
+    .where('state', 'in', plan.organizerId === user.id ? [...SIGNED_UP, ...gone] : SIGNED_UP)
+    .where(eb => eb.or([eb('state', '<>', 'left'), eb('droppedOut', '=', 1)]));
   const query = ctx.db
     .selectFrom(everyone.as('attendees'))
     .innerJoin('users', 'users.id', 'attendees.userId')
@@ -40,7 +43,7 @@ export async function listAttendees(ctx, user, planId, page) {
 export const removeAttendee = (ctx, user, planId, userId) =>
   asOrganizer(ctx, user, planId, (tx, plan) => {
     if (userId === user.id) throw new Refusal('organizer_must_stay');
-    return unseat(tx, [plan], userId, {state: 'removed'});
+    return unseat(tx, [plan], userId, {state: 'removed'}, user.id);
   });
 
 /** Lets someone who was removed join again. It does not sign them up. */
@@ -48,8 +51,8 @@ export const allowAttendee = (ctx, user, planId, userId) =>
   asOrganizer(ctx, user, planId, async (tx, plan) => {
     await tx.db
       .updateTable('rsvps')
-      .set({state: 'left', updatedAt: tx.now()})
+      .set({state: 'left', droppedOut: 0, updatedAt: tx.now()})
       .where(eb => eb.and({planId, userId, state: 'removed', removedByBan: 0}))
       .execute();
-    announceChange(tx, plan);
+    announceChange(tx, plan, {userIds: [userId]});
   });

@@ -1,8 +1,9 @@
 import {idsOf} from '../db/idsOf.js';
 import {isAmong} from '../db/isAmong.js';
 import {assertOpen, assertOrganizer, isOpen} from './access.js';
-import {announceChange, tellSignedUp} from './announcements.js';
+import {tellSignedUp} from './announcements.js';
 import {readPlan} from './detail.js';
+import {announceChange} from './liveChanges.js';
 import {lockPlan, lockPlans} from './locks.js';
 import {unfinished} from './records.js';
 
@@ -16,7 +17,7 @@ async function cancel(tx, plans, causedById) {
     .where(isAmong(tx, 'id', idsOf(plans)))
     .execute();
   await tellSignedUp(tx, plans, {type: 'cancelled'}, causedById);
-  for (const plan of plans) announceChange(tx, plan);
+  for (const plan of plans) announceChange(tx, plan, {isEdited: true});
 }
 
 export async function cancelPlan(ctx, user, planId) {
@@ -44,7 +45,7 @@ export const removePlanAsModerator = (ctx, planId) =>
       .set({...HIDDEN_TEXT, removedByModerator: 1})
       .where('id', '=', planId)
       .execute();
-    if (!isOpen(plan, tx.now())) return announceChange(tx, plan);
+    if (!isOpen(plan, tx.now())) return announceChange(tx, plan, {isEdited: true});
 
     // The notices must not spread the text that was removed, so they name the community.
     const {name} = await tx.db

@@ -1,24 +1,27 @@
-import {PARAGUAY, wallClock} from '#core/time';
+import {MINUTE, toIso, zoneName} from '#core/time';
+import {timeZoneAt, utcOffsetMinutes} from './timeZones.js';
 
-const clock = wallClock(PARAGUAY);
-
-const wording = (locale, zone) => ({
-  zone,
-  days: new Intl.DateTimeFormat(locale, {
+const dayFormat = locale =>
+  new Intl.DateTimeFormat(locale, {
     weekday: 'long',
     day: 'numeric',
     month: 'long',
     timeZone: 'UTC',
-  }),
-});
+  });
 
-const WORDING = {es: wording('es-PY', 'hora de Paraguay'), en: wording('en-GB', 'Paraguay time')};
+const WORDING = {
+  es: {days: dayFormat('es-PY'), inZone: name => `hora de ${name}`},
+  en: {days: dayFormat('en-GB'), inZone: name => `${name} time`},
+};
 
-/** A plan's times for an email or a link's preview, whose reader's own zone is not known. */
-export function describeTimes({startsAt, endsAt}, language) {
-  const {days, zone} = WORDING[language];
-  const dated = instant =>
-    `${days.format(Date.parse(clock.dayOf(instant)))}, ${clock.timeOf(instant)}`;
-  const end = clock.dayOf(endsAt) === clock.dayOf(startsAt) ? clock.timeOf(endsAt) : dated(endsAt);
-  return `${dated(startsAt)} – ${end} (${zone})`;
+/** A plan's times in the zone of its place, for an email or a link, whose reader's zone is unknown. */
+export function describeTimes(plan, language) {
+  const {days, inZone} = WORDING[language];
+  const zone = timeZoneAt(plan);
+  const [start, end] = [plan.startsAt, plan.endsAt].map(instant => {
+    const wall = instant + utcOffsetMinutes(zone, instant) * MINUTE;
+    return {day: days.format(wall), time: toIso(wall).slice(11, 16)};
+  });
+  const until = end.day === start.day ? end.time : `${end.day}, ${end.time}`;
+  return `${start.day}, ${start.time} – ${until} (${inZone(zoneName(zone))})`;
 }

@@ -1,23 +1,33 @@
 import {CANCELLED_IN_CALENDAR} from '#core/limits';
 import {assertCanRead, findCommunity} from '../communities/access.js';
+import {withMyMembership} from '../communities/records.js';
 import {ascending, readPage} from '../db/paging.js';
-import {SIGNED_UP, cardOf, overlapping, selectCards, spanOf, unfinished} from './records.js';
+import {cardColumn, cardOf} from './card.js';
+import {overlapping, selectPlans, SIGNED_UP, spanOf, unfinished} from './records.js';
 
-const SOONEST_FIRST = [ascending('plans.startsAt', 'number'), ascending('plans.id', 'string')];
+export const SOONEST_FIRST = [
+  ascending('plans.startsAt', 'number'),
+  ascending('plans.id', 'string'),
+];
+
+const selectCards = (ctx, user, now) =>
+  selectPlans(ctx.db, user.id).select(['plans.id', 'plans.startsAt', cardColumn(ctx, now)]);
 
 export async function listCommunityPlans(ctx, user, communityId, page) {
   assertCanRead(await findCommunity(ctx, user, communityId));
   const now = ctx.now();
-  const query = selectCards(ctx.db, user.id)
+  const query = selectCards(ctx, user, now)
     .where('plans.communityId', '=', communityId)
     .where(unfinished(now));
-  return readPage(query, SOONEST_FIRST, page, row => cardOf(row, now));
+  return readPage(query, SOONEST_FIRST, page, cardOf);
 }
 
 export function listCalendar(ctx, user, {from, to, ...page}) {
   const now = ctx.now();
-  const query = selectCards(ctx.db, user.id)
+  const query = selectCards(ctx, user, now)
+    .$call(withMyMembership(user.id))
     .select('plans.removedByModerator')
+    .where('mine.status', 'is distinct from', 'banned')
     .where('rsvps.state', 'in', SIGNED_UP)
     .where(eb =>
       eb.or([
@@ -26,7 +36,7 @@ export function listCalendar(ctx, user, {from, to, ...page}) {
       ]),
     );
   return readPage(overlapping(query, spanOf({from, to})), SOONEST_FIRST, page, row => ({
-    ...cardOf(row, now),
+    ...cardOf(row),
     removedByModerator: Boolean(row.removedByModerator),
   }));
 }

@@ -36,6 +36,7 @@ test('the map holds the published plans of my own communities, soonest first', a
   assert.deepEqual(items[0], {
     ...planBody(community, 0, {title: 'Sooner', startsAt: sooner.startsAt}),
     id: sooner.id,
+    version: sooner.version,
     communityName: community.name,
     organizerId: ana.id,
     category: 'sports',

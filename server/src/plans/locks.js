@@ -1,5 +1,5 @@
-// Every change to a plan or to its places holds the plan's row. An update takes that lock, and
-// gives the row as the previous holder left it.
+// Every change to a plan or to its seats holds the plan's row. The update that takes that lock also
+// raises the plan's version, and gives the row as the last change left it.
 import {Refusal} from '#core/refusals';
 import {lockingRows} from '../db/lockingRows.js';
 import {prepare} from '../db/prepare.js';
@@ -8,12 +8,11 @@ import {PLAN_COLUMNS} from './records.js';
 const locking = db =>
   db
     .updateTable('plans')
-    .set(eb => ({lastTicket: eb('lastTicket', '+', 1)}))
+    .set(eb => ({version: eb('version', '+', 1)}))
     .returning(PLAN_COLUMNS);
 
 const lockById = prepare((db, {planId}) => locking(db).where('id', '=', planId));
 
-/** The row's `lastTicket` is the holder's own, and higher than that of anyone before. */
 export async function lockPlan(tx, planId) {
   const [plan] = await lockById(tx, {planId});
   if (!plan) throw new Refusal('plan_not_found');

@@ -1,21 +1,17 @@
-import {randomInt, randomUUID} from 'node:crypto';
-import {planTimeProblems} from '#core/planRules';
+import {randomUUID} from 'node:crypto';
+import {changedTerms, planTimeProblems} from '#core/planRules';
 import {Refusal} from '#core/refusals';
 import {assertMember, lockCommunity} from '../communities/access.js';
-import {announceChange, tellSignedUp} from './announcements.js';
+import {tellSignedUp} from './announcements.js';
 import {asOrganizer} from './asOrganizer.js';
 import {readPlan} from './detail.js';
-import {fillFreePlaces, seat} from './seating.js';
+import {announceChange} from './liveChanges.js';
+import {REMIND_AHEAD} from './reminders.js';
+import {tellOfRepeat} from './repeats.js';
+import {fillFreeSeats, seat} from './seating.js';
 import {newSlug} from './slug.js';
 
 const DEFAULTS = {description: '', capacity: null, pricePyg: 0};
-
-/** The changes that those who signed up are told about, and the fields behind each. */
-const NOTABLE = {
-  time: ['startsAt', 'endsAt'],
-  place: ['placeName', 'lat', 'lng'],
-  price: ['pricePyg'],
-};
 
 function checkedTimes({startsAt, endsAt}, now, saved = {}) {
   const times = {
@@ -24,21 +20,24 @@ function checkedTimes({startsAt, endsAt}, now, saved = {}) {
   };
   const problems = planTimeProblems(times, now, saved.startsAt);
   if (problems) throw Refusal.fields(problems);
-  return times;
+  return {
+    ...times,
+    ...(times.startsAt !== saved.startsAt && {remindAt: times.startsAt - REMIND_AHEAD}),
+  };
 }
 
-const findRepeated = (tx, organizerId, clientId) =>
+const findByClientId = (tx, organizerId, clientId) =>
   tx.db
     .selectFrom('plans')
     .select('id')
     .where(eb => eb.and({organizerId, clientId}))
     .executeTakeFirst();
 
-async function publish(tx, user, fields) {
+async function publish(tx, user, {repeatOf, ...fields}) {
   const community = await lockCommunity(tx, user, fields.communityId);
   assertMember(community);
   // Before the times are judged: a retry may arrive after the plan has started.
-  const first = fields.clientId && (await findRepeated(tx, user.id, fields.clientId));
+  const first = fields.clientId && (await findByClientId(tx, user.id, fields.clientId));
   if (first) return first;
 
   const plan = await tx.db
@@ -58,8 +57,10 @@ async function publish(tx, user, fields) {
     .onConflict(conflict => conflict.columns(['organizerId', 'clientId']).doNothing())
     .returningAll()
     .executeTakeFirst();
-  if (!plan) return findRepeated(tx, user.id, fields.clientId);
+  if (!plan) return findByClientId(tx, user.id, fields.clientId);
   await seat(tx, plan, user.id);
+  if (repeatOf) await tellOfRepeat(tx, plan, repeatOf);
+  announceChange(tx, plan, {isEdited: true});
   return plan;
 }
 
@@ -68,9 +69,6 @@ export async function createPlan(ctx, user, fields) {
   return readPlan(ctx, user, id);
 }
 
-// Not a count, which a database that lost its last writes in a failover would give out twice.
-const newRevision = () => randomInt(1, 2 ** 31);
-
 export const editPlan = (ctx, user, planId, fields) =>
   asOrganizer(ctx, user, planId, async (tx, saved) => {
     const edits = {...fields, ...checkedTimes(fields, tx.now(), saved)};
@@ -78,16 +76,10 @@ export const editPlan = (ctx, user, planId, fields) =>
     if (plan.capacity !== null && plan.capacity < plan.goingCount) {
       throw Refusal.fields({capacity: 'below_going'});
     }
-    await tx.db
-      .updateTable('plans')
-      .set({...edits, revision: newRevision()})
-      .where('id', '=', planId)
-      .execute();
+    await tx.db.updateTable('plans').set(edits).where('id', '=', planId).execute();
 
-    const changes = Object.keys(NOTABLE).filter(change =>
-      NOTABLE[change].some(field => plan[field] !== saved[field]),
-    );
+    const changes = changedTerms(saved, plan);
     if (changes.length) await tellSignedUp(tx, [plan], {type: 'changed', changes}, user.id);
-    await fillFreePlaces(tx, [plan]);
-    announceChange(tx, plan);
+    await fillFreeSeats(tx, [plan]);
+    announceChange(tx, plan, {isEdited: true});
   });

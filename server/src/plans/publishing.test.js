@@ -64,7 +64,10 @@ test('only the organizer edits or cancels, the community stays, and cancelled is
   const url = `/plans/${plan.id}`;
   await ana.refused('organizer_only', 'PUT', url, {title: 'Mío'});
   await ana.refused('organizer_only', 'POST', `${url}/cancel`);
-  assert.deepEqual(await beto.put(url, {communityId: (await makeCommunity(beto)).id}), plan);
+  assert.deepEqual(await beto.put(url, {communityId: (await makeCommunity(beto)).id}), {
+    ...plan,
+    version: plan.version + 1,
+  });
 
   assert.equal((await beto.post(`${url}/cancel`)).status, 'cancelled');
   await beto.post(`${url}/cancel`);

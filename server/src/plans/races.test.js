@@ -3,8 +3,8 @@ import {test} from 'node:test';
 import fc from 'fast-check';
 import {makeCommunity, makePlan, makeUsers, planBody} from '../../testing/fixtures.js';
 import {startServer} from '../../testing/server.js';
-import {deleteAccount} from '../accounts/deleteAccount.js';
-import {lockUser} from '../accounts/users.js';
+import {deleteAccount} from '../members/deleteAccount.js';
+import {lockUser} from '../users/records.js';
 
 const makeCrowd = (server, size) =>
   makeUsers(server, ...Array.from({length: size}, (_, index) => `Socio ${index}`));

@@ -1,6 +1,8 @@
 import {idAndUserParams, idParams, pageQuery} from '#core/schemas/common';
 import {
+  attendeesQuery,
   calendarQuery,
+  leaveSchema,
   mapQuery,
   planEditSchema,
   planSchema,
@@ -8,89 +10,99 @@ import {
   slugParams,
 } from '#core/schemas/plans';
 import {JSON_TYPE} from '../http/compressReplies.js';
+import {IDEMPOTENT} from '../http/replayWrites.js';
+import {shape} from '../http/replySchemas.js';
+import {routesOf} from '../http/routesOf.js';
 import {allowAttendee, listAttendees, removeAttendee} from './attendees.js';
 import {cancelPlan} from './cancelling.js';
-import {createMapWriter} from './createMapWriter.js';
 import {readPlan, readSharedPlan} from './detail.js';
 import {listCalendar, listCommunityPlans} from './lists.js';
+import {listMap} from './map.js';
 import {createPlan, editPlan} from './publishing.js';
+import {ATTENDEE, CARD, PLAN} from './replies.js';
 import {joinPlan, leavePlan} from './rsvp.js';
 
-export async function planRoutes(app, {ctx}) {
-  const writeMap = createMapWriter(ctx);
-  app.get(
-    '/plans',
-    {schema: {summary: "List my communities' plans for the map", querystring: mapQuery}},
-    async ({user, query}, reply) => reply.type(JSON_TYPE).send(await writeMap(user, query)),
-  );
+const CARDS = shape.page(CARD);
 
-  app.get(
-    '/communities/:id/plans',
-    {schema: {summary: "List a community's plans", params: idParams, querystring: pageQuery}},
+export async function planRoutes(app, {ctx}) {
+  const route = routesOf(app);
+  const onPlan = {params: idParams, reply: PLAN};
+  const onAttendee = {params: idAndUserParams, reply: PLAN};
+
+  route(
+    'GET /plans',
+    {
+      summary: "List my communities' plans for the map",
+      querystring: mapQuery,
+      reply: shape.page(CARD, {truncated: shape.flag}),
+    },
+    ({user, query}, reply) => {
+      reply.type(JSON_TYPE);
+      return listMap(ctx, user, query);
+    },
+  );
+  route(
+    'GET /communities/:id/plans',
+    {summary: "List a community's plans", params: idParams, querystring: pageQuery, reply: CARDS},
     ({user, params, query}) => listCommunityPlans(ctx, user, params.id, query),
   );
-
-  app.get(
-    '/me/calendar',
-    {schema: {summary: 'List the plans that I signed up for', querystring: calendarQuery}},
+  route(
+    'GET /me/calendar',
+    {summary: 'List the plans that I signed up for', querystring: calendarQuery, reply: CARDS},
     ({user, query}) => listCalendar(ctx, user, query),
   );
 
-  app.post(
-    '/plans',
-    {schema: {summary: 'Publish a plan', body: planSchema}},
-    async ({user, body}, reply) => reply.code(201).send(await createPlan(ctx, user, body)),
+  route(
+    'POST /plans',
+    {summary: 'Publish a plan', body: planSchema, reply: PLAN, status: 201},
+    ({user, body}) => createPlan(ctx, user, body),
   );
-
-  app.get('/plans/:id', {schema: {summary: 'Read a plan', params: idParams}}, ({user, params}) =>
+  route('GET /plans/:id', {summary: 'Read a plan', ...onPlan}, ({user, params}) =>
     readPlan(ctx, user, params.id),
   );
-
-  app.get(
-    '/plans/by-slug/:slug',
-    {schema: {summary: 'Read the plan behind a shared link', params: slugParams}},
+  route(
+    'GET /plans/by-slug/:slug',
+    {summary: 'Read the plan behind a shared link', params: slugParams, reply: PLAN},
     ({user, params}) => readSharedPlan(ctx, user, params.slug),
   );
-
-  app.put(
-    '/plans/:id',
-    {schema: {summary: 'Edit a plan', params: idParams, body: planEditSchema}},
+  route(
+    'PUT /plans/:id',
+    {summary: 'Edit a plan', ...onPlan, body: planEditSchema},
     ({user, params, body}) => editPlan(ctx, user, params.id, body),
   );
-
-  app.post(
-    '/plans/:id/cancel',
-    {schema: {summary: 'Cancel a plan', params: idParams}},
-    ({user, params}) => cancelPlan(ctx, user, params.id),
+  route('POST /plans/:id/cancel', {summary: 'Cancel a plan', ...onPlan}, ({user, params}) =>
+    cancelPlan(ctx, user, params.id),
   );
 
-  app.post(
-    '/plans/:id/rsvp',
-    {schema: {summary: 'Join a plan or its waitlist', params: idParams, body: rsvpSchema}},
+  route(
+    'POST /plans/:id/rsvp',
+    {summary: 'Join a plan or its waitlist', ...onPlan, body: rsvpSchema, config: IDEMPOTENT},
     ({user, params, body}) => joinPlan(ctx, user, params.id, body),
   );
-
-  app.delete(
-    '/plans/:id/rsvp',
-    {schema: {summary: 'Leave a plan or its waitlist', params: idParams}},
-    ({user, params}) => leavePlan(ctx, user, params.id),
+  route(
+    'DELETE /plans/:id/rsvp',
+    {summary: 'Leave a plan or its waitlist', ...onPlan, body: leaveSchema, config: IDEMPOTENT},
+    ({user, params, body}) => leavePlan(ctx, user, params.id, body),
   );
 
-  app.get(
-    '/plans/:id/attendees',
-    {schema: {summary: 'List who is going and waiting', params: idParams, querystring: pageQuery}},
+  route(
+    'GET /plans/:id/attendees',
+    {
+      summary: 'List who is going and waiting',
+      params: idParams,
+      querystring: attendeesQuery,
+      reply: shape.page(ATTENDEE),
+    },
     ({user, params, query}) => listAttendees(ctx, user, params.id, query),
   );
-
-  app.delete(
-    '/plans/:id/attendees/:userId',
-    {schema: {summary: 'Remove someone from a plan', params: idAndUserParams}},
+  route(
+    'DELETE /plans/:id/attendees/:userId',
+    {summary: 'Remove someone from a plan', ...onAttendee},
     ({user, params}) => removeAttendee(ctx, user, params.id, params.userId),
   );
-
-  app.post(
-    '/plans/:id/attendees/:userId/allow',
-    {schema: {summary: 'Let someone who was removed join again', params: idAndUserParams}},
+  route(
+    'POST /plans/:id/attendees/:userId/allow',
+    {summary: 'Let someone who was removed join again', ...onAttendee},
     ({user, params}) => allowAttendee(ctx, user, params.id, params.userId),
   );
 }

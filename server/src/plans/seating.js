@@ -1,12 +1,14 @@
-// The only code that gives and takes places. Every function takes plans that are locked.
+// The only code that gives and takes seats. Every function takes plans that are locked.
 import {sql} from 'kysely';
-import {placesLeft} from '#core/planRules';
+import {seatsLeft} from '#core/planRules';
+import {DAY} from '#core/time';
 import {idsOf} from '../db/idsOf.js';
 import {isAmong} from '../db/isAmong.js';
 import {prepare} from '../db/prepare.js';
 import {isOpen} from './access.js';
-import {announceChange, tell} from './announcements.js';
-import {PLAN_COLUMNS, SIGNED_UP} from './records.js';
+import {emailCalendarEntries, tell} from './announcements.js';
+import {announceChange} from './liveChanges.js';
+import {PLAN_COLUMNS, POSITION, SIGNED_UP} from './records.js';
 
 const saveRsvp = prepare((db, {planId, userId, ...rsvp}) =>
   db
@@ -26,16 +28,27 @@ const countOneMore = prepare((db, {planId}) =>
 );
 
 /**
- * Gives the user a place, or the back of the line. It changes nothing, and gives false, for
+ * Gives the user a seat, or the back of the line. It changes nothing, and gives false, for
  * someone who is already signed up or was removed.
  */
 export async function seat(tx, plan, userId) {
-  const {id: planId, lastTicket: ticket} = plan;
-  const state = placesLeft(plan) > 0 ? 'going' : 'waitlisted';
-  const [seated] = await saveRsvp(tx, {planId, userId, state, ticket, updatedAt: tx.now()});
+  // The version is higher than at any earlier join, so it orders the line.
+  const {id: planId, version: ticket} = plan;
+  const state = seatsLeft(plan) > 0 ? 'going' : 'waitlisted';
+  const [seated] = await saveRsvp(tx, {
+    planId,
+    userId,
+    state,
+    ticket,
+    droppedOut: 0,
+    updatedAt: tx.now(),
+  });
   if (!seated) return false;
-  if (state === 'going') await countOneMore(tx, {planId});
-  announceChange(tx, plan);
+  if (state === 'going') {
+    await countOneMore(tx, {planId});
+    await emailCalendarEntries(tx, [plan], userId, 'seated');
+  }
+  announceChange(tx, plan, {userIds: [userId]});
   return true;
 }
 
@@ -52,11 +65,6 @@ function recount(tx, rsvps) {
     .execute();
 }
 
-/** Each RSVP's `position` among those of its plan that are in the same state. */
-export const POSITION = sql`row_number() over (partition by "planId", state order by ticket)`.as(
-  'position',
-);
-
 function selectNextInLine(tx, plans) {
   const line = tx.db
     .selectFrom('rsvps')
@@ -70,10 +78,10 @@ function selectNextInLine(tx, plans) {
     .where(sql`(capacity is null or "goingCount" + position <= capacity)`);
 }
 
-/** Fills every free place from the front of its plan's line, whatever freed it. */
-export async function fillFreePlaces(tx, plans) {
-  const withRoom = plans.filter(plan => placesLeft(plan) > 0 && isOpen(plan, tx.now()));
-  if (!withRoom.length) return;
+/** Fills every free seat from the front of its plan's line, whatever freed it. Gives the RSVPs. */
+export async function fillFreeSeats(tx, plans) {
+  const withRoom = plans.filter(plan => seatsLeft(plan) > 0 && isOpen(plan, tx.now()));
+  if (!withRoom.length) return [];
   const promoted = await tx.db
     .updateTable('rsvps')
     .set({state: 'going', updatedAt: tx.now()})
@@ -81,29 +89,54 @@ export async function fillFreePlaces(tx, plans) {
     .returning(['planId', 'userId'])
     .execute();
   if (promoted.length) await tell(tx, await recount(tx, promoted), promoted, {type: 'promoted'});
+  for (const {planId: id, userId} of promoted)
+    announceChange(tx, {id}, {userIds: [userId], isLineMoved: true});
+  return promoted;
+}
+
+/** In a plan's last day, its organizer has little time to find someone else. */
+function tellOfEmptySeats(tx, plans, causedById) {
+  const soon = plans.filter(
+    plan => plan.startsAt - tx.now() <= DAY && plan.organizerId !== causedById,
+  );
+  return tell(
+    tx,
+    soon,
+    soon.map(plan => ({planId: plan.id, userId: plan.organizerId})),
+    {type: 'left'},
+  );
 }
 
 /**
- * Takes the user out of the plans, leaving `outcome` on each RSVP, and fills the places that this
- * frees. Someone who is removed from an unfinished plan is told.
+ * Takes the user out of unfinished plans, leaving `outcome` on each RSVP, and fills the seats that
+ * this frees. `causedById` is whoever decided it.
  */
-export async function unseat(tx, plans, userId, outcome) {
+export async function unseat(tx, plans, userId, outcome, causedById = userId) {
   if (!plans.length) return;
-  const ended = await tx.db
+  const rsvps = await tx.db
     .updateTable('rsvps')
-    .set({...outcome, updatedAt: tx.now()})
+    .set({
+      ...outcome,
+      droppedOut: sql`case state when 'going' then 1 else 0 end`,
+      updatedAt: tx.now(),
+    })
     .where(isAmong(tx, 'planId', idsOf(plans)))
     .where('userId', '=', userId)
     .where('state', 'in', SIGNED_UP)
-    .returning('planId')
+    .returning(['planId', 'userId', 'droppedOut'])
     .execute();
-  if (!ended.length) return;
+  if (!rsvps.length) return;
 
-  const open = (await recount(tx, ended)).filter(plan => isOpen(plan, tx.now()));
-  if (outcome.state === 'removed') {
-    const rsvps = open.map(({id}) => ({planId: id, userId}));
-    await tell(tx, open, rsvps, {type: 'removed'});
-  }
-  await fillFreePlaces(tx, open);
-  for (const plan of open) announceChange(tx, plan);
+  const left = await recount(tx, rsvps);
+  if (outcome.state === 'removed') await tell(tx, left, rsvps, {type: 'removed'});
+  else await emailCalendarEntries(tx, left, userId, 'own_change');
+  for (const plan of left) announceChange(tx, plan, {userIds: [userId], isLineMoved: true});
+
+  const emptied = new Set(rsvps.filter(rsvp => rsvp.droppedOut).map(rsvp => rsvp.planId));
+  for (const {planId} of await fillFreeSeats(tx, left)) emptied.delete(planId);
+  await tellOfEmptySeats(
+    tx,
+    left.filter(({id}) => emptied.has(id)),
+    causedById,
+  );
 }

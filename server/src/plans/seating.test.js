@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {makeCommunity, makePlan, makeUsers} from '../../testing/fixtures.js';
 import {startServer} from '../../testing/server.js';
-import {deleteAccount} from '../accounts/deleteAccount.js';
+import {deleteAccount} from '../members/deleteAccount.js';
 
 const lineOf = async (user, plan) =>
   (await user.get(`/plans/${plan.id}/attendees`)).items.map(
@@ -103,13 +103,13 @@ test('the organizer can neither leave nor be removed', async t => {
   await ana.refused('organizer_must_stay', 'DELETE', `/plans/${plan.id}/attendees/${ana.id}`);
 });
 
-test('a finished plan takes no joins and promotes nobody', async t => {
+test('a finished plan takes no joins, and a ban leaves it as it was', async t => {
   const {ana, beto, cami, clock, plan, rsvp, betoInCommunity} = await fullPlan(t);
   clock.set(plan.endsAt);
   await cami.refused('plan_ended', 'POST', rsvp);
   await beto.refused('plan_ended', 'DELETE', rsvp);
   await ana.put(betoInCommunity, {status: 'banned'});
-  assert.deepEqual(await lineOf(ana, plan), ['Ana going', 'Cami 1', 'Dani 2']);
-  assert.equal((await ana.get(`/plans/${plan.id}`)).goingCount, 1);
-  assert.deepEqual([await noticesOf(beto), await noticesOf(cami)], [[], []]);
+  assert.deepEqual(await lineOf(ana, plan), ['Ana going', 'Beto going', 'Cami 1', 'Dani 2']);
+  assert.equal((await ana.get(`/plans/${plan.id}`)).goingCount, 2);
+  assert.deepEqual(await noticesOf(cami), []);
 });

@@ -3,9 +3,6 @@ import {randomInt} from 'node:crypto';
 // No 0, 1, i, l or o, which are misread when a link is copied by eye.
 const ALPHABET = '23456789abcdefghjkmnpqrstuvwxyz';
 const LENGTH = 10;
-const SLUG = new RegExp(`^[${ALPHABET}]{${LENGTH}}$`);
 
 export const newSlug = () =>
   Array.from({length: LENGTH}, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
-
-export const isSlug = text => SLUG.test(text);

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {makeCommunity, makePlan, makeUsers} from '../../testing/fixtures.js';
 import {startServer} from '../../testing/server.js';
-import {previewTags} from './preview.js';
+import {linkMarkup, previewTags} from './linkPage.js';
+import {findPreview} from './preview.js';
 
 const ANDROID = '/.well-known/assetlinks.json';
 const APPLE = '/.well-known/apple-app-site-association';
@@ -58,20 +59,38 @@ test('an outsider of an approval community gets no place or people', async t => 
   await beto.refused('plan_not_found', 'GET', '/plans/by-slug/x7k2q9');
 });
 
-test("a public plan's preview has its escaped title, its time and its community", async t => {
-  const {ctx, plan} = await start(t, 'public');
-  const tags = await previewTags(ctx, plan.shareSlug);
-  assert.match(tags, /og:title" content="Fútbol &[^<>"]+ asado"/);
-  assert.match(tags, /16 June, 10:00 – 12:00 \(Paraguay time\) · Los &\S+;Pynandi/);
-  assert.ok(tags.includes(plan.shareUrl));
-  for (const slug of ['abcdefghjk', 'x\0', '']) assert.equal(await previewTags(ctx, slug), null);
+async function pageOf(ctx, slug) {
+  const {preview} = await findPreview(ctx, slug);
+  return previewTags(ctx.settings, preview, 'en') + linkMarkup(preview, 'en');
+}
+
+test("before sign-in, a public plan's link shows the plan as text, and none of its people", async t => {
+  const {ctx, visitor, ana, plan} = await start(t, 'public');
+  await ana.put(`/plans/${plan.id}`, {capacity: 14, pricePyg: 25_000, description: '<b>Vení</b>'});
+  const page = await pageOf(ctx, `${plan.shareSlug.toUpperCase()}.`);
+  assert.match(page, /og:title" content="Fútbol &[^<>"]+ asado"/);
+  assert.match(page, /16 June, 10:00 – 12:00 \(Paraguay time\) · Parque Ñu Guasu · Gs. 25.000/);
+  for (const part of [plan.shareUrl, '13 seats left', '&#60;b&#62;Vení', '/preview.png'])
+    assert.ok(page.includes(part), part);
+
+  const reply = JSON.stringify(await visitor.get(`/links/${plan.shareSlug}`));
+  for (const secret of [ana.id, 'Ana']) assert.ok(!(page + reply).includes(secret), secret);
+  for (const slug of ['abcdefghjk', 'x\0', '']) assert.equal(await findPreview(ctx, slug), null);
 });
 
-test("an approval community's preview has only its name", async t => {
+test("a link gives the time in the zone of the plan's place", async t => {
+  const {ctx, ana, community} = await start(t, 'public');
+  const inMadrid = {lat: 40.4168, lng: -3.7038, startsAt: '2030-07-10T18:00:00Z'};
+  const {shareSlug, timeZone} = await makePlan(ana, community, inMadrid);
+  assert.equal(timeZone, 'Europe/Madrid');
+  assert.match(await pageOf(ctx, shareSlug), /10 July, 20:00 – 22:00 \(Madrid time\)/);
+});
+
+test("an approval community's link tells only its name", async t => {
   const {ctx, plan} = await start(t, 'approval');
-  const tags = await previewTags(ctx, plan.shareSlug);
-  assert.match(tags, /Pynandi/);
-  assert.doesNotMatch(tags, /Fútbol|June|Guasu/);
+  const page = await pageOf(ctx, plan.shareSlug);
+  assert.match(page, /Pynandi/);
+  assert.doesNotMatch(page, /Fútbol|June|Guasu/);
 });
 
 test('the association files come from the settings, and are absent without them', async t => {

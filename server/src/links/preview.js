@@ -1,0 +1,56 @@
+import {CATEGORIES, LANGUAGES} from '#core/choices';
+import {cleanSlug} from '#core/text';
+import {prepare} from '../db/prepare.js';
+import {shape} from '../http/replySchemas.js';
+import {cardColumn, cardOf} from '../plans/card.js';
+import {describeTimes} from '../plans/describeTimes.js';
+import {selectDetails} from '../plans/detail.js';
+import {PLAN_FACTS} from '../plans/replies.js';
+
+export const PREVIEW = shape.record(
+  {shareSlug: shape.text, communityName: shape.text},
+  {
+    plan: shape.record({
+      id: shape.id,
+      title: shape.text,
+      category: shape.choice(...CATEGORIES),
+      description: shape.text,
+      status: shape.choice('published', 'cancelled', 'ended'),
+      startsAt: shape.time,
+      endsAt: shape.time,
+      when: shape.record(Object.fromEntries(LANGUAGES.map(language => [language, shape.text]))),
+      ...PLAN_FACTS,
+    }),
+  },
+);
+
+const findShared = prepare((db, {slug, now}, engine) =>
+  selectDetails(db, null)
+    .select(cardColumn(engine, now))
+    .select('users.language')
+    .where('plans.shareSlug', '=', slug)
+    .where('communities.archivedAt', 'is', null),
+);
+
+const withCapital = text => text[0].toUpperCase() + text.slice(1);
+
+function publicPlanOf(row) {
+  const {version, communityId, communityName, organizerId, myRsvp, ...card} = cardOf(row);
+  const when = LANGUAGES.map(language => [language, withCapital(describeTimes(row, language))]);
+  return {...card, description: row.description, when: Object.fromEntries(when)};
+}
+
+/**
+ * What anyone with the link may learn, or null if it leads nowhere: a public community's plan without
+ * its people, and otherwise only the community's name. It also gives the organizer's language.
+ */
+export async function findPreview(ctx, typedSlug) {
+  const [row] = await findShared(ctx, {slug: cleanSlug(typedSlug), now: ctx.now()});
+  if (!row) return null;
+  const {shareSlug, communityName, language} = row;
+  const isPublic = row.visibility === 'public' && !row.removedByModerator;
+  return {
+    language,
+    preview: {shareSlug, communityName, ...(isPublic && {plan: publicPlanOf(row)})},
+  };
+}
