@@ -4,8 +4,47 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import reactNative from 'eslint-plugin-react-native';
 import globals from 'globals';
 
-const forbidImports = (message, ...group) => ({
-  'no-restricted-imports': ['error', {patterns: [{group, message}]}],
+const forbid = (...patterns) => ({'no-restricted-imports': ['error', {patterns}]});
+const forbidImports = (message, ...group) => forbid({group, message});
+
+const NOT_THE_APP = {
+  group: ['**/app/**', '@local-plans/*'],
+  message: 'The server shares code through core.',
+};
+
+// A folder of server/src may import only those before it, so a new one must be listed to be used.
+const SERVER_LAYERS = [
+  'db',
+  'http',
+  'mail',
+  'live',
+  'users',
+  'uploads',
+  'accounts',
+  'notices',
+  'blocks',
+  'communities',
+  'plans',
+  'links',
+  'places',
+  'posts',
+  'chat',
+  'members',
+  'moderation',
+  'pages',
+  'service',
+  'checks',
+  'demo',
+  'commands',
+];
+
+const serverLayer = (folder, index) => ({
+  files: [`server/src/${folder}/*.js`],
+  ignores: ['**/*.test.js'],
+  rules: forbid(NOT_THE_APP, {
+    regex: `^\\.\\./(?!(?:${SERVER_LAYERS.slice(0, index).join('|')})/).+/`,
+    message: 'A folder imports only those before it in SERVER_LAYERS.',
+  }),
 });
 
 export default [
@@ -30,8 +69,9 @@ export default [
   },
   {
     files: ['server/**'],
-    rules: forbidImports('The server shares code through core.', '**/app/**', '@local-plans/*'),
+    rules: forbid(NOT_THE_APP),
   },
+  ...SERVER_LAYERS.map(serverLayer),
   {
     files: ['app/**/*.{js,jsx}'],
     plugins: {react, 'react-hooks': reactHooks, 'react-native': reactNative},
@@ -54,7 +94,13 @@ export default [
     },
   },
   {
-    files: ['app/**/*.web.{js,jsx}', 'app/src/components/map/leaflet/**', 'e2e/**', 'bench/**'],
+    files: [
+      'app/**/*.web.{js,jsx}',
+      'app/public/**',
+      'app/src/components/map/leaflet/**',
+      'e2e/**',
+      'bench/**',
+    ],
     languageOptions: {globals: globals.browser},
   },
   {

@@ -25,6 +25,7 @@ config.resolver.resolveRequest = (context, moduleName, platform) => {
 config.cacheVersion = [
   process.env.EXPO_PUBLIC_SERVER_URL,
   process.env.EXPO_PUBLIC_LINK_DOMAIN,
+  process.env.EXPO_PUBLIC_APP_STORE_ID,
 ].join();
 
 module.exports = config;

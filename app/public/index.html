@@ -7,7 +7,7 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
     <meta name="theme-color" content="#2C3D5B" />
     <title>Local Plans</title>
-    <!--preview-->
+    <!--head-->
     <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
     <link rel="preload" href="/fonts/Inter-Regular.woff2" as="font" type="font/woff2" crossorigin />
@@ -20,5 +20,6 @@
       <p lang="en">Local Plans needs JavaScript.</p>
     </noscript>
     <div id="root"></div>
+    <!--body-->
   </body>
 </html>

@@ -29,7 +29,7 @@ h1,
 h2,
 h3,
 .brand,
-.action a {
+.action > * {
   font-family: Inter-Bold, sans-serif;
   line-height: 1.25;
 }
@@ -127,9 +127,13 @@ td {
   background: var(--white);
 }
 
-.action a {
+.action > * {
   display: block;
+  box-sizing: border-box;
+  width: 100%;
   padding: 16px;
+  border: 0;
+  font-size: inherit;
   border-radius: 12px;
   text-align: center;
   text-decoration: none;
@@ -149,7 +153,7 @@ nav a {
   background: var(--white);
 }
 
-.action a,
+.action > *,
 nav a[aria-current] {
   background: var(--primary);
   color: var(--white);

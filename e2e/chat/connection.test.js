@@ -17,7 +17,7 @@ async function openLive({world, plan, open}, user) {
   const page = await open(user);
   await page.field('Message').waitFor();
   const socket = await eventually(() =>
-    [...world.ctx.live.sockets.sockets.values()].find(
+    [...world.ctx.live.io.sockets.sockets.values()].find(
       ({data, rooms}) => data.user.id === user.id && rooms.has(`chat:${plan.id}`),
     ),
   );

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {DAY} from '#core/time';
-import {deleteAccount} from '../../server/src/accounts/deleteAccount.js';
+import {deleteAccount} from '../../server/src/members/deleteAccount.js';
 import {enterChat} from '../../server/testing/chat.js';
 import {inspect} from '../support/inspect.js';
 import {bubble, startChat} from './scene.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {deleteAccount} from '../../server/src/accounts/deleteAccount.js';
+import {deleteAccount} from '../../server/src/members/deleteAccount.js';
 import {makePlan} from '../../server/testing/fixtures.js';
 import {say} from '../../server/testing/safety.js';
 import {startScene} from './scene.js';

@@ -57,6 +57,8 @@ async function writeWebFont(family, font, codes) {
 async function writePictures() {
   for (const name of ['doodles', 'logo']) {
     await write(`src/assets/${name}.svg`, shapes[name]());
+    // For the server's public pages, which need a name with no hash in it.
+    await write(`public/${name}.svg`, shapes[name]());
     await writeAtEveryScale(`src/assets/${name}`, shapes[name]());
   }
   for (const [category, mark] of Object.entries(categoryLooks)) {

@@ -1,30 +1,39 @@
+import fastifyCookie from '@fastify/cookie';
+import fastifyEtag from '@fastify/etag';
 import Fastify from 'fastify';
 import {Refusal} from '#core/refusals';
 import {MINUTE} from '#core/time';
+import {authenticate, readAccessToken, sessionEvents} from './accounts/accessTokens.js';
 import {accountRoutes} from './accounts/routes.js';
 import {blockRoutes} from './blocks/routes.js';
 import {chatEvents} from './chat/events.js';
 import {chatRoutes} from './chat/routes.js';
+import {listUnreadChats} from './chat/unread.js';
 import {communityRoutes} from './communities/routes.js';
 import {limitWaits} from './db/outages.js';
 import {browserBuild} from './http/browserBuild.js';
 import {compressReplies} from './http/compressReplies.js';
 import {drainOnClose} from './http/drainOnClose.js';
 import {sendRefusal} from './http/errors.js';
-import {guardRoutes} from './http/guard.js';
+import {bearerTokenOf, guardRoutes} from './http/guard.js';
 import {limitRoutes} from './http/limitRoutes.js';
 import {describeRoutes} from './http/openApi.js';
 import {protectPages} from './http/protectPages.js';
-import {serviceRoutes} from './http/serviceRoutes.js';
+import {replayWrites} from './http/replayWrites.js';
 import {validateWithCore} from './http/validation.js';
+import {linkRoutes, previewRoutes} from './links/routes.js';
 import {joinOtherServers} from './live/joinOtherServers.js';
 import {serveSockets} from './live/sockets.js';
+import {memberRoutes} from './members/routes.js';
 import {moderationRoutes} from './moderation/routes.js';
+import {readNoticeCounter} from './notices/listNotices.js';
 import {noticeRoutes} from './notices/routes.js';
+import {pageRoutes} from './pages/routes.js';
+import {unsubscribeRoutes} from './pages/unsubscribeRoutes.js';
 import {placeRoutes} from './places/routes.js';
-import {linkRoutes} from './plans/linkRoutes.js';
 import {planRoutes} from './plans/routes.js';
 import {postRoutes} from './posts/routes.js';
+import {serviceRoutes} from './service/routes.js';
 import {uploadRoutes} from './uploads/routes.js';
 
 const ROUTES = [
@@ -35,13 +44,23 @@ const ROUTES = [
   communityRoutes,
   postRoutes,
   planRoutes,
+  previewRoutes,
   noticeRoutes,
   chatRoutes,
   blockRoutes,
+  memberRoutes,
   moderationRoutes,
 ];
 
-export const SOCKET_EVENTS = {...chatEvents};
+export const SOCKET_EVENTS = {...sessionEvents, ...chatEvents};
+
+async function readUnread(ctx, user) {
+  const [notices, chats] = await Promise.all([
+    readNoticeCounter(ctx, user),
+    listUnreadChats(ctx, user),
+  ]);
+  return {notices, chats};
+}
 
 const API_HEADERS = {'cache-control': 'no-store', 'x-content-type-options': 'nosniff'};
 
@@ -50,7 +69,11 @@ async function api(app, {ctx}) {
     // The app sets its clock by this one, which decides what is in the future and what has ended.
     reply.header('date', new Date(ctx.now()).toUTCString()).headers(API_HEADERS);
   });
-  guardRoutes(app, ctx);
+  // In this order, a stored reply holds its cookie, and a reply is tagged before it is compressed.
+  await app.register(fastifyCookie);
+  replayWrites(app, ctx, request => readAccessToken(ctx, bearerTokenOf(request))?.sessionId);
+  guardRoutes(app, token => authenticate(ctx, token));
+  await app.register(fastifyEtag, {weak: true});
   compressReplies(app);
   await describeRoutes(app, ctx.settings);
   for (const routes of ROUTES) await app.register(routes, {ctx});
@@ -59,6 +82,8 @@ async function api(app, {ctx}) {
 async function pages(app, {ctx}) {
   await protectPages(app, ctx.settings);
   await app.register(linkRoutes, {ctx});
+  await app.register(unsubscribeRoutes, {ctx});
+  await app.register(pageRoutes, {ctx});
   await app.register(browserBuild);
 }
 
@@ -93,6 +118,10 @@ export async function buildApp(ctx) {
 
   await app.register(api, {ctx});
   await app.register(pages, {ctx});
-  serveSockets(app, ctx, SOCKET_EVENTS);
+  serveSockets(app, ctx, {
+    events: SOCKET_EVENTS,
+    authenticate: token => authenticate(ctx, token),
+    greet: readUnread,
+  });
   return app;
 }

@@ -2,13 +2,19 @@ import {HOUR} from '#core/time';
 import {purgeExpiredAttempts} from './accounts/attempts.js';
 import {purgeExpiredCounters} from './accounts/counters.js';
 import {purgeExpiredSessions} from './accounts/sessions.js';
+import {purgeStoredReplies} from './http/replayWrites.js';
+import {purgeExpiredReports} from './moderation/resolving.js';
+import {purgeOldNotices} from './notices/listNotices.js';
 import {repeat} from './repeat.js';
-import {purgeUnusedUploads} from './uploads/purgeUnusedUploads.js';
+import {purgeUnusedUploads} from './uploads/lifetime.js';
 
 const CHORES = [
   purgeExpiredAttempts,
   purgeExpiredCounters,
   purgeExpiredSessions,
+  purgeStoredReplies,
+  purgeOldNotices,
+  purgeExpiredReports,
   purgeUnusedUploads,
 ];
 

@@ -6,7 +6,7 @@ import {uploadImage} from '../testing/images.js';
 import {PROFILE} from '../testing/registration.js';
 import {startServer} from '../testing/server.js';
 import {startHousekeeping} from './housekeeping.js';
-import {IMAGE_COLUMNS} from './uploads/purgeUnusedUploads.js';
+import {IMAGE_COLUMNS} from './uploads/lifetime.js';
 
 const keepHouseOnce = ctx => startHousekeeping(ctx)();
 

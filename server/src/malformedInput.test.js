@@ -10,7 +10,7 @@ import {jsonSchemaOf} from './http/openApi.js';
 
 const RUNS = {seed: Number(process.env.SEED ?? 1), numRuns: 60};
 // Not in the OpenAPI document.
-const PAGES = ['/p/{slug}', '/app/{slug}', '/{slug}'];
+const PAGES = ['/p/{slug}', '/app/{slug}', '/unsubscribe/{slug}', '/{slug}'];
 const RAW_BODIES = ['{', '[]', 'null', '"a"', '{"__proto__": {"a": 1}}', '['.repeat(30_000), '\0'];
 const TYPES = [
   'application/json',
@@ -102,6 +102,7 @@ test('every socket event is acknowledged without a server error, whatever it hol
     const sendings = [
       [],
       [Buffer.alloc(9)],
+      [{token: await ana.token()}],
       ...fc.sample(payloads, {...RUNS, numRuns: 300}).map(one => [one]),
     ];
     const outcomes = new Set();

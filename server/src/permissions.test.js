@@ -9,7 +9,7 @@ import {connectSocket} from '../testing/socket.js';
 import {SOCKET_EVENTS} from './app.js';
 
 const CALLERS = ['visitor', 'outsider', 'pending', 'banned', 'member', 'moderator', 'owner'];
-const OWN_ACCOUNT = ['GET /me', 'PUT /me', 'PUT /me/language'];
+const OWN_ACCOUNT = ['GET /me', 'PUT /me', 'PATCH /me', 'PUT /me/language'];
 
 const registered = new Set(Object.keys(SOCKET_EVENTS).map(name => `EVENT ${name}`));
 subscribe('fastify.initialization', ({fastify}) =>

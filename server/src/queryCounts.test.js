@@ -5,7 +5,7 @@ import {addCrowd} from '../testing/crowd.js';
 import {stageScene} from '../testing/permissionScene.js';
 import {PERMISSIONS, urlOf} from '../testing/permissionTable.js';
 import {startServer} from '../testing/server.js';
-import {deleteAccount} from './accounts/deleteAccount.js';
+import {deleteAccount} from './members/deleteAccount.js';
 
 const SIZES = [1, 4];
 
@@ -69,7 +69,10 @@ const WIDE_WRITES = {
   'leaving a community': ({author, community}) =>
     author.delete(`/communities/${community.id}/membership`),
   'a ban': ({owner, author, community}) =>
-    owner.put(`/communities/${community.id}/members/${author.id}`, {status: 'banned'}),
+    owner.put(`/communities/${community.id}/members/${author.id}`, {
+      status: 'banned',
+      removeContent: true,
+    }),
   'making a community public': ({owner, community}) =>
     owner.put(`/communities/${community.id}`, {visibility: 'public'}),
 };
@@ -101,8 +104,8 @@ test('deleting an account reaches every plan, community and person in the same q
     );
     await person.refused('community_not_found', 'GET', `/communities/${theirs.heirless.id}`);
 
-    const news = (await typesOfNotices(person)).slice(-4);
-    assert.deepEqual(news, ['cancelled', 'cancelled', 'cancelled', 'promoted']);
+    const news = (await typesOfNotices(person)).slice(-5).sort();
+    assert.deepEqual(news, ['archived', 'cancelled', 'cancelled', 'cancelled', 'promoted']);
     assert.deepEqual(await typesOfNotices(applicant), ['declined']);
   }
 });

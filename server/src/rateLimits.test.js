@@ -18,7 +18,7 @@ function leaveOne({limits}, budget, client) {
   for (let used = 1; used < BUDGETS[budget][0]; used += 1) limits.spend(budget, client);
 }
 
-const ADDRESS_BUDGETS = ['codes', 'proofs', 'previews', 'visits'];
+const ADDRESS_BUDGETS = ['codes', 'proofs', 'previews', 'crashes', 'visits'];
 const ROUTES = {
   ...ROUTE_BUDGETS,
   'GET /plans': 'reads',

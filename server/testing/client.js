@@ -9,7 +9,7 @@ export function createClient(app, headersOf = () => ({})) {
     const headers = {...(await headersOf()), ...options.headers};
     const reply = await app.inject({...options, method, url, payload, headers});
     const isJson = reply.headers['content-type']?.includes('json');
-    const body = isJson ? reply.json() : reply.body;
+    const body = isJson && reply.body ? reply.json() : reply.body;
     return {status: reply.statusCode, body, headers: reply.headers};
   }
 
@@ -26,6 +26,7 @@ export function createClient(app, headersOf = () => ({})) {
     get: succeed('GET'),
     post: succeed('POST'),
     put: succeed('PUT'),
+    patch: succeed('PATCH'),
     delete: succeed('DELETE'),
     async refused(code, ...request) {
       const {body} = await call(...request);

@@ -1,7 +1,7 @@
 import {setTimeout} from 'node:timers/promises';
 
 /** Repeats `check` until it gives something truthy without throwing, and gives that. */
-export async function eventually(check, patience = 30_000) {
+export async function eventually(check, patience = Number(process.env.PATIENCE ?? 30_000)) {
   const deadline = Date.now() + patience;
   for (;;) {
     try {

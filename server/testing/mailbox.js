@@ -5,16 +5,24 @@ import {eventually} from './eventually.js';
 
 /**
  * A mail server on loopback until the test ends. Give `env` to `startServer`. An email is
- * `{to, subject, text, html}`. Retries follow the server's clock: advance it after `resume`.
+ * `{to, subject, text, html, headerLines, attachments}`.
+ * Retries follow the server's clock: advance it after `resume`.
  */
 export async function startMailbox(t) {
   const emails = [];
   const read = new Set();
   let server;
+  let before;
+  let connections = 0;
 
   async function keep(stream, {envelope}) {
-    const {subject, text, html} = await simpleParser(stream);
-    for (const {address} of envelope.rcptTo) emails.push({to: address, subject, text, html});
+    const email = await simpleParser(stream);
+    for (const {address} of envelope.rcptTo) emails.push({...email, to: address});
+  }
+
+  async function admit(address) {
+    if (address.endsWith('.invalid')) throw new Error('No such mailbox');
+    await before?.(address);
   }
 
   async function listen(port) {
@@ -22,8 +30,11 @@ export async function startMailbox(t) {
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
       closeTimeout: 1,
-      onRcptTo: ({address}, session, done) =>
-        done(address.endsWith('.invalid') ? new Error('No such mailbox') : null),
+      onConnect(session, done) {
+        connections += 1;
+        done();
+      },
+      onRcptTo: ({address}, session, done) => admit(address).then(() => done(), done),
       onData: (stream, session, done) => keep(stream, session).then(() => done(), done),
     });
     // A sender that hangs up halfway is no fault of the mailbox.
@@ -58,6 +69,9 @@ export async function startMailbox(t) {
     received,
     next,
     nextCode,
+    /** Each email first waits for `hook(address)`, and is refused if that rejects. */
+    beforeEach: hook => (before = hook),
+    connections: () => connections,
     stop,
     resume: () => listen(port),
   };

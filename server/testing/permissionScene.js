@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {removeMessage} from '../src/chat/removing.js';
+import {removeMessages} from '../src/chat/removing.js';
 import {sendMessage} from '../src/chat/sending.js';
 import {removePlanAsModerator} from '../src/plans/cancelling.js';
 import {makeCommunity, makePlan} from './fixtures.js';
@@ -48,7 +48,7 @@ export async function stageScene(server, visibility) {
 
   const removedPlan = await makePlan(author, community, {title: REMOVED_TEXT}, [member]);
   await removePlanAsModerator(ctx, removedPlan.id);
-  await removeMessage(ctx, (await send(REMOVED_TEXT)).id, {byModerator: true});
+  await removeMessages(ctx, await send(REMOVED_TEXT), {byModerator: true});
   const upheld = await report(guest, 'post', await write(REMOVED_TEXT));
   await owner.post(`/reports/${upheld.id}/resolve`, {action: 'remove'});
   await member.put(`/me/blocks/${guest.id}`);

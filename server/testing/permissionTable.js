@@ -38,6 +38,8 @@ export const PERMISSIONS = [
   ['GET /health', ANYONE],
   ['GET /config', ANYONE],
   ['GET /openapi.json', ANYONE],
+  ['POST /crashes', anyone('invalid_input')],
+  ...['terms', 'privacy', 'safety', 'delete-account'].map(page => [`GET /${page}`, ANYONE]),
   ['GET /.well-known/assetlinks.json', anyone('not_found')],
   ['GET /.well-known/apple-app-site-association', anyone('not_found')],
   ['GET /uploads/:name', anyone('not_found'), () => ({params: {name: 'none.jpg'}})],
@@ -49,10 +51,24 @@ export const PERMISSIONS = [
     sending({email: 'not an address'}),
   ]),
   ['POST /auth/refresh', anyone('unauthenticated'), sending({})],
+  ['GET /auth/attempts/:id', anyone('code_expired'), at('author')],
   ['POST /auth/signout', ANYONE, sending({})],
 
   ['GET /me', USERS],
   ['PUT /me', USERS, sending(PROFILE)],
+  ['PATCH /me', USERS, sending({planEmails: false})],
+  ['POST /me/email', signedIn('invalid_input'), sending({email: 'new@example.org'})],
+  [
+    'POST /me/email/verify',
+    signedIn('code_expired'),
+    ({author}) => ({body: {attemptId: author.id, code: '000000'}}),
+  ],
+  [
+    'POST /me/password/accept',
+    signedIn('code_expired'),
+    ({author}) => ({body: {attemptId: author.id}}),
+  ],
+  ['GET /me/departure', USERS],
   ['PUT /me/language', USERS, sending({language: 'es'})],
   ['PUT /me/password', signedIn('invalid_input'), sending({newPassword: PASSWORD})],
   ['DELETE /me', signedIn('invalid_input'), sending({})],
@@ -60,6 +76,7 @@ export const PERMISSIONS = [
   ['DELETE /me/sessions/:id', USERS, at('author')],
   ['POST /uploads', signedIn('not_an_image'), () => ({body: formWith('no image')})],
   ['GET /me/notices', USERS],
+  ['PUT /me/notices/read', USERS, sending({seq: 1})],
   ['GET /me/calendar', USERS, aroundNow],
   ['GET /me/communities', USERS],
   ['GET /places', USERS, () => ({query: {q: 'parque'}})],
@@ -85,9 +102,15 @@ export const PERMISSIONS = [
     {...ADMINS, moderator: 'forbidden', owner: 'forbidden'},
     on('community', 'owner', {status: 'banned'}),
   ],
+  ['GET /communities/:id/members/:userId/departure', ADMINS, on('community', 'author')],
   ['DELETE /communities/:id/members/:userId', ADMINS, on('community', 'applicant')],
 
   ['GET /communities/:id/posts', READERS, at('community')],
+  [
+    'GET /communities/:id/posts',
+    {...ADMINS, ...strangers(['admins_only', 'members_only'])},
+    at('community', {query: {withBlocked: true}}),
+  ],
   ['POST /communities/:id/posts', MEMBERS, at('community', {body: {text: 'Hi'}})],
   ['DELETE /posts/:id', ADMINS, at('post')],
 
@@ -97,6 +120,7 @@ export const PERMISSIONS = [
   ['GET /plans/:id', READERS, at('plan')],
   ['GET /plans/:id', READERS, at('removedPlan')],
   ['GET /plans/by-slug/:slug', signedIn('ok', {banned: 'banned'}), bySlug],
+  ['GET /links/:slug', ANYONE, bySlug],
   ['PUT /plans/:id', ORGANIZER, at('plan', {body: {title: 'Mine now'}})],
   ['POST /plans/:id/cancel', ORGANIZER, at('plan')],
   ['POST /plans/:id/rsvp', MEMBERS, at('plan')],
@@ -107,7 +131,9 @@ export const PERMISSIONS = [
 
   ['GET /plans/:id/messages', MEMBERS, at('plan')],
   ['GET /plans/:id/messages/changes', MEMBERS, at('plan', {query: {after: 0}})],
+  ['PUT /plans/:id/messages/read', MEMBERS, at('plan', {body: {seq: 1}})],
   ['DELETE /messages/:id', {...MEMBERS, member: 'admins_only'}, at('message')],
+  ['EVENT token:renew', anyone('unauthenticated'), sending({token: 'forged'})],
   ['EVENT join:plan', MEMBERS, ({plan}) => ({body: {planId: plan.id}})],
   [
     'EVENT message:send',
@@ -124,11 +150,22 @@ export const PERMISSIONS = [
   ['POST /reports', MEMBERS, reporting('message')],
   ['GET /reports', signedIn('forbidden')],
   ['GET /reports', ADMINS, inCommunity],
+  ['GET /me/safety/:id', USERS, at('author')],
+  ['GET /suspensions', signedIn('forbidden')],
+  ['DELETE /suspensions/:userId', signedIn('forbidden'), onAuthor],
+  ['GET /reports/:id/departure', ADMINS, at('open')],
   ['POST /reports/:id/resolve', ADMINS, at('open', {body: {action: 'ban'}})],
 ];
 
-/** These send the browser build's files, the same to everyone, and have tests of their own. */
-export const PAGES = ['GET /', 'GET /*', 'GET /app/*', 'GET /p/:slug'];
+/** These send pages and files, the same to everyone, and have tests of their own. */
+export const PAGES = [
+  'GET /',
+  'GET /*',
+  'GET /app/*',
+  'GET /p/*',
+  'GET /unsubscribe/:token',
+  'POST /unsubscribe/:token',
+];
 
 /** The URL of a row's route. */
 export const urlOf = (name, params) =>

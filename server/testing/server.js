@@ -1,5 +1,8 @@
+import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
+import {subscribe} from 'node:diagnostics_channel';
 import pino from 'pino';
+import {searchKey} from '#core/text';
 import {openSession} from '../src/accounts/sessions.js';
 import {buildApp} from '../src/app.js';
 import {openContext} from '../src/context.js';
@@ -22,10 +25,19 @@ async function insertUser({db, now}, displayName, fields) {
   const profile = {interests: '["sports"]', homeCity: 'Asunción', homeLat: -25.28, homeLng: -57.63};
   await db
     .insertInto('users')
-    .values({...profile, ...user, createdAt: now()})
+    .values({...profile, ...user, searchKey: searchKey(user.displayName ?? ''), createdAt: now()})
     .execute();
   return user;
 }
+
+/** A schema drops the fields that it lacks and coerces the rest, which must never change a reply. */
+function checkReplySchemas({fastify}) {
+  fastify.addHook('preSerialization', async (request, reply, payload) => {
+    assert.deepEqual(JSON.parse(reply.serialize(payload)), JSON.parse(JSON.stringify(payload)));
+  });
+}
+
+subscribe('fastify.initialization', checkReplySchemas);
 
 /**
  * The real server, listening on loopback until the test ends. Its database is in-memory SQLite, or

@@ -1,7 +1,6 @@
-/**
- * A `where` condition that drops rows whose author the viewer blocks. Rows with no author, as a
- * deleted account leaves them, stay.
- */
+import {sql} from 'kysely';
+
+/** A `where` condition that drops rows whose author the viewer blocks. */
 export const notBlockedBy = (viewerId, authorColumn) => eb =>
   eb.not(
     eb.exists(
@@ -12,6 +11,13 @@ export const notBlockedBy = (viewerId, authorColumn) => eb =>
         .whereRef('blocks.blockedId', '=', authorColumn),
     ),
   );
+
+/** Like `notBlockedBy`, for messages. They outlive their author's account, and so does a block. */
+export const messageShownTo = viewerId => eb =>
+  eb.and([
+    notBlockedBy(viewerId, 'messages.authorId')(eb),
+    sql`not exists (select 1 from hidden_messages where "userId" = ${viewerId} and "messageId" = messages.id)`,
+  ]);
 
 /** The ids of everyone who blocks this author, and so must not be sent their words. */
 export async function blockersOf(ctx, authorId) {

@@ -1,8 +1,8 @@
 import {Refusal} from '#core/refusals';
 import {toIso} from '#core/time';
-import {personOf} from '../accounts/person.js';
-import {lockUser} from '../accounts/users.js';
 import {ascending, descending, readPage} from '../db/paging.js';
+import {announceTo} from '../live/createLive.js';
+import {lockUser, personOf} from '../users/records.js';
 
 const NEWEST_FIRST = [descending('blocks.createdAt', 'number'), ascending('blockedId', 'string')];
 
@@ -30,10 +30,27 @@ export const addBlock = (ctx, user, blockedId) =>
       .values({blockerId: user.id, blockedId, createdAt: tx.now()})
       .onConflict(conflict => conflict.doNothing())
       .execute();
+    announceTo(tx, user.id, 'blocks:changed', {userId: blockedId});
   });
 
-export const liftBlock = (ctx, user, blockedId) =>
-  ctx.db
+export async function liftBlock(ctx, user, blockedId) {
+  await ctx.db
     .deleteFrom('blocks')
     .where(eb => eb.and({blockerId: user.id, blockedId}))
+    .execute();
+  announceTo(ctx, user.id, 'blocks:changed', {userId: blockedId});
+}
+
+/** For an account that is being deleted, whose messages are about to lose their author. */
+export const keepMessagesHidden = ({db}, authorId) =>
+  db
+    .insertInto('hidden_messages')
+    .columns(['userId', 'messageId'])
+    .expression(
+      db
+        .selectFrom('blocks')
+        .innerJoin('messages', 'authorId', 'blockedId')
+        .select(['blockerId', 'messages.id'])
+        .where('blockedId', '=', authorId),
+    )
     .execute();

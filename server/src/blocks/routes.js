@@ -1,28 +1,32 @@
 import {pageQuery, userParams} from '#core/schemas/common';
+import {shape} from '../http/replySchemas.js';
+import {routesOf} from '../http/routesOf.js';
+import {PERSON} from '../users/records.js';
 import {addBlock, liftBlock, listBlocks} from './blocking.js';
 
+const BLOCK = shape.record({
+  blockerId: shape.id,
+  blockedId: shape.id,
+  user: PERSON,
+  createdAt: shape.time,
+});
+
 export async function blockRoutes(app, {ctx}) {
-  app.get(
-    '/me/blocks',
-    {schema: {summary: 'List the people that I block', querystring: pageQuery}},
+  const route = routesOf(app);
+
+  route(
+    'GET /me/blocks',
+    {summary: 'List the people that I block', querystring: pageQuery, reply: shape.page(BLOCK)},
     ({user, query}) => listBlocks(ctx, user, query),
   );
-
-  app.put(
-    '/me/blocks/:userId',
-    {schema: {summary: 'Block someone', params: userParams}},
-    async ({user, params}, reply) => {
-      await addBlock(ctx, user, params.userId);
-      return reply.code(204).send();
-    },
+  route(
+    'PUT /me/blocks/:userId',
+    {summary: 'Block someone', params: userParams},
+    ({user, params}) => addBlock(ctx, user, params.userId),
   );
-
-  app.delete(
-    '/me/blocks/:userId',
-    {schema: {summary: 'Unblock someone', params: userParams}},
-    async ({user, params}, reply) => {
-      await liftBlock(ctx, user, params.userId);
-      return reply.code(204).send();
-    },
+  route(
+    'DELETE /me/blocks/:userId',
+    {summary: 'Unblock someone', params: userParams},
+    ({user, params}) => liftBlock(ctx, user, params.userId),
   );
 }

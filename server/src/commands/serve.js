@@ -2,6 +2,7 @@ import {buildApp} from '../app.js';
 import {openContext} from '../context.js';
 import {startHousekeeping} from '../housekeeping.js';
 import {OperatorError} from '../OperatorError.js';
+import {startReminders} from '../plans/reminders.js';
 import {assertMailCanArrive, readSettings} from '../settings.js';
 
 function explain(error, {host, port}) {
@@ -22,12 +23,13 @@ export async function startServing(settings) {
   await app.listen({host: settings.host, port: settings.port}).catch(error => {
     throw explain(error, settings);
   });
-  const stopHousekeeping = startHousekeeping(ctx);
+  const jobs = [startHousekeeping(ctx), startReminders(ctx)];
+  const stopJobs = () => Promise.all(jobs.map(stop => stop()));
 
   // Not `once`: under npm, one Ctrl-C arrives twice, from the terminal and from npm.
   let stopping;
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => (stopping ??= stopHousekeeping().then(() => app.close())));
+    process.on(signal, () => (stopping ??= stopJobs().then(() => app.close())));
   }
 
   if (!settings.moderatorEmails.length) {

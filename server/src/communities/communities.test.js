@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {makeCommunity, makeUsers} from '../../testing/fixtures.js';
+import {DAY, toIso} from '#core/time';
+import {makeCommunity, makePlan, makeUsers} from '../../testing/fixtures.js';
 import {startServer} from '../../testing/server.js';
+import {idsOf} from '../db/idsOf.js';
 
 const namesAt = async (user, url) => (await user.get(url)).items.map(({name}) => name);
 const start = async t => makeUsers(await startServer(t), 'Ana', 'Beto', 'Cami');
@@ -9,10 +11,12 @@ const start = async t => makeUsers(await startServer(t), 'Ana', 'Beto', 'Cami');
 test('a new community has one member, its creator, who is its admin', async t => {
   const [ana, beto] = await start(t);
   const created = await ana.post('/communities', {name: ' Fútbol  Martes ', category: 'sports'});
-  const {pendingCount, ...community} = created;
+  const {pendingCount, reportCount, ...community} = created;
   assert.deepEqual([community.name, community.memberCount, pendingCount], ['Fútbol Martes', 1, 0]);
   assert.deepEqual(community.myMembership, {role: 'admin', status: 'active'});
-  assert.deepEqual((await beto.get('/communities')).items, [{...community, myMembership: null}]);
+  assert.deepEqual((await beto.get('/communities')).items, [
+    {...community, myMembership: null, nextPlan: null},
+  ]);
 });
 
 test('names and search ignore case and accents, but a name keeps its ñ', async t => {
@@ -71,4 +75,50 @@ test('only admins edit, what is left out stays, and a cover must be an own uploa
     coverUrl: `/uploads/${'a'.repeat(22)}.webp`,
   });
   assert.deepEqual(fields, {coverUrl: 'unknown_upload'});
+});
+
+test('a name that only looks different is taken, and punctuation alone is no name', async t => {
+  const ana = await (await startServer(t)).signUp('Ana');
+  const creating = name => ['POST', '/communities', {name, category: 'sports'}];
+  const {id} = await makeCommunity(ana, [], {name: 'Fútbol Martes'});
+  for (const name of [
+    'Fútbol M\u0430rtes',
+    'Fútbol \u041cartes',
+    'Fútbol Martes.',
+    '¡Fútbol-Martes!',
+  ]) {
+    await ana.refused('name_taken', ...creating(name));
+  }
+  for (const name of ['Футбол', 'Club C#', 'Club C++']) await makeCommunity(ana, [], {name});
+  await ana.refused('name_taken', ...creating('ФУТБОЛ'));
+  await ana.refused('invalid_input', ...creating("'''"));
+
+  const {items} = await ana.get('/communities', undefined, {query: {q: 'fútbol, martes'}});
+  assert.deepEqual(idsOf(items), [id]);
+});
+
+test('a listed community shows its next plan to those who may read it', async t => {
+  const server = await startServer(t);
+  const [ana, beto] = await makeUsers(server, 'Ana', 'Beto');
+  const community = await makeCommunity(ana, [], {visibility: 'approval'});
+  const inDays = days =>
+    makePlan(ana, community, {startsAt: toIso(server.clock.now() + days * DAY)});
+  const [, {id, title, startsAt}, cancelled] = [await inDays(3), await inDays(2), await inDays(1)];
+  await ana.post(`/plans/${cancelled.id}/cancel`);
+  assert.deepEqual((await ana.get('/communities')).items[0].nextPlan, {id, title, startsAt});
+  assert.equal((await beto.get('/communities')).items[0].nextPlan, null);
+});
+
+test('members are found by any part of their name, without its accents', async t => {
+  const [ana, ...others] = await makeUsers(await startServer(t), 'Ana', 'José Núñez', 'Josefa');
+  const {id} = await makeCommunity(ana, others);
+  await others[1].patch('/me', {displayName: 'María Ñandutí'});
+  const find = async q =>
+    (await ana.get(`/communities/${id}/members`, undefined, {query: {q}})).items.map(
+      ({user}) => user.displayName,
+    );
+  assert.deepEqual(
+    [await find('nunez JOSE'), await find('anduti'), await find('%')],
+    [['José Núñez'], ['María Ñandutí'], []],
+  );
 });

@@ -1,7 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {Refusal} from '#core/refusals';
-import {nameKey} from '#core/text';
-import {assertOwnUploads} from '../uploads/assertOwnUploads.js';
+import {violatesUnique} from '../db/violatesUnique.js';
+import {announce, rooms} from '../live/createLive.js';
+import {uniqueNameKey} from '../uniqueNameKey.js';
+import {attachUploads} from '../uploads/attachUploads.js';
 import {assertAdmin, lockCommunity} from './access.js';
 import {readCommunity} from './browse.js';
 import {lockCaller} from './locks.js';
@@ -10,11 +12,10 @@ import {indexCommunity, searchableName} from './search.js';
 
 const DEFAULTS = {description: '', rules: '', coverUrl: null, visibility: 'public'};
 
-const keysOf = name => ({nameKey: nameKey(name), searchKey: searchableName(name)});
+const keysOf = name => ({nameKey: uniqueNameKey(name), searchKey: searchableName(name)});
 
-// Only the unique index can settle two claims to one name, and an update has no ON CONFLICT.
 function refuseTakenName(error) {
-  const isTaken = /unique constraint.*nameKey/i.test(error.message);
+  const isTaken = violatesUnique(error, 'nameKey');
   throw isTaken ? new Refusal('name_taken', {fields: {name: 'name_taken'}}) : error;
 }
 
@@ -23,7 +24,7 @@ export async function createCommunity(ctx, user, fields) {
   await ctx
     .transact(async tx => {
       await lockCaller(tx, user);
-      await assertOwnUploads(tx, user, {coverUrl: fields.coverUrl});
+      await attachUploads(tx, user, {coverUrl: fields.coverUrl});
       await tx.db
         .insertInto('communities')
         .values({
@@ -43,15 +44,32 @@ export async function createCommunity(ctx, user, fields) {
   return readCommunity(ctx, user, id);
 }
 
+export const announceCommunity = (tx, communityId) =>
+  announce(tx, {
+    to: rooms.community(communityId),
+    event: 'community:changed',
+    payload: {communityId},
+  });
+
+/** A plan's card holds its community's name. */
+const raisePlanVersions = (tx, communityId) =>
+  tx.db
+    .updateTable('plans')
+    .set(eb => ({version: eb('version', '+', 1)}))
+    .where('communityId', '=', communityId)
+    .execute();
+
 export async function editCommunity(ctx, user, communityId, changes) {
   await ctx
     .transact(async tx => {
       const community = await lockCommunity(tx, user, communityId);
       assertAdmin(community);
-      await assertOwnUploads(tx, user, {coverUrl: changes.coverUrl}, [community.coverUrl]);
+      await attachUploads(tx, user, {coverUrl: changes.coverUrl}, [community.coverUrl]);
+      const {name = community.name} = changes;
+      const isRenamed = name !== community.name;
       await tx.db
         .updateTable('communities')
-        .set({...changes, ...keysOf(changes.name ?? community.name)})
+        .set({...changes, name, ...(isRenamed && keysOf(name))})
         .where('id', '=', communityId)
         .execute();
 
@@ -59,6 +77,8 @@ export async function editCommunity(ctx, user, communityId, changes) {
         await indexCommunity(tx, {...community, ...changes}, community);
       }
       if (changes.visibility === 'public') await approve(tx, community);
+      if (isRenamed) await raisePlanVersions(tx, communityId);
+      announceCommunity(tx, communityId);
     })
     .catch(refuseTakenName);
   return readCommunity(ctx, user, communityId);

@@ -1,6 +1,6 @@
 import {Refusal} from '#core/refusals';
-import {lockUser} from '../accounts/users.js';
 import {lockingRows} from '../db/lockingRows.js';
+import {lockUser} from '../users/records.js';
 
 /** For a caller who is about to gain a membership, which `withdrawEverywhere` must not miss. */
 export async function lockCaller(tx, user) {

@@ -5,8 +5,8 @@ import {eventually} from '../../testing/eventually.js';
 import {makeCommunity, makePlan, makeUsers} from '../../testing/fixtures.js';
 import {startServer} from '../../testing/server.js';
 import {rooms} from '../live/createLive.js';
-import {banMember} from './administration.js';
-import {withdrawEverywhere} from './withdrawEverywhere.js';
+import {banMember} from '../members/administration.js';
+import {withdrawEverywhere} from '../members/withdrawEverywhere.js';
 
 const newsOf = async user => (await user.get('/me/notices')).items.map(({type}) => type);
 
@@ -146,19 +146,23 @@ test("a withdrawn owner's community goes to the oldest moderator, or is archived
   assert.deepEqual([ownerId, memberCount], [cami.id, 2]);
   await beto.refused('community_not_found', 'GET', `/communities/${orphan.id}`);
   const {status, goingCount} = await beto.get(`/plans/${plan.id}`);
-  assert.deepEqual([status, goingCount], ['cancelled', 1]);
-  assert.deepEqual([await newsOf(beto), await newsOf(cami)], [['cancelled'], ['cancelled']]);
+  assert.deepEqual([status, goingCount], ['cancelled', 2]);
+  for (const member of [beto, cami])
+    assert.deepEqual(await newsOf(member), ['cancelled', 'archived']);
 });
 
 test('an open socket follows its user into a community, and out of it and its chats', async t => {
   const {ctx, ana, beto, community, join, member} = await start(t);
   const socket = await beto.connect();
   await join(beto);
-  assert.deepEqual(await socket.hears('membership:changed'), {communityId: community.id});
+  assert.deepEqual(await socket.hears('membership:changed'), {
+    communityId: community.id,
+    status: 'active',
+  });
   const plan = await makePlan(ana, community);
   await socket.hears('plan:changed', ({planId}) => planId === plan.id);
 
-  const serverSide = ctx.live.of('/').sockets.get(socket.id);
+  const serverSide = ctx.live.io.of('/').sockets.get(socket.id);
   const closed = [rooms.community(community.id), rooms.chat(plan.id)];
   serverSide.join(rooms.chat(plan.id));
   await ana.put(member(beto), {status: 'banned'});

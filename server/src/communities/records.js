@@ -1,8 +1,10 @@
-import {sql} from 'kysely';
+import {CATEGORIES, VISIBILITIES} from '#core/choices';
 import {toIso} from '#core/time';
-import {personOf} from '../accounts/person.js';
+import {shape} from '../http/replySchemas.js';
+import {PERSON, personOf} from '../users/records.js';
+import {QUEUE_COUNTS} from './queues.js';
 
-export const MY_STANDING = ['mine.role as myRole', 'mine.status as myStatus'];
+export const MY_MEMBERSHIP = ['mine.role as myRole', 'mine.status as myStatus'];
 
 /** Joins the user's membership of `communities`, if any, as `mine`. */
 export const withMyMembership = userId => query =>
@@ -10,17 +12,47 @@ export const withMyMembership = userId => query =>
     join.onRef('mine.communityId', '=', 'communities.id').on('mine.userId', '=', userId),
   );
 
-const PENDING_COUNT = sql`case when mine.role <> 'member' then (
-  select count(*) from memberships where "communityId" = communities.id and status = 'pending'
-) end`.as('pendingCount');
-
 export const selectCommunities = (db, userId) =>
   db
     .selectFrom('communities')
     .$call(withMyMembership(userId))
     .selectAll('communities')
-    .select([...MY_STANDING, PENDING_COUNT])
+    .select([...MY_MEMBERSHIP, ...QUEUE_COUNTS])
     .where('communities.archivedAt', 'is', null);
+
+const ROLE = shape.choice('member', 'moderator', 'admin');
+const STATUS = shape.choice('pending', 'active', 'banned');
+
+export const MEMBERSHIP = shape.orNull(shape.record({role: ROLE, status: STATUS}));
+
+export const COMMUNITY = shape.record(
+  {
+    id: shape.id,
+    name: shape.text,
+    category: shape.choice(...CATEGORIES),
+    description: shape.text,
+    rules: shape.text,
+    coverUrl: shape.orNull(shape.text),
+    visibility: shape.choice(...VISIBILITIES),
+    ownerId: shape.id,
+    memberCount: shape.integer,
+    createdAt: shape.time,
+    myMembership: MEMBERSHIP,
+  },
+  {
+    pendingCount: shape.integer,
+    reportCount: shape.integer,
+    nextPlan: shape.orNull(shape.record({id: shape.id, title: shape.text, startsAt: shape.time})),
+    archived: shape.flag,
+  },
+);
+
+export const MEMBER = shape.record({
+  user: PERSON,
+  role: ROLE,
+  status: shape.orNull(STATUS),
+  joinedAt: shape.time,
+});
 
 export const myMembershipOf = ({myRole, myStatus}) =>
   myStatus ? {role: myRole, status: myStatus} : null;
@@ -37,7 +69,7 @@ export const communityOf = row => ({
   memberCount: row.memberCount,
   createdAt: toIso(row.createdAt),
   myMembership: myMembershipOf(row),
-  ...(row.pendingCount !== null && {pendingCount: row.pendingCount}),
+  ...(row.pendingCount !== null && {pendingCount: row.pendingCount, reportCount: row.reportCount}),
 });
 
 export const selectMembers = (db, communityId) =>

@@ -1,13 +1,28 @@
 // The only code that writes memberships. Its callers hold the communities' locks and have already
 // decided that the change is allowed.
 import {isAmong} from '../db/isAmong.js';
-import {rooms} from '../live/createLive.js';
+import {announce, rooms} from '../live/createLive.js';
 import {notify} from '../notices/notify.js';
+import {findAdmins} from './queues.js';
 
-const socketsOf = (tx, userId) => tx.live.in(rooms.user(userId));
+/** `job` is `join` or `leave`. */
+const moveSockets = (tx, job, userId, where) =>
+  tx.afterCommit(() => tx.live.everywhere(job, {who: rooms.user(userId), where}));
 
-function announce(tx, {communityId, userId}) {
-  tx.afterCommit(() => socketsOf(tx, userId).emit('membership:changed', {communityId}));
+/** Tells each `{communityId, userId}` of their `status`, null for none, and tells the admins. */
+async function announceMemberships(tx, memberships, status) {
+  if (!memberships.length) return;
+  const admins = await findAdmins(
+    tx,
+    memberships.map(({communityId}) => communityId),
+  );
+  const message =
+    (event, more) =>
+    ({communityId, userId}) => ({to: rooms.user(userId), event, payload: {communityId, ...more}});
+  announce(tx, [
+    ...memberships.map(message('membership:changed', {status})),
+    ...admins.map(message('members:changed')),
+  ]);
 }
 
 const countMembers = (tx, communityIds, change) =>
@@ -29,10 +44,8 @@ function save(tx, communityId, userId, status, role = 'member') {
 async function welcome(tx, communityId, newcomers) {
   if (!newcomers.length) return;
   await countMembers(tx, [communityId], newcomers.length);
-  for (const {userId} of newcomers) {
-    tx.afterCommit(() => socketsOf(tx, userId).socketsJoin(rooms.community(communityId)));
-    announce(tx, {communityId, userId});
-  }
+  for (const {userId} of newcomers) moveSockets(tx, 'join', userId, rooms.community(communityId));
+  await announceMemberships(tx, newcomers, 'active');
 }
 
 async function evict(tx, communityIds, userId) {
@@ -44,18 +57,18 @@ async function evict(tx, communityIds, userId) {
     .execute();
   const closed = [...communityIds.map(rooms.community), ...plans.map(({id}) => rooms.chat(id))];
   await countMembers(tx, communityIds, -1);
-  tx.afterCommit(() => socketsOf(tx, userId).socketsLeave(closed));
+  moveSockets(tx, 'leave', userId, closed);
 }
 
 /** For someone who is not yet an active member. */
 export async function admit(tx, communityId, userId, role) {
   await save(tx, communityId, userId, 'active', role);
-  await welcome(tx, communityId, [{userId}]);
+  await welcome(tx, communityId, [{communityId, userId}]);
 }
 
 export async function recordRequest(tx, communityId, userId) {
   await save(tx, communityId, userId, 'pending');
-  announce(tx, {communityId, userId});
+  await announceMemberships(tx, [{communityId, userId}], 'pending');
 }
 
 /** Deletes the user's memberships of these communities, whatever their status. */
@@ -68,14 +81,14 @@ export async function dropMemberships(tx, communityIds, userId) {
     .execute();
   const left = dropped.filter(({status}) => status === 'active').map(row => row.communityId);
   await evict(tx, left, userId);
-  for (const membership of dropped) announce(tx, membership);
+  await announceMemberships(tx, dropped, null);
 }
 
 /** `formerStatus` is absent for someone who had no membership. */
 export async function recordBan(tx, communityId, userId, formerStatus) {
   await save(tx, communityId, userId, 'banned');
   if (formerStatus === 'active') await evict(tx, [communityId], userId);
-  announce(tx, {communityId, userId});
+  await announceMemberships(tx, [{communityId, userId}], 'banned');
 }
 
 export async function setRole(tx, communityId, userId, role) {
@@ -84,7 +97,7 @@ export async function setRole(tx, communityId, userId, role) {
     .set({role})
     .where(eb => eb.and({communityId, userId}))
     .execute();
-  announce(tx, {communityId, userId});
+  await announceMemberships(tx, [{communityId, userId}], 'active');
 }
 
 /** `heir` is a member's id, or a query that picks one for each community. Gives the new `ownerId`s. */
@@ -105,7 +118,7 @@ export async function setOwner(tx, communityIds, heir) {
     .where(eb => eb(eb.refTuple('communityId', 'userId'), 'in', owners))
     .returning(['communityId', 'userId'])
     .execute();
-  for (const membership of promoted) announce(tx, membership);
+  await announceMemberships(tx, promoted, 'active');
   return communities;
 }
 
@@ -134,5 +147,5 @@ export async function approve(tx, community, userId) {
 export async function decline(tx, communities, userId) {
   const dropping = tx.db.deleteFrom('memberships');
   const requests = await decide(tx, dropping, 'declined', communities, userId);
-  for (const request of requests) announce(tx, request);
+  await announceMemberships(tx, requests, null);
 }

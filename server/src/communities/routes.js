@@ -1,89 +1,59 @@
-import {idAndUserParams, idParams, pageQuery} from '#core/schemas/common';
+import {idParams, pageQuery} from '#core/schemas/common';
 import {
   communityEditSchema,
   communitySchema,
   discoverQuery,
-  memberChangeSchema,
   membersQuery,
 } from '#core/schemas/communities';
-import {changeMember, declineRequest} from './administration.js';
+import {shape} from '../http/replySchemas.js';
+import {routesOf} from '../http/routesOf.js';
 import {discoverCommunities, listMembers, listMyCommunities, readCommunity} from './browse.js';
 import {createCommunity, editCommunity} from './editing.js';
-import {joinCommunity, leaveCommunity} from './membership.js';
+import {joinCommunity} from './membership.js';
+import {COMMUNITY, MEMBER} from './records.js';
+
+const COMMUNITIES = shape.page(COMMUNITY);
 
 export async function communityRoutes(app, {ctx}) {
-  app.get(
-    '/communities',
-    {schema: {summary: 'Discover communities', querystring: discoverQuery}},
+  const route = routesOf(app);
+  const onCommunity = {params: idParams, reply: COMMUNITY};
+
+  route(
+    'GET /communities',
+    {summary: 'Discover communities', querystring: discoverQuery, reply: COMMUNITIES},
     ({user, query}) => discoverCommunities(ctx, user, query),
   );
-
-  app.get(
-    '/me/communities',
-    {schema: {summary: 'List my communities and requests', querystring: pageQuery}},
+  route(
+    'GET /me/communities',
+    {summary: 'List my communities and requests', querystring: pageQuery, reply: COMMUNITIES},
     ({user, query}) => listMyCommunities(ctx, user, query),
   );
-
-  app.post(
-    '/communities',
-    {schema: {summary: 'Create a community', body: communitySchema}},
-    async ({user, body}, reply) => reply.code(201).send(await createCommunity(ctx, user, body)),
+  route(
+    'POST /communities',
+    {summary: 'Create a community', body: communitySchema, reply: COMMUNITY, status: 201},
+    ({user, body}) => createCommunity(ctx, user, body),
   );
-
-  app.get(
-    '/communities/:id',
-    {schema: {summary: 'Read a community', params: idParams}},
-    ({user, params}) => readCommunity(ctx, user, params.id),
+  route('GET /communities/:id', {summary: 'Read a community', ...onCommunity}, ({user, params}) =>
+    readCommunity(ctx, user, params.id),
   );
-
-  app.put(
-    '/communities/:id',
-    {schema: {summary: 'Edit a community', params: idParams, body: communityEditSchema}},
+  route(
+    'PUT /communities/:id',
+    {summary: 'Edit a community', ...onCommunity, body: communityEditSchema},
     ({user, params, body}) => editCommunity(ctx, user, params.id, body),
   );
-
-  app.post(
-    '/communities/:id/membership',
-    {schema: {summary: 'Join, or ask to join', params: idParams}},
+  route(
+    'POST /communities/:id/membership',
+    {summary: 'Join, or ask to join', ...onCommunity},
     ({user, params}) => joinCommunity(ctx, user, params.id),
   );
-
-  app.delete(
-    '/communities/:id/membership',
-    {schema: {summary: 'Leave, or withdraw a request', params: idParams}},
-    ({user, params}) => leaveCommunity(ctx, user, params.id),
-  );
-
-  app.get(
-    '/communities/:id/members',
+  route(
+    'GET /communities/:id/members',
     {
-      schema: {
-        summary: 'List members, requests or bans',
-        params: idParams,
-        querystring: membersQuery,
-      },
+      summary: 'List members, requests or bans',
+      params: idParams,
+      querystring: membersQuery,
+      reply: shape.page(MEMBER),
     },
     ({user, params, query}) => listMembers(ctx, user, params.id, query),
-  );
-
-  app.put(
-    '/communities/:id/members/:userId',
-    {
-      schema: {
-        summary: "Change a member's status or role",
-        params: idAndUserParams,
-        body: memberChangeSchema,
-      },
-    },
-    ({user, params, body}) => changeMember(ctx, user, params.id, params.userId, body),
-  );
-
-  app.delete(
-    '/communities/:id/members/:userId',
-    {schema: {summary: 'Decline a request to join', params: idAndUserParams}},
-    async ({user, params}, reply) => {
-      await declineRequest(ctx, user, params.id, params.userId);
-      return reply.code(204).send();
-    },
   );
 }

@@ -12,6 +12,9 @@ const COMMON = 400;
 /** Apostrophes are dropped too, so `kaaguy` finds Ka'aguy. */
 export const searchableName = name => searchKey(name).replaceAll("'", '');
 
+/** The parts of a search, each of which a name must hold. Punctuation only separates them. */
+export const partsOf = text => text.match(/(?:[%_#&]|[^\s\p{P}])+/gu) ?? (text ? [text] : []);
+
 const indexedPart = (text, start = 0) => [...text].slice(start, start + INDEXED_LENGTH).join('');
 
 function indexedWordsOf(name) {
@@ -53,7 +56,7 @@ async function candidatesFor({db}, words, category) {
 
 /** Gives a condition: in `category`, if given, with a name that holds every word of `text`. */
 export async function matchesSearch(ctx, text = '', category) {
-  const words = searchableName(text).split(' ').filter(Boolean);
+  const words = partsOf(searchableName(text));
   const isCandidate = await candidatesFor(ctx, words, category);
   return eb =>
     eb.and([isCandidate(eb), ...words.map(word => contains('communities.searchKey', word))]);

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import {makeCommunity} from '../../testing/fixtures.js';
 import {startServer} from '../../testing/server.js';
 import {idsOf} from '../db/idsOf.js';
-import {searchableName} from './search.js';
+import {partsOf, searchableName} from './search.js';
 
 const SEED = 1811;
 
@@ -31,7 +31,7 @@ test('Discover finds exactly the names that hold every word, after edits too', a
   const search = fc.oneof(textOf(1, 8), partOfName);
   await fc.assert(
     fc.asyncProperty(search, fc.constantFrom(null, 'sports', 'food'), async (q, category) => {
-      const words = searchableName(q).split(' ');
+      const words = partsOf(searchableName(q));
       const expected = communities
         .filter(({name}) => words.every(word => searchableName(name).includes(word)))
         .filter(community => !category || community.category === category);

@@ -1,35 +1,34 @@
 // Which queue holds a report, and who may see or resolve it. The conditions apply to `selectReports`.
 import {sql} from 'kysely';
 import {Refusal} from '#core/refusals';
-import {isCentralModerator} from '../accounts/users.js';
 import {assertAdmin, findCommunity} from '../communities/access.js';
+import {findAdmins, IS_CENTRAL} from '../communities/queues.js';
+import {isAmong} from '../db/isAmong.js';
+import {isCentralModerator} from '../users/records.js';
 import {selectReports} from './records.js';
-
-// Never null, so every report is in exactly one queue. The last term keeps a target's open reports
-// together, or demoting its author would let the community close the central ones too.
-const IS_CENTRAL = sql`(
-  reports."communityId" is null
-  or communities."archivedAt" is not null
-  or coalesce(memberships.role, 'member') <> 'member'
-  or exists (
-    select 1 from reports as peers
-    where peers."targetId" = reports."targetId" and peers.status = 'open' and peers."aboutAdmin" = 1
-  )
-)`;
 
 const selectForModerator = (ctx, user) =>
   selectReports(ctx.db).where('reports.authorId', 'is distinct from', user.id);
 
 /** With no `communityId`, the queue is the central one. */
-async function assertRunsQueue(ctx, user, communityId) {
+export async function assertRunsQueue(ctx, user, communityId) {
   if (communityId) assertAdmin(await findCommunity(ctx, user, communityId));
   else if (!isCentralModerator(ctx, user)) throw new Refusal('forbidden');
 }
 
-/** Gives `{reports}`, the query for a queue's open reports, without those about the user. */
+// The `|| ''` keeps the database from searching by status, when a target has far fewer reports.
+const IS_FIRST_ON_ITS_TARGET = sql`not exists (
+  select 1 from reports as earlier
+  where earlier."targetId" = reports."targetId" and earlier.status || '' = 'open'
+    and (earlier."createdAt", earlier.id) < (reports."createdAt", reports.id)
+)`;
+
+/** Gives `{reports}`, the query for each target's oldest open report, without those about the user. */
 export async function openQueue(ctx, user, communityId) {
   await assertRunsQueue(ctx, user, communityId);
-  const open = selectForModerator(ctx, user).where('reports.status', '=', 'open');
+  const open = selectForModerator(ctx, user)
+    .where('reports.status', '=', 'open')
+    .where(IS_FIRST_ON_ITS_TARGET);
   return {
     reports: communityId
       ? open.where('reports.communityId', '=', communityId).where(sql`not ${IS_CENTRAL}`)
@@ -54,4 +53,15 @@ export function actionsOn(report, isCentral) {
   const isOut = report.suspendedAt !== null || (!isCentral && report.authorStatus === 'banned');
   const canBan = report.authorId && !isOut;
   return ['dismiss', report.contentId && 'remove', canBan && 'ban'].filter(Boolean);
+}
+
+/** The ids of those who can act on a report. */
+export async function findModeratorIds(ctx, {isCentral, communityId, authorId}) {
+  const central = ctx.db
+    .selectFrom('users')
+    .select('id as userId')
+    .where(isAmong(ctx, 'email', ctx.settings.moderatorEmails))
+    .where('suspendedAt', 'is', null);
+  const moderators = await (isCentral ? central.execute() : findAdmins(ctx, [communityId]));
+  return moderators.map(({userId}) => userId).filter(userId => userId !== authorId);
 }

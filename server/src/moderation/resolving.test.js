@@ -4,7 +4,7 @@ import {eventually} from '../../testing/eventually.js';
 import {makePlan} from '../../testing/fixtures.js';
 import {queueOf, report, say, stageCommunity, WITH_STAFF} from '../../testing/safety.js';
 import {startServer} from '../../testing/server.js';
-import {findUser} from '../accounts/users.js';
+import {findUser} from '../users/records.js';
 
 const stage = async t => stageCommunity(await startServer(t, WITH_STAFF));
 const resolve = (user, {id}, action) => user.post(`/reports/${id}/resolve`, {action});

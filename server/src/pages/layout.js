@@ -30,6 +30,24 @@ const pageLinks = (page, language) =>
     })
     .join('');
 
+/** Each part is HTML. */
+export const wholePage = ({language, title, corner = '', main, footer}) => `<!doctype html>
+<html lang="${language}">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${title} · Local Plans</title>
+<link rel="icon" href="/favicon.svg" type="image/svg+xml">
+<link rel="stylesheet" href="/page.css">
+<link rel="stylesheet" href="/texts.css">
+</head>
+<body>
+<header><a class="brand" href="/">Local Plans</a>${corner}</header>
+<main>${main}</main>
+${footer ? `<footer>${footer}</footer>` : ''}
+</body>
+</html>`;
+
 /** A whole public page around its Markdown `text`. */
 export function layOut(settings, {page, language, text}) {
   const words = WORDING[language];
@@ -45,20 +63,11 @@ export function layOut(settings, {page, language, text}) {
       ? `<p class="action"><a href="/app/profile/delete">${words.startDeleting}</a></p>`
       : '';
 
-  return `<!doctype html>
-<html lang="${language}">
-<head>
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${PAGES[page][language]} · Local Plans</title>
-<link rel="icon" href="/favicon.svg" type="image/svg+xml">
-<link rel="stylesheet" href="/page.css">
-<link rel="stylesheet" href="/texts.css">
-</head>
-<body>
-<header><a class="brand" href="/">Local Plans</a>${languageLinks(page, language)}</header>
-<main>${body}${action}</main>
-<footer>${signature}<nav>${pageLinks(page, language)}</nav></footer>
-</body>
-</html>`;
+  return wholePage({
+    language,
+    title: PAGES[page][language],
+    corner: languageLinks(page, language),
+    main: body + action,
+    footer: `${signature}<nav>${pageLinks(page, language)}</nav>`,
+  });
 }

@@ -1,11 +1,11 @@
 import {LANGUAGES} from '#core/choices';
-import {clientOf} from '../accounts/client.js';
+import {languageOf} from '../http/languageOf.js';
 import {layOut} from './layout.js';
 import {readTexts} from './readTexts.js';
 import {PAGES} from './wording.js';
 
-const languageOf = request =>
-  LANGUAGES.includes(request.query.lang) ? request.query.lang : clientOf(request).language;
+const languageAsked = ({query, headers}) =>
+  LANGUAGES.includes(query.lang) ? query.lang : languageOf(headers);
 
 /** The pages that need no sign-in, no script and no database. Each is written once, at the start. */
 export async function pageRoutes(app, {ctx: {settings}}) {
@@ -19,7 +19,7 @@ export async function pageRoutes(app, {ctx: {settings}}) {
       reply
         .type('text/html; charset=utf-8')
         .headers({'cache-control': 'no-cache', vary: 'accept-language'})
-        .send(html[languageOf(request)]),
+        .send(html[languageAsked(request)]),
     );
   }
 }

@@ -2,15 +2,12 @@ import {randomUUID} from 'node:crypto';
 import {Refusal} from '#core/refusals';
 import {assertAdmin, assertMember, findCommunity, lockCommunity} from '../communities/access.js';
 import {lockCaller} from '../communities/locks.js';
-import {rooms} from '../live/createLive.js';
-import {assertOwnUploads} from '../uploads/assertOwnUploads.js';
+import {announce, rooms} from '../live/createLive.js';
+import {attachUploads} from '../uploads/attachUploads.js';
 import {postOf, selectPosts} from './records.js';
 
-function announce(tx, communityId) {
-  tx.afterCommit(() =>
-    tx.live.to(rooms.community(communityId)).emit('posts:changed', {communityId}),
-  );
-}
+const announcePosts = (tx, communityId) =>
+  announce(tx, {to: rooms.community(communityId), event: 'posts:changed', payload: {communityId}});
 
 const findPost = (ctx, columns) =>
   selectPosts(ctx.db)
@@ -25,26 +22,26 @@ export const createPost = (ctx, user, communityId, {text, imageUrls = [], client
     const first = clientId && (await findPost(tx, origin));
     if (first) return postOf(first);
 
-    await assertOwnUploads(tx, user, {imageUrls});
+    await attachUploads(tx, user, {imageUrls});
     const id = randomUUID();
     const content = {text, imageUrls: JSON.stringify(imageUrls), status: 'visible'};
     await tx.db
       .insertInto('posts')
       .values({id, ...origin, ...content, createdAt: tx.now()})
       .execute();
-    announce(tx, communityId);
+    announcePosts(tx, communityId);
     return postOf(await findPost(tx, {'posts.id': id}));
   });
 
-/** Leaves "Removed by moderator" in a post's place. The caller has decided that this is allowed. */
-export async function removePost(tx, postId) {
-  const post = await tx.db
+/** Leaves "Removed by moderator" in place of the posts that match. The caller decides who may. */
+export async function removePosts(tx, {id, authorId, communityId}) {
+  const posts = await tx.db
     .updateTable('posts')
     .set({status: 'removed', text: '', imageUrls: '[]'})
-    .where('id', '=', postId)
+    .where(eb => eb.and({id, authorId, communityId}))
     .returning('communityId')
-    .executeTakeFirst();
-  if (post) announce(tx, post.communityId);
+    .execute();
+  for (const changed of new Set(posts.map(post => post.communityId))) announcePosts(tx, changed);
 }
 
 /** Its author deletes a post for good, even after leaving. An admin removes anyone else's. */
@@ -54,9 +51,9 @@ export const deletePost = (ctx, user, postId) =>
     if (!post) throw new Refusal('not_found');
     if (post.authorId === user.id) {
       await tx.db.deleteFrom('posts').where('id', '=', postId).execute();
-      announce(tx, post.communityId);
+      announcePosts(tx, post.communityId);
     } else {
       assertAdmin(await findCommunity(tx, user, post.communityId));
-      await removePost(tx, postId);
+      await removePosts(tx, post);
     }
   });

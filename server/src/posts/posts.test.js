@@ -4,7 +4,7 @@ import {SECOND, toIso} from '#core/time';
 import {makeCommunity, makeUsers} from '../../testing/fixtures.js';
 import {uploadImage} from '../../testing/images.js';
 import {startServer} from '../../testing/server.js';
-import {deleteAccount} from '../accounts/deleteAccount.js';
+import {deleteAccount} from '../members/deleteAccount.js';
 
 /** Ana owns the community, Beto and Cami are members, and Dani is an outsider. */
 async function start(t, fields) {

@@ -1,5 +1,6 @@
 import {toIso} from '#core/time';
-import {personOf} from '../accounts/person.js';
+import {shape} from '../http/replySchemas.js';
+import {PERSON, personOf} from '../users/records.js';
 
 export const selectPosts = db =>
   db
@@ -7,6 +8,18 @@ export const selectPosts = db =>
     .innerJoin('users', 'users.id', 'posts.authorId')
     .selectAll('posts')
     .select(['users.displayName', 'users.photoUrl']);
+
+export const POST = shape.record({
+  id: shape.id,
+  communityId: shape.id,
+  authorId: shape.id,
+  author: PERSON,
+  text: shape.text,
+  imageUrls: shape.list(shape.text),
+  status: shape.choice('visible', 'removed'),
+  removedByModerator: shape.flag,
+  createdAt: shape.time,
+});
 
 export const postOf = row => ({
   id: row.id,

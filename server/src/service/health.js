@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 import {Refusal} from '#core/refusals';
-import {seal, unseal} from '../accounts/seals.js';
 import {DISK_FULL} from '../db/diskWatch.js';
+import {seal, unseal} from '../seals.js';
 
 const CHECK_HEADER = 'x-local-plans-check';
 

@@ -8,6 +8,9 @@ import {createGate} from '../createGate.js';
 // How JPEG, PNG and WebP files begin. sharp reads much else, SVG included, and is never shown it.
 const SIGNATURES = /^(?:ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 
+// Other images are read a few rows at a time, but a progressive one is held whole in memory.
+const MAX_PROGRESSIVE_PIXELS = 65_000_000;
+
 const decoding = createGate({atOnce: 1, waiting: 50});
 sharp.concurrency(1);
 sharp.cache(false);
@@ -23,8 +26,9 @@ export async function reencode(path) {
 
   // Cameras write many harmless flaws, so only a file that is cut short fails.
   const image = sharp(path, {failOn: 'truncated', limitInputPixels: false});
-  const {width, height} = await image.metadata().catch(unreadable);
-  if (width * height > MAX_IMAGE_PIXELS) throw new Refusal('image_too_large');
+  const {width, height, isProgressive} = await image.metadata().catch(unreadable);
+  if (width * height > (isProgressive ? MAX_PROGRESSIVE_PIXELS : MAX_IMAGE_PIXELS))
+    throw new Refusal('image_too_large');
 
   return decoding(() =>
     image

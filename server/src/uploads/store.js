@@ -2,7 +2,8 @@
 import {randomBytes} from 'node:crypto';
 import {Refusal} from '#core/refusals';
 import {DAY, SECOND} from '#core/time';
-import {lockUser} from '../accounts/users.js';
+import {lockUser} from '../users/records.js';
+import {isShown, isValidPass} from './lifetime.js';
 
 export const DAILY_UPLOADS = 100;
 
@@ -24,24 +25,31 @@ export function storeImage(ctx, userId, image) {
   return ctx.transact(async tx => {
     if (!(await lockUser(tx, {id: userId}))) throw new Refusal('unauthenticated');
     await assertQuotaLeft(tx, userId);
-    await tx.db.insertInto('uploads').values({url, userId, image, createdAt: tx.now()}).execute();
+    await tx.db
+      .insertInto('uploads')
+      .values({url, userId, image, wasAttached: 0, createdAt: tx.now()})
+      .execute();
     return url;
   });
 }
 
-export async function readImage({db}, url) {
-  const upload = await db
+export async function readImage(ctx, url, pass) {
+  const upload = await ctx.db
     .selectFrom('uploads')
     .select('image')
     .where('url', '=', url)
+    .$if(!isValidPass(ctx, url, pass), query => query.where(isShown(url)))
     .executeTakeFirst();
   if (!upload) throw new Refusal('not_found');
   return upload.image;
 }
 
-/** A cover is the one image that outlives its uploader's other records, so it is unset here. */
-export async function removeUploadsOf({db}, userId) {
-  const urls = db.selectFrom('uploads').select('url').where('userId', '=', userId);
-  await db.updateTable('communities').set({coverUrl: null}).where('coverUrl', 'in', urls).execute();
-  await db.deleteFrom('uploads').where('userId', '=', userId).execute();
-}
+/** Uploads are deleted with their user, so a cover first passes to its community's owner. */
+export const passCoversOn = ({db}, userId) =>
+  db
+    .updateTable('uploads')
+    .from('communities')
+    .set(eb => ({userId: eb.ref('communities.ownerId')}))
+    .whereRef('communities.coverUrl', '=', 'uploads.url')
+    .where('uploads.userId', '=', userId)
+    .execute();

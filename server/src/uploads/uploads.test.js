@@ -6,7 +6,7 @@ import {DAY} from '#core/time';
 import {formWith, plainImage, uploadImage} from '../../testing/images.js';
 import {tally, times} from '../../testing/registration.js';
 import {startServer} from '../../testing/server.js';
-import {assertOwnUploads} from './assertOwnUploads.js';
+import {attachUploads} from './attachUploads.js';
 import {DAILY_UPLOADS, storeImage} from './store.js';
 
 const UPLOAD = ['POST', '/uploads'];
@@ -33,7 +33,7 @@ test('a photo is served to anyone upright, smaller and without its metadata', as
   assert.deepEqual([format, width, height], ['jpeg', 800, 1600]);
   assert.equal(exif ?? icc ?? orientation, undefined);
   assert.equal(headers.get('content-type'), 'image/jpeg');
-  assert.equal(headers.get('cache-control'), 'public, max-age=31536000, immutable');
+  assert.equal(headers.get('cache-control'), 'private, max-age=86400');
 });
 
 test('a small PNG or WebP keeps its size, and its clear parts turn white', async t => {
@@ -60,7 +60,7 @@ test('whatever is not a whole JPEG, PNG or WebP is refused, whatever it is calle
   }
 });
 
-test('the limits are 10 MB, whether or not it is declared, and 50 megapixels', async t => {
+test('the limits are 10 MB, whether or not it is declared, and 210 megapixels', async t => {
   const {ana, url} = await start(t);
   const jpeg = await plainImage(8, 8).jpeg().toBuffer();
   const padded = size => Buffer.concat([jpeg], size);
@@ -76,7 +76,7 @@ test('the limits are 10 MB, whether or not it is declared, and 50 megapixels', a
 
   const huge = Buffer.from(jpeg);
   const heightAndWidth = huge.indexOf('ffc0', 'hex') + 5;
-  huge.writeUInt16BE(5001, heightAndWidth);
+  huge.writeUInt16BE(21_001, heightAndWidth);
   huge.writeUInt16BE(10_000, heightAndWidth + 2);
   await ana.refused('image_too_large', ...UPLOAD, formWith(huge));
 });
@@ -115,8 +115,18 @@ test("a record takes the user's own uploads, and those that it already holds", a
   const [own, foreign] = [await uploadImage(ana), await uploadImage(await signUp('Beto'))];
   const fields = {coverUrl: own, photoUrl: null, imageUrls: [own, foreign]};
 
-  await assert.rejects(assertOwnUploads(ctx, ana, fields), {
+  await assert.rejects(attachUploads(ctx, ana, fields), {
     details: {fields: {imageUrls: 'unknown_upload'}},
   });
-  await assertOwnUploads(ctx, ana, fields, [foreign]);
+  await attachUploads(ctx, ana, fields, [foreign]);
+});
+
+test("a modern camera's photo is taken", async t => {
+  const {ana, app} = await start(t);
+  const url = await uploadImage(
+    ana,
+    await plainImage(9248, 6936).jpeg({optimiseCoding: false}).toBuffer(),
+  );
+  const {width, height} = await sharp((await app.inject(url)).rawPayload).metadata();
+  assert.deepEqual([width, height], [1600, 1200]);
 });

@@ -34,7 +34,6 @@ export const en = {
     action: 'Discard',
     stay: 'Keep editing',
   },
-  crash: {title: 'Something went wrong', message: 'Your account and plans are safe.'},
   tabs: {Map: 'Map', Communities: 'Communities', Calendar: 'Calendar', Profile: 'Profile'},
   categories: {
     sports: 'Sports',
@@ -83,7 +82,6 @@ export const es = {
     action: 'Descartar',
     stay: 'Seguir editando',
   },
-  crash: {title: 'Algo salió mal', message: 'Tu cuenta y tus planes están a salvo.'},
   tabs: {Map: 'Mapa', Communities: 'Comunidades', Calendar: 'Calendario', Profile: 'Perfil'},
   categories: {
     sports: 'Deportes',

@@ -14,4 +14,5 @@ export * as profile from './profile';
 export * as posts from './posts';
 export * as refusals from './refusals';
 export * as safety from './safety';
+export * as service from './service';
 export * as share from './share';

@@ -47,6 +47,8 @@ export const es = {
   member_changed: 'Otro admin ya decidió sobre esta persona.',
   hand_over_first: 'Antes de salir, dejá la comunidad a cargo de otra persona.',
 
+  link_without_point:
+    'Ese enlace está acortado o no trae la ubicación. Abrilo, mantené presionado el lugar en el mapa y pegá las coordenadas que aparecen.',
   organizer_only: 'Solo quien organiza puede hacer eso.',
   removed_from_plan: 'Quien organiza te quitó de este plan.',
   plan_not_found: 'Plan no encontrado',

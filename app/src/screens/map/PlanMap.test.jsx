@@ -2,6 +2,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {AppState, Linking, StatusBar} from 'react-native';
 import Geolocation from 'react-native-geolocation-service';
 import {mapCommands} from '../../../testing/fakeMaps';
+import {phone} from '../../../testing/fakePhone';
 import {startServer} from '../../../testing/realServer';
 import {renderApp} from '../../../testing/render';
 
@@ -44,7 +45,7 @@ test('a fix that fails leaves the map at the last one', async () => {
 });
 
 test('a denied location leads to the settings, and is used on coming back allowed', async () => {
-  Geolocation.requestAuthorization.mockResolvedValueOnce('denied');
+  phone.locationPermission = 'denied';
   Geolocation.getCurrentPosition.mockImplementation(found =>
     found({coords: {latitude: -27.3, longitude: -55.9}}),
   );
@@ -55,6 +56,7 @@ test('a denied location leads to the settings, and is used on coming back allowe
   fireEvent.press(await button('Settings'));
   expect(Linking.openSettings).toHaveBeenCalled();
 
+  phone.locationPermission = 'granted';
   await act(async () =>
     AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')),
   );

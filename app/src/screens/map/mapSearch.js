@@ -1,5 +1,4 @@
 // What to ask for when the server holds more plans than one reply, and how the replies add up.
-import {filterSpan} from '@local-plans/core/planFilter';
 import {toIso} from '@local-plans/core/time';
 import {widen, wrapLongitude} from '../../components/map/geometry';
 import {deviceClock} from '../../services/time';

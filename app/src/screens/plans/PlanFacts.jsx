@@ -1,4 +1,4 @@
-import {placesLeft} from '@local-plans/core/planRules';
+import {seatsLeft} from '@local-plans/core/planRules';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../components/Badge';
 import {wordMoment, wordPrice} from '../../utils/wording';
@@ -10,7 +10,7 @@ import {usePhase} from './usePhase';
 export function PlanFacts({plan}) {
   const {t} = useTranslation();
   const {now, phase} = usePhase(plan);
-  const count = placesLeft(plan);
+  const count = seatsLeft(plan);
   const room = count ? t('plans.left', {count}) : t('plans.full');
   const people = plan.capacity ? `${plan.goingCount}/${plan.capacity} · ${room}` : wordGoing(plan);
 

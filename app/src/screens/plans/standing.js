@@ -1,5 +1,5 @@
 // Where the user stands with a plan, which may be a card or a full one.
-import {isPlanOver, placesLeft} from '@local-plans/core/planRules';
+import {isPlanOver, seatsLeft} from '@local-plans/core/planRules';
 import {t} from 'i18next';
 import {wordOrdinal} from '../../utils/wording';
 import {isBanned, isMember} from '../communities/standing';
@@ -16,7 +16,7 @@ export function signUpStep(plan, user, now) {
   }
   if (state) return 'leave';
   if (isOutsider(plan)) return 'joinBoth';
-  return placesLeft(plan) > 0 ? 'join' : 'joinWaitlist';
+  return seatsLeft(plan) > 0 ? 'join' : 'joinWaitlist';
 }
 
 export const wordPosition = position => t('plans.inLine', {position: wordOrdinal(position)});

@@ -1,4 +1,4 @@
-import {placesLeft} from '@local-plans/core/planRules';
+import {seatsLeft} from '@local-plans/core/planRules';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo} from 'react-native';
 import {useDispatch} from 'react-redux';
@@ -28,7 +28,7 @@ export function useSignUp(plan) {
 
   /** A card does not say who is waiting, so a full plan is read afresh. */
   async function mayLeave() {
-    if (placesLeft(plan) > 0) return true;
+    if (seatsLeft(plan) > 0) return true;
     const {data, error} = await dispatch(
       plansApi.endpoints.plan.initiate({id}, {subscribe: false, forceRefetch: true}),
     );

@@ -1,4 +1,4 @@
-import {CITIES, cityNamed, findCities} from '@local-plans/core/cities';
+import {CITIES, findCities} from '@local-plans/core/cities';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';

@@ -1,4 +1,3 @@
-import {cityNamed} from '@local-plans/core/cities';
 import {profileSchema} from '@local-plans/core/schemas/accounts';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';

@@ -1,15 +1,33 @@
 import {Refusal} from '#core/refusals';
-import {lockUser} from '../accounts/users.js';
-import {forgetBan, removeBannedMember} from '../plans/departures.js';
-import {assertAdmin, assertCanBan, assertOwner, lockCommunity} from './access.js';
-import {findMember, memberOf} from './records.js';
-import {approve, decline, dropMemberships, recordBan, setOwner, setRole} from './roster.js';
+import {removeMessages} from '../chat/removing.js';
+import {assertAdmin, assertCanBan, assertOwner, lockCommunity} from '../communities/access.js';
+import {findMember, memberOf} from '../communities/records.js';
+import {
+  approve,
+  decline,
+  dropMemberships,
+  recordBan,
+  setOwner,
+  setRole,
+} from '../communities/roster.js';
+import {notify} from '../notices/notify.js';
+import {forgetBan, withdrawFromPlans} from '../plans/departures.js';
+import {removePosts} from '../posts/posting.js';
+import {lockUser} from '../users/records.js';
 
-async function ban(tx, community, userId, member) {
+/** Takes down all that `authorId` posted or wrote, in one community or with no `communityId` in all. */
+export async function removeAllContent(tx, {authorId, communityId}) {
+  await removePosts(tx, {authorId, communityId});
+  await removeMessages(tx, {authorId, communityId}, {byModerator: true});
+}
+
+async function ban(tx, admin, community, userId, member) {
+  const {id: communityId, name: title} = community;
   assertCanBan(community, member?.role);
   if (member?.status === 'banned') return;
-  await recordBan(tx, community.id, userId, member?.status);
-  await removeBannedMember(tx, community.id, userId);
+  await recordBan(tx, communityId, userId, member?.status);
+  await withdrawFromPlans(tx, userId, {communityId, bannedById: admin.id});
+  await notify(tx, [{userId, type: 'banned', communityId, title}]);
 }
 
 /** Bans on behalf of `admin`, who must be allowed to. It also reaches someone who has left. */
@@ -17,7 +35,7 @@ export const banMember = (ctx, admin, communityId, userId) =>
   ctx.transact(async tx => {
     if (!(await lockUser(tx, {id: userId}))) throw new Refusal('not_found');
     const community = await lockCommunity(tx, admin, communityId);
-    await ban(tx, community, userId, await findMember(tx, communityId, userId));
+    await ban(tx, admin, community, userId, await findMember(tx, communityId, userId));
   });
 
 async function lockMember(tx, admin, communityId, userId) {
@@ -28,10 +46,10 @@ async function lockMember(tx, admin, communityId, userId) {
   return {community, member};
 }
 
-async function changeStatus(tx, community, member, status) {
+async function changeStatus(tx, admin, community, member, status) {
   const {userId} = member;
   if (status === 'banned') {
-    await ban(tx, community, userId, member);
+    await ban(tx, admin, community, userId, member);
   } else if (member.status === 'pending') {
     await approve(tx, community, userId);
   } else if (member.status === 'banned') {
@@ -56,13 +74,21 @@ async function changeRole(tx, community, userId, role) {
 }
 
 /** Gives the member as they now stand. After a ban is lifted, their `status` is null. */
-export const changeMember = (ctx, admin, communityId, userId, {status, role, seenStatus}) =>
+export const changeMember = (
+  ctx,
+  admin,
+  communityId,
+  userId,
+  {status, role, seenStatus, removeContent},
+) =>
   ctx.transact(async tx => {
     const {community, member} = await lockMember(tx, admin, communityId, userId);
     // Approving and lifting a ban are both `active`, so a stale button for one would do the other.
     if (seenStatus && ![seenStatus, status].includes(member.status))
       throw new Refusal('member_changed');
-    if (status) await changeStatus(tx, community, member, status);
+    if (status) await changeStatus(tx, admin, community, member, status);
+    if (status === 'banned' && removeContent)
+      await removeAllContent(tx, {authorId: userId, communityId});
     if (role) await changeRole(tx, community, userId, role);
     return memberOf((await findMember(tx, communityId, userId)) ?? {...member, status: null});
   });

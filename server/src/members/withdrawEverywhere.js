@@ -1,11 +1,11 @@
-import {lockUser} from '../accounts/users.js';
+import {lockCommunityRows} from '../communities/locks.js';
+import {dropMemberships, setOwner} from '../communities/roster.js';
 import {idsOf} from '../db/idsOf.js';
-import {releaseAllPlaces} from '../plans/departures.js';
+import {withdrawFromPlans} from '../plans/departures.js';
+import {lockUser} from '../users/records.js';
 import {archiveCommunities} from './archive.js';
-import {lockCommunityRows} from './locks.js';
-import {dropMemberships, setOwner} from './roster.js';
 
-const oldestModerator = eb =>
+export const oldestModerator = eb =>
   eb
     .selectFrom('memberships')
     .select('userId')
@@ -38,7 +38,7 @@ export async function withdrawEverywhere(tx, userId) {
 
   // Read again: a ban may have landed while this waited for a lock.
   await dropMemberships(tx, idsOf(await joined.execute()), userId);
-  // Before places are freed, so that nobody is promoted in a plan that archiving cancels.
+  // Before seats are freed, so that nobody is promoted in a plan that archiving cancels.
   await passOn(tx, idsOf(owned), userId);
-  await releaseAllPlaces(tx, userId);
+  await withdrawFromPlans(tx, userId);
 }

@@ -1,10 +1,10 @@
 import {Refusal} from '#core/refusals';
 
 /**
- * Refuses unless every URL in `fields`, which maps a field's name to a URL, a list of them or
- * nothing, is one that the user uploaded. `held` lists URLs that the record has already.
+ * Notes that a record is taking these images, or refuses unless the user uploaded each. `fields` maps
+ * a field's name to a URL, a list of them or nothing. `held` lists those that the record has already.
  */
-export async function assertOwnUploads(ctx, user, fields, held = []) {
+export async function attachUploads(ctx, user, fields, held = []) {
   const named = Object.entries(fields)
     .flatMap(([field, urls]) => [urls].flat().map(url => ({field, url})))
     .filter(({url}) => url && !held.includes(url));
@@ -12,10 +12,11 @@ export async function assertOwnUploads(ctx, user, fields, held = []) {
 
   const urls = named.map(({url}) => url);
   const own = await ctx.db
-    .selectFrom('uploads')
-    .select('url')
+    .updateTable('uploads')
+    .set({wasAttached: 1})
     .where('userId', '=', user.id)
     .where('url', 'in', urls)
+    .returning('url')
     .execute();
   const foreign = named.filter(({url}) => !own.some(upload => upload.url === url));
   if (foreign.length) {
