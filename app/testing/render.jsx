@@ -1,12 +1,13 @@
+import {setTimeout as realTimeout} from 'node:timers/promises';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {NavigationContainer} from '@react-navigation/native';
 import {act, configure, render} from '@testing-library/react-native';
-import {setTimeout as realTimeout} from 'node:timers/promises';
 import {ConfirmHost} from '../src/components/ConfirmHost';
 import {Providers} from '../src/components/Providers';
 import {RootNavigator} from '../src/navigation/RootNavigator';
 import {Stack, STACK_OPTIONS} from '../src/navigation/Stack';
 import {actFor} from '../src/services/http';
+import {clearToasts} from '../src/services/toasts';
 import {vault} from '../src/services/vault';
 import {serverApi} from '../src/store/api';
 import {createAppStore} from '../src/store/createAppStore';
@@ -42,7 +43,8 @@ afterEach(async () => {
   await quitApp();
   await AsyncStorage.clear();
   await vault.clear();
-  vault.forgetRetired();
+  await vault.settleRetired(() => {});
+  clearToasts();
   network.reset();
 });
 

@@ -1,36 +1,22 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../components/ConfirmHost';
 
-/**
- * Asks before a changed form is left. While it is being sent, leaving waits for the answer: a
- * failure would lose the text, and `onSubmit` would navigate from whichever screen was then on top.
- */
-export function useDiscardGuard({isDirty, isSubmitting = false, isSaved}) {
+/** Asks before a form is left with something changed, or still on its way to the server. */
+export function useDiscardGuard({isDirty, isSubmitting, isSaved, uploading}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const waiting = useRef(null);
+  const risk =
+    !isSaved &&
+    ((isSubmitting && 'leaveSaving') || (uploading && 'leaveUploading') || (isDirty && 'discard'));
 
-  async function leaveIfSure(action) {
-    const question = t('common.discard', {returnObjects: true});
-    if (await confirm({...question, destructive: true})) navigation.dispatch(action);
-  }
-
-  usePreventRemove(isDirty || isSubmitting, ({data: {action}}) => {
-    if (isSubmitting) waiting.current = action;
-    else leaveIfSure(action);
+  usePreventRemove(Boolean(risk), async ({data: {action}}) => {
+    const isSure = await confirm({
+      ...t(`common.${risk}`, {returnObjects: true}),
+      destructive: true,
+    });
+    // The save may have finished, and left this screen, while the question was open.
+    if (isSure && navigation.isFocused()) navigation.dispatch(action);
   });
-
-  const onAnswered = useEffectEvent(() => {
-    const action = waiting.current;
-    waiting.current = null;
-    if (!action) return;
-    if (isSaved || !isDirty) navigation.dispatch(action);
-    else leaveIfSure(action);
-  });
-  useEffect(() => {
-    if (!isSubmitting) onAnswered();
-  }, [isSubmitting]);
 }

@@ -1,8 +1,9 @@
 import {groupThousands} from '@local-plans/core/money';
 import {validate} from '@local-plans/core/schemas/validate';
 import {useFormik} from 'formik';
-import {useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {revealFirstProblem} from '../components/useProblemScroll';
 
 function limitsOf(field) {
   const meta = field?.meta() ?? {};
@@ -16,20 +17,27 @@ function limitsOf(field) {
  * A form checked by the schema that the server uses, and by `check(values)` for rules across fields.
  *
  * `onSubmit(cleaned, typed)` returns its mutation's result. The field codes of a refusal then show
- * beside their fields until those change. Nothing typed is ever cleared.
+ * beside their fields until those change. Nothing typed is ever cleared. After a success
+ * `onSaved(data)` runs, unless the form has been left meanwhile.
  */
-export function useForm({schema, initialValues, check, onSubmit}) {
+export function useForm({schema, initialValues, check, onSubmit, onSaved}) {
   const {t} = useTranslation();
   const inputs = useRef({});
   const isSending = useRef(false);
   const [refusal, setRefusal] = useState({fields: {}, values: {}});
-  const [isSaved, setSaved] = useState(false);
+  const [success, setSuccess] = useState(null);
+
+  const finish = useEffectEvent(() => onSaved?.(success.data));
+  useEffect(() => {
+    if (success) finish();
+  }, [success]);
 
   const problemsIn = values => ({...check?.(values), ...validate(schema, values).fields});
 
   function focusFirst(problems) {
     const first = Object.keys(initialValues).find(name => problems[name]);
     inputs.current[first]?.focus();
+    if (Object.keys(problems).length) revealFirstProblem();
   }
 
   const formik = useFormik({
@@ -39,7 +47,7 @@ export function useForm({schema, initialValues, check, onSubmit}) {
       const result = await onSubmit(validate(schema, values).value, values);
       const fields = result?.error?.fields ?? {};
       setRefusal({fields, values});
-      setSaved(!result?.error);
+      if (!result?.error) setSuccess(result);
       focusFirst(fields);
     },
   });
@@ -66,7 +74,7 @@ export function useForm({schema, initialValues, check, onSubmit}) {
     submit,
     isDirty: formik.dirty,
     isSubmitting: formik.isSubmitting,
-    isSaved,
+    isSaved: Boolean(success),
     set: (name, value) => setFieldValue(name, value),
     /** Changes several fields at once. */
     merge: changes => formik.setValues(current => ({...current, ...changes})),

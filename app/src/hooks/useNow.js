@@ -1,4 +1,4 @@
-import {MINUTE} from '@local-plans/core/time';
+import {MINUTE, SECOND} from '@local-plans/core/time';
 import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import {now, onTimeJump} from '../services/time';
@@ -9,6 +9,8 @@ export function useNow({step = MINUTE, wakeAt} = {}) {
 
   useEffect(() => {
     const tick = () => setTime(now());
+    // The clock may have been set back before this began to watch it.
+    if (now() < time - SECOND) return tick();
     const nextStep = time - (time % step) + step;
     const next = wakeAt > time ? Math.min(wakeAt, nextStep) : nextStep;
     // A timer can fire a moment early, and the time must still move.

@@ -35,6 +35,6 @@ export const PushService = {
     } catch {
       // Chrome on Android lets only service workers raise them, which leaves the toast.
     }
-    await toastMessage(message);
+    toastMessage(message);
   },
 };

@@ -1,7 +1,10 @@
 import {MAX_IMAGE_SIDE} from '@local-plans/core/limits';
 import {launchImageLibrary} from 'react-native-image-picker';
 
-/** Gives up to `limit` of `{preview, file}`, where `file` is ready for a FormData. */
+/**
+ * Gives each chosen photo as `prepare()`, which gives its `{preview, file}`, shrunk and ready for a
+ * FormData. Some pickers let people choose more than `limit`.
+ */
 export async function choosePhotos(limit) {
   const {assets = [], errorCode} = await launchImageLibrary({
     mediaType: 'photo',
@@ -13,7 +16,8 @@ export async function choosePhotos(limit) {
     assetRepresentationMode: 'compatible',
   });
   if (errorCode) throw {code: 'photos_unavailable'};
-  return assets
-    .slice(0, limit)
-    .map(({uri, type, fileName}) => ({preview: uri, file: {uri, type, name: fileName}}));
+  return assets.map(({uri, type, fileName}) => () => ({
+    preview: uri,
+    file: {uri, type, name: fileName},
+  }));
 }

@@ -1,7 +1,7 @@
 // What PushService is on every platform, around the notifications that each raises its own way.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {newClientId} from '../utils/newClientId';
-import {toast, TOAST_TIME} from './toasts';
+import {toast} from './toasts';
 
 const TOKEN_KEY = 'local-plans:push-token';
 
@@ -27,13 +27,10 @@ export function addHandler(handler) {
   return () => handlers.delete(handler);
 }
 
-/** Resolves when the toast has gone, so that the next message does not cover it. */
-export function toastMessage(message) {
+export const toastMessage = message =>
   toast('info', `${message.title}: ${message.body}`, () =>
     reportMessage(message, {isOpened: true}),
   );
-  return new Promise(resolve => setTimeout(resolve, TOAST_TIME));
-}
 
 /** With no push vendor to issue a token, the device names itself. */
 export async function deviceToken() {

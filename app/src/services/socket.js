@@ -50,13 +50,22 @@ socket.on('connect_error', ({data}) => {
   // An expired token is routine. A fresh one that is refused too must not start a tight loop.
   if (isStale && ++failures === 1) return reconnect(AT_ONCE);
   tellWaiting(false);
-  reconnect(LATER);
+  // Spread out, so that everyone whom a server turned away does not come back at once.
+  reconnect(LATER * (0.5 + Math.random()));
 });
 
 socket.on('disconnect', () => {
   // Socket.IO would send these on the next connection, unasked, and perhaps as another account.
   socket.sendBuffer = [];
   reconnect(AT_ONCE);
+});
+
+// If this fails, the server drops the socket a minute later, and it connects again.
+socket.on('token:expiring', async () => {
+  const token = await accessToken(presented).catch(() => null);
+  if (!token || !socket.connected) return;
+  presented = token;
+  socket.emit('token:renew', {token});
 });
 
 export function openSocket() {

@@ -1,8 +1,7 @@
 import {SECOND, wallClock} from '@local-plans/core/time';
 import {getTimeZone} from 'react-native-localize';
 
-// A `Date` header counts whole seconds and takes a while to arrive.
-const TOLERANCE = 3 * SECOND;
+const TOLERANCE = SECOND;
 
 let lead = 0;
 const listeners = new Set();
@@ -13,13 +12,18 @@ export const deviceClock = wallClock(getTimeZone());
 /** The time on the server, so that a phone with a wrong clock still agrees on what has ended. */
 export const now = () => Date.now() + lead;
 
+/** Takes how far the server's clock is ahead of the device's. */
+export function setClockLead(measured) {
+  lead = measured;
+  listeners.forEach(listener => listener(lead));
+}
+
+/** The header counts whole seconds, and was written at some moment between `askedAt` and now. */
 export function followServerTime(dateHeader, askedAt) {
-  const measured = Date.parse(dateHeader) + SECOND / 2 - Date.now();
-  const isPrompt = Date.now() - askedAt < TOLERANCE;
-  if (isPrompt && Math.abs(measured - lead) > TOLERANCE) {
-    lead = measured;
-    listeners.forEach(listener => listener());
-  }
+  const least = Date.parse(dateHeader) - Date.now();
+  const most = Date.parse(dateHeader) + SECOND - askedAt;
+  if (lead < least - TOLERANCE || lead > most + TOLERANCE)
+    setClockLead(Math.round((least + most) / 2));
 }
 
 export function onTimeJump(listener) {

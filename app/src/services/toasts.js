@@ -1,30 +1,76 @@
+// Toasts wait their turn. One that counts down a wait stays behind them until that wait is over.
 import {SECOND} from '@local-plans/core/time';
 import i18next from 'i18next';
-import {AccessibilityInfo} from 'react-native';
-import Toast from 'react-native-toast-message';
+import {now} from './time';
 
-export const TOAST_TIME = 3 * SECOND;
+const TOAST_TIME = 3 * SECOND;
+const SHORTEST_TURN = 1.5 * SECOND;
 
-let latest = null;
+const listeners = new Set();
+let queue = [];
+let countdown = null;
+let timer;
 
-/** Shows the last toast for what is left of its time, unless it was dismissed. */
-export function showLatestToast() {
-  const {until = 0, ...options} = latest ?? {};
-  const visibilityTime = until - Date.now();
-  if (visibilityTime > 0) Toast.show({...options, visibilityTime, onHide: () => (latest = null)});
+export const currentToast = () => queue[0] ?? countdown;
+
+export function watchToasts(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+function update() {
+  clearTimeout(timer);
+  const current = currentToast();
+  if (current) {
+    current.shownAt ??= Date.now();
+    const turnLeft = current.shownAt + (queue.length > 1 ? SHORTEST_TURN : TOAST_TIME) - Date.now();
+    timer = setTimeout(dismissToast, current.until ? current.until - now() : turnLeft);
+  }
+  listeners.forEach(listener => listener());
+}
+
+export function dismissToast() {
+  if (!queue.shift()) countdown = null;
+  update();
+}
+
+/** A wait belongs to the screen on which it was met. */
+export function dismissCountdown() {
+  countdown = null;
+  update();
+}
+
+export function clearToasts() {
+  queue = [];
+  dismissCountdown();
 }
 
 /** `tone` is `success`, `error` or `info`. */
 export function toast(tone, text, onPress) {
-  latest = {text1: text, onPress, props: {tone}, until: Date.now() + TOAST_TIME};
-  showLatestToast();
-  AccessibilityInfo.announceForAccessibility(text);
+  const repeated = queue.find(waiting => waiting.text === text);
+  if (repeated) repeated.shownAt = null;
+  else queue.push({tone, text, onPress});
+  update();
+}
+
+/** `0:24`, `49:00` or `5:00:00`. */
+export function wordDuration(seconds) {
+  const [hours, minutes] = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60];
+  const [first, ...rest] = [...(hours ? [hours] : []), minutes, seconds % 60];
+  return [first, ...rest.map(part => String(part).padStart(2, '0'))].join(':');
 }
 
 export const wordRefusal = ({code}) => i18next.t([`refusals.${code}`, 'refusals.internal']);
 
+export const wordWait = seconds => i18next.t('common.tryAgainIn', {time: wordDuration(seconds)});
+
 export function toastRefusal(error) {
   if (error.code === 'abandoned') return;
   // A refusal that names fields is worded beside them.
-  toast('error', wordRefusal(error.fields ? {code: 'invalid_input'} : error));
+  const text = wordRefusal(error.fields ? {code: 'invalid_input'} : error);
+  if (!error.retryAfter) return toast('error', text);
+  // Earlier refusals of the same try are outdated by this one.
+  queue = queue.filter(({tone}) => tone !== 'error');
+  countdown = {tone: 'error', text, until: now() + error.retryAfter * SECOND};
+  update();
 }

@@ -8,20 +8,39 @@ import {
 } from 'react-native-keychain';
 
 const ENTRY = {service: 'app.localplans.session'};
+// The refresh tokens of sessions that were signed out of, until the server has been told.
+const RETIRED = {service: 'app.localplans.signed-out'};
 const READ_TRIES = 3;
 
 let tokens = null;
-let retired = null;
+let retired = [];
 
-async function readKeychain(triesLeft = READ_TRIES) {
+async function readKeychain(entry, triesLeft = READ_TRIES) {
   try {
-    return await getGenericPassword(ENTRY);
+    const found = await getGenericPassword(entry);
+    return found ? JSON.parse(found.password) : null;
   } catch (error) {
     if (triesLeft === 1) throw error;
     await new Promise(resolve => setTimeout(resolve, 150));
-    return readKeychain(triesLeft - 1);
+    return readKeychain(entry, triesLeft - 1);
   }
 }
+
+/** If the keychain refuses the write, the value lasts for this run of the app only. */
+const writeKeychain = (entry, value) =>
+  setGenericPassword('session', JSON.stringify(value), {
+    ...entry,
+    accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  }).catch(() => {});
+
+async function readRetired() {
+  const stored = await readKeychain(RETIRED).catch(() => null);
+  retired = [...new Set([...retired, ...(stored ?? [])])];
+  return retired;
+}
+
+const storeRetired = () =>
+  retired.length ? writeKeychain(RETIRED, retired) : resetGenericPassword(RETIRED).catch(() => {});
 
 export const vault = {
   headers: {
@@ -40,18 +59,13 @@ export const vault = {
 
   /** Whether a session of this user was stored. Throws when the keychain cannot be read. */
   async load(userId) {
-    const entry = await readKeychain();
-    tokens = entry ? JSON.parse(entry.password) : null;
+    tokens = await readKeychain(ENTRY);
     return tokens?.userId === userId;
   },
 
-  /** If the keychain refuses the write, the session lasts for this run of the app only. */
   async save({userId, accessToken, refreshToken}) {
     tokens = {userId, accessToken, refreshToken};
-    await setGenericPassword('session', JSON.stringify(tokens), {
-      ...ENTRY,
-      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-    }).catch(() => {});
+    await writeKeychain(ENTRY, tokens);
   },
 
   /** Tokens that the keychain will not drop now are dropped at the next launch. */
@@ -61,14 +75,23 @@ export const vault = {
   },
 
   /** Notes that the server is still to be told that this session is over. */
-  retire() {
-    retired = vault.credentials();
+  async retire() {
+    if (tokens) retired.push(tokens.refreshToken);
+    await readRetired();
+    await storeRetired();
   },
-  /** The credentials of the session that was retired, until `forgetRetired`. */
-  retired: () => retired,
-  forgetRetired() {
-    retired = null;
+
+  /** Runs `tell(credentials)` for each retired session, and forgets those for which it succeeds. */
+  async settleRetired(tell) {
+    for (const refreshToken of await readRetired()) {
+      await tell({refreshToken});
+      retired = retired.filter(other => other !== refreshToken);
+      await storeRetired();
+    }
   },
+
+  /** Here a new session replaces no retired one. */
+  noteNewSession() {},
 
   /** Runs a request that opens, renews or ends a session. Here each carries its own token. */
   inTurn: task => task(),

@@ -24,8 +24,13 @@ export const vault = {
   },
 
   retire: () => localStorage.setItem(RETIRED, ''),
-  retired: () => (isRetired() ? {} : null),
-  forgetRetired: () => localStorage.removeItem(RETIRED),
+  async settleRetired(tell) {
+    if (!isRetired()) return;
+    await tell({});
+    localStorage.removeItem(RETIRED);
+  },
+  /** The new cookie has replaced the retired one, whose session the server has ended. */
+  noteNewSession: () => localStorage.removeItem(RETIRED),
 
   /** Requests that change the cookie go one at a time: across tabs too, except on plain http. */
   inTurn(task) {

@@ -1,21 +1,35 @@
 import i18next from 'i18next';
 import {tellOtherTabs} from '../services/otherTabs';
-import {pagedList, serverApi} from './api';
+import {toast} from '../services/toasts';
+import {onSuccess, pagedList, serverApi} from './api';
 import {userSaved} from './session';
+import {finishDeletion} from './sessionFlow';
 import {syncAccount} from './syncAccount';
 
-/** An `onQueryStarted` that runs only if the server agrees. */
-const onSuccess =
-  act =>
-  (_, {dispatch, queryFulfilled}) =>
-    queryFulfilled.then(
-      ({data}) => act(dispatch, data),
-      () => {},
-    );
+/** A write that the server answers with the account. */
+const accountWrite = (method, url) => ({
+  query: data => ({method, url, data}),
+  onQueryStarted: onSuccess((dispatch, user) => {
+    dispatch(userSaved(user));
+    tellOtherTabs(user);
+  }),
+});
+
+const passwordWrite = (method, url) => ({
+  query: data => ({method, url, data}),
+  onQueryStarted: onSuccess(dispatch => {
+    toast('success', i18next.t('auth.password.changed'));
+    dispatch(syncAccount());
+  }),
+});
 
 export const {
   useSendCodeMutation,
+  useCodeDeliveryQuery,
   useSaveProfileMutation,
+  useStartAddressChangeMutation,
+  useFinishAddressChangeMutation,
+  useAcceptPasswordMutation,
   useSetPasswordMutation,
   useDeleteAccountMutation,
   useDevicesInfiniteQuery,
@@ -31,18 +45,18 @@ export const {
         anonymous: true,
       }),
     }),
-    saveProfile: build.mutation({
-      query: data => ({method: 'PUT', url: '/me', data}),
-      onQueryStarted: onSuccess((dispatch, user) => {
-        dispatch(userSaved(user));
-        tellOtherTabs(user);
-      }),
+    codeDelivery: build.query({
+      query: ({attemptId}) => ({url: `/auth/attempts/${attemptId}`, anonymous: true}),
     }),
-    setPassword: build.mutation({
-      query: data => ({method: 'PUT', url: '/me/password', data}),
-      onQueryStarted: onSuccess(dispatch => dispatch(syncAccount())),
+    saveProfile: build.mutation(accountWrite('PATCH', '/me')),
+    startAddressChange: build.mutation({query: data => ({method: 'POST', url: '/me/email', data})}),
+    finishAddressChange: build.mutation(accountWrite('POST', '/me/email/verify')),
+    setPassword: build.mutation(passwordWrite('PUT', '/me/password')),
+    acceptPassword: build.mutation(passwordWrite('POST', '/me/password/accept')),
+    deleteAccount: build.mutation({
+      query: data => ({method: 'DELETE', url: '/me', data}),
+      onQueryStarted: onSuccess(dispatch => dispatch(finishDeletion())),
     }),
-    deleteAccount: build.mutation({query: data => ({method: 'DELETE', url: '/me', data})}),
     devices: build.infiniteQuery(pagedList(() => ({url: '/me/sessions'}), ['Devices'])),
     endSession: build.mutation({
       query: id => ({method: 'DELETE', url: `/me/sessions/${id}`}),

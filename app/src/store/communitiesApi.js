@@ -1,4 +1,5 @@
-import {pagedList, serverApi, STANDING, UPCOMING_PLANS} from './api';
+import {LIMITS} from '@local-plans/core/limits';
+import {itemsOf, MEMBERSHIP_TAGS, pagedList, serverApi} from './api';
 
 /** The id can come from a link. */
 export const communityPath = id => `/communities/${encodeURIComponent(id)}`;
@@ -12,8 +13,8 @@ async function showAnswer(arg, {dispatch, getState, queryFulfilled}) {
   dispatch(updateQueryData('community', community.id, () => community));
   for (const search of selectCachedArgsForQuery(getState(), 'discover')) {
     dispatch(
-      updateQueryData('discover', search, ({pages}) => {
-        const listed = pages.flatMap(page => page.items).find(({id}) => id === community.id);
+      updateQueryData('discover', search, list => {
+        const listed = itemsOf(list).find(({id}) => id === community.id);
         if (listed) Object.assign(listed, community);
       }),
     );
@@ -23,20 +24,18 @@ async function showAnswer(arg, {dispatch, getState, queryFulfilled}) {
 const communitiesApi = serverApi.injectEndpoints({
   endpoints: build => ({
     myCommunities: build.infiniteQuery(
-      pagedList(() => ({url: '/me/communities'}), ['Communities']),
+      pagedList(
+        () => ({url: '/me/communities', params: {limit: LIMITS.pageSize.max}}),
+        ['Communities'],
+      ),
     ),
     discover: build.infiniteQuery(
       pagedList(params => ({url: '/communities', params}), ['Communities']),
     ),
     community: build.query({query: communityPath, providesTags: ['Community']}),
-    communityPlans: build.infiniteQuery(
-      pagedList(id => ({url: `${communityPath(id)}/plans`}), [UPCOMING_PLANS]),
-    ),
+
     members: build.infiniteQuery(
-      pagedList(
-        ({id, status}) => ({url: `${communityPath(id)}/members`, params: {status}}),
-        ['Members'],
-      ),
+      pagedList(({id, ...params}) => ({url: `${communityPath(id)}/members`, params}), ['Members']),
     ),
 
     saveCommunity: build.mutation({
@@ -45,17 +44,17 @@ const communitiesApi = serverApi.injectEndpoints({
           ? {method: 'PUT', url: communityPath(id), data}
           : {method: 'POST', url: '/communities', data},
       onQueryStarted: showAnswer,
-      invalidatesTags: STANDING,
+      invalidatesTags: MEMBERSHIP_TAGS,
     }),
     joinCommunity: build.mutation({
       query: id => ({method: 'POST', url: `${communityPath(id)}/membership`}),
       onQueryStarted: showAnswer,
-      invalidatesTags: STANDING,
+      invalidatesTags: MEMBERSHIP_TAGS,
     }),
     leaveCommunity: build.mutation({
       query: id => ({method: 'DELETE', url: `${communityPath(id)}/membership`}),
       onQueryStarted: showAnswer,
-      invalidatesTags: STANDING,
+      invalidatesTags: MEMBERSHIP_TAGS,
     }),
     changeMember: build.mutation({
       query: ({id, userId, ...data}) => ({
@@ -63,11 +62,11 @@ const communitiesApi = serverApi.injectEndpoints({
         url: `${communityPath(id)}/members/${userId}`,
         data,
       }),
-      invalidatesTags: STANDING,
+      invalidatesTags: MEMBERSHIP_TAGS,
     }),
     declineRequest: build.mutation({
       query: ({id, userId}) => ({method: 'DELETE', url: `${communityPath(id)}/members/${userId}`}),
-      invalidatesTags: STANDING,
+      invalidatesTags: MEMBERSHIP_TAGS,
     }),
   }),
 });
@@ -76,7 +75,7 @@ export const {
   useMyCommunitiesInfiniteQuery,
   useDiscoverInfiniteQuery,
   useCommunityQuery,
-  useCommunityPlansInfiniteQuery,
+
   useMembersInfiniteQuery,
   useSaveCommunityMutation,
   useJoinCommunityMutation,

@@ -5,15 +5,14 @@ import {serverApi} from './api';
 import {deviceSlice} from './device';
 import {launchSlice} from './launch';
 import {noticesSlice} from './notices';
-import {forgetDenied, keepOfflineReplies, offlineCacheTransform} from './offlineCache';
-import {spreadPlanAnswers} from './planCopies';
-import {registrationSlice} from './registration';
+import {forgetDenied, keepOfflineReplies, offlineCacheTransforms} from './offlineCache';
 import {planHabitsSlice} from './planHabits';
+import {plansSlice} from './plans';
+import {registrationSlice} from './registration';
 import {accountChanged, sessionSlice} from './session';
+import {migrateStore, STORAGE_VERSION} from './storedFormat';
+import {unreadChatsSlice} from './unreadChats';
 import {unsentSlice} from './unsent';
-
-/** Raise this, and add a `migrate`, whenever what is stored changes shape. */
-const STORAGE_VERSION = 1;
 
 const combined = combineSlices(
   serverApi,
@@ -22,7 +21,9 @@ const combined = combineSlices(
   noticesSlice,
   registrationSlice,
   planHabitsSlice,
+  plansSlice,
   sessionSlice,
+  unreadChatsSlice,
   unsentSlice,
 );
 
@@ -32,13 +33,24 @@ function rootReducer(state, action) {
   return combined({device, launch, api: {...api, queries: {}}}, action);
 }
 
+/** redux-persist writes whenever a slice changes, even if the part of it that is stored does not. */
+function storageThatSkipsRepeats() {
+  let stored;
+  return {
+    getItem: async key => (stored = await AsyncStorage.getItem(key)),
+    async setItem(key, value) {
+      if (value !== stored) await AsyncStorage.setItem(key, (stored = value));
+    },
+  };
+}
+
 // One entry holds the user and their cache, so the two can never be of different accounts.
 const persistence = {
   key: 'local-plans',
   version: STORAGE_VERSION,
-  storage: AsyncStorage,
+  migrate: migrateStore,
   blacklist: [launchSlice.name],
-  transforms: [offlineCacheTransform],
+  transforms: offlineCacheTransforms,
   // RTK Query takes in its own part.
   stateReconciler: ({api, ...stored}, initial, reduced) => ({...reduced, ...stored}),
   // By default a slow read counts as an empty one, which the next write would make true.
@@ -49,11 +61,10 @@ export function createAppStore() {
   let persistor;
   const thunk = {extraArgument: {writeToDevice: () => persistor.flush()}};
   const store = configureStore({
-    reducer: persistReducer(persistence, rootReducer),
+    reducer: persistReducer({...persistence, storage: storageThatSkipsRepeats()}, rootReducer),
     middleware: defaults =>
       defaults({thunk, serializableCheck: false, immutableCheck: false}).concat(
         keepOfflineReplies,
-        spreadPlanAnswers,
         serverApi.middleware,
       ),
   });

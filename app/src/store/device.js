@@ -1,24 +1,44 @@
 import {createSlice} from '@reduxjs/toolkit';
+import {accountChanged, selectUser, userSaved} from './session';
 
 /** What is stored about this device, whoever is signed in. */
 export const deviceSlice = createSlice({
   name: 'device',
   initialState: {
-    /** Null follows the device's own language. */
+    /** A language that was chosen here, until the account has it. */
     language: null,
-    /** The slug of a shared link that is waiting for its opener to finish registering. */
-    waitingSlug: null,
+    /** The screen that a link led to, as `{name, params}`, while its opener signs in or registers. */
+    waitingLink: null,
+    /** How far the server's clock was last seen to be ahead of the device's. */
+    clockLead: 0,
   },
   reducers: {
     languageChosen(state, {payload}) {
       state.language = payload;
     },
-    slugKept(state, {payload}) {
-      state.waitingSlug = payload;
+    linkKept(state, {payload}) {
+      state.waitingLink = payload;
+    },
+    clockMeasured(state, {payload}) {
+      state.clockLead = payload;
     },
   },
-  selectors: {selectWaitingSlug: state => state.waitingSlug},
+  extraReducers: builder =>
+    builder
+      .addCase(accountChanged, state => {
+        state.language = null;
+      })
+      .addCase(userSaved, (state, {payload: user}) => {
+        if (user.hasChosenLanguage && user.language === state.language) state.language = null;
+      }),
+  selectors: {selectWaitingLink: state => state.waitingLink},
 });
 
-export const {languageChosen, slugKept} = deviceSlice.actions;
-export const {selectWaitingSlug} = deviceSlice.selectors;
+export const {languageChosen, linkKept, clockMeasured} = deviceSlice.actions;
+export const {selectWaitingLink} = deviceSlice.selectors;
+
+/** The signed-in person's own choice, made on any device, or null. */
+export function selectChosenLanguage(state) {
+  const user = selectUser(state);
+  return state.device.language ?? (user?.hasChosenLanguage ? user.language : null);
+}

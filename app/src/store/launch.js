@@ -4,9 +4,13 @@ import {accountChanged, selectUser} from './session';
 /** What holds for this run of the app only. */
 export const launchSlice = createSlice({
   name: 'launch',
-  initialState: {isDone: false, isVaultShut: false},
+  initialState: {isDone: false, isVaultShut: false, epoch: null, connectedAt: 0, awaitedWrites: 0},
   reducers: {
-    launched: (state, {payload: {isVaultShut}}) => ({isDone: true, isVaultShut}),
+    launched: (state, {payload: {isVaultShut}}) => ({...state, isDone: true, isVaultShut}),
+    socketConnected: (state, {payload}) => ({...state, ...payload}),
+    writesAwaited(state, {payload: change}) {
+      state.awaitedWrites += change;
+    },
   },
   extraReducers: builder =>
     builder.addCase(accountChanged, state => {
@@ -14,7 +18,7 @@ export const launchSlice = createSlice({
     }),
 });
 
-export const {launched} = launchSlice.actions;
+export const {launched, socketConnected, writesAwaited} = launchSlice.actions;
 
 /** Which part of the app shows: `guest`, `setup`, `member`, or null while it is starting. */
 export function selectStage(state) {

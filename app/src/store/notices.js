@@ -7,24 +7,38 @@ export const noticesSlice = createSlice({
   initialState: {
     /** The `seq` of the last notice shown here. Null until the server has said where "now" is. */
     cursor: null,
+    /** When that one was made. After a restore from a backup, newer notices can have lower numbers. */
+    cursorTime: null,
     isRegistered: false,
   },
   reducers: {
     cursorStarted(state, {payload: seq}) {
       state.cursor ??= seq;
     },
-    noticeShown(state, {payload: seq}) {
+    noticeShown(state, {payload: {seq, createdAt}}) {
       state.cursor = seq;
+      state.cursorTime = createdAt;
     },
     pushRegistered(state) {
       state.isRegistered = true;
     },
   },
-  selectors: {selectNoticeCursor: state => state.cursor},
 });
 
 export const {cursorStarted, noticeShown} = noticesSlice.actions;
-export const {selectNoticeCursor} = noticesSlice.selectors;
+
+/** Takes the newest page of notices, and gives those that this device has not shown, once each. */
+export const takeNewNotices =
+  ({items, latestSeq, readSeq}) =>
+  (dispatch, getState) => {
+    // A device that has just signed in starts from now, and replays no history.
+    dispatch(cursorStarted(latestSeq));
+    const {cursor, cursorTime} = getState().notices;
+    if (items.length) dispatch(noticeShown(items[0]));
+    return items.filter(
+      ({seq, createdAt}) => seq > readSeq && (seq > cursor || createdAt > cursorTime),
+    );
+  };
 
 /** Asks to show notifications, the first time that there is something to be told about. */
 export const registerForNotices = () => async (dispatch, getState) => {

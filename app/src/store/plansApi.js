@@ -1,64 +1,131 @@
-import {pagedList, serverApi} from './api';
-import {planAnswered} from './planCopies';
+import {LIMITS} from '@local-plans/core/limits';
+import {othersWaiting} from '@local-plans/core/planRules';
+import {toIso} from '@local-plans/core/time';
+import {deviceClock} from '../services/time';
+import {firstDayOf} from '../utils/months';
+import {isDenial, MEMBERSHIP_TAGS, onSuccess, pagedList, serverApi} from './api';
+import {communityPath} from './communitiesApi';
+import {registerForNotices} from './notices';
+import {planChanged, plansForgotten, plansRead} from './plans';
 
-/** A write that the server answers with the whole plan. */
-const planWrite = query => ({
-  query,
-  async onQueryStarted(_, {dispatch, queryFulfilled}) {
-    const answer = await queryFulfilled.catch(() => null);
-    if (!answer) return;
-    const plan = answer.data;
-    dispatch(planAnswered(plan));
-    dispatch(
-      serverApi.util.upsertQueryEntries([{endpointName: 'plan', arg: {id: plan.id}, value: plan}]),
-    );
+const planPath = id => `/plans/${encodeURIComponent(id)}`;
+
+/** A list whose cards go to the plans' records, and whose pages keep their ids. */
+function planList(locate) {
+  const {query, ...list} = pagedList(locate, ['Plans']);
+  async function queryFn(page, {dispatch, getState}, options, baseQuery) {
+    const {lastArrival} = getState().plans;
+    const {data, error} = await baseQuery(query(page));
+    if (error) return {error};
+    dispatch(plansRead(data.items));
+    return {data: {ids: data.items.map(({id}) => id), nextCursor: data.nextCursor, lastArrival}};
+  }
+  return {...list, queryFn};
+}
+
+/** Gives the plan's id. What the server refuses or reduces is forgotten, so it cannot show offline. */
+async function readPlan({id, slug}, {dispatch}, options, baseQuery) {
+  const {data, error} = await baseQuery(
+    slug ? `/plans/by-slug/${encodeURIComponent(slug)}` : planPath(id),
+  );
+  if (isDenial(error)) dispatch(plansForgotten(slug ? {shareSlug: slug} : {id}));
+  if (error) return {error};
+  if (data.restricted) dispatch(plansForgotten({id: data.id}));
+  dispatch(plansRead([data]));
+  return {data: {id: data.id}};
+}
+
+/** A write that the server answers with the whole plan, as it also does if the plan has changed. */
+const planWrite = (query, extraOptions) => ({
+  extraOptions,
+  async queryFn(arg, {dispatch}, options, baseQuery) {
+    const result = await baseQuery(query(arg));
+    if (result.data) dispatch(planChanged(result.data));
+    else if (result.error.plan) dispatch(plansRead([result.error.plan]));
+    return result;
   },
-  // After a failure too: a write that timed out may have gone through.
-  invalidatesTags: (plan, error, {id, joinCommunity}) => [
-    'Plans',
-    id && {type: 'Plan', id},
-    ...(joinCommunity ? ['Communities', 'Community'] : []),
-  ],
+  invalidatesTags(plan, error, {id, joinCommunity}) {
+    if (error?.plan) return [];
+    if (joinCommunity) return MEMBERSHIP_TAGS;
+    // A write that timed out may have gone through, and a refusal shows that something is outdated.
+    return error ? ['Plans', 'Plan', 'Attendees'] : [{type: 'Attendees', id}];
+  },
 });
+
+const startOf = month => month && toIso(deviceClock.instantAt(firstDayOf(month)));
 
 export const plansApi = serverApi.injectEndpoints({
   endpoints: build => ({
+    mapPlans: build.infiniteQuery(planList(() => ({url: '/plans'}))),
+    communityPlans: build.infiniteQuery(planList(id => ({url: `${communityPath(id)}/plans`}))),
+    /** Takes the months `{from, to?}`, the last one excluded. */
+    calendar: build.infiniteQuery(
+      planList(({from, to}) => ({
+        url: '/me/calendar',
+        params: {from: startOf(from), to: startOf(to), limit: LIMITS.pageSize.max},
+      })),
+    ),
     /** Takes `{id}` or `{slug}`. */
-    plan: build.query({
-      query: ({id, slug}) =>
-        slug ? `/plans/by-slug/${encodeURIComponent(slug)}` : `/plans/${encodeURIComponent(id)}`,
-      providesTags: (plan, error, {id}) => [{type: 'Plan', id: plan?.id ?? id}],
-    }),
+    plan: build.query({queryFn: readPlan, providesTags: ['Plan']}),
     attendees: build.infiniteQuery(
       pagedList(
-        id => ({url: `/plans/${encodeURIComponent(id)}/attendees`}),
-        (list, error, id) => [{type: 'Plan', id}],
+        id => ({url: `${planPath(id)}/attendees`, params: {withDropouts: true}}),
+        (list, error, id) => [{type: 'Attendees', id}],
       ),
     ),
     places: build.query({query: params => ({url: '/places', params})}),
 
     createPlan: build.mutation(planWrite(data => ({method: 'POST', url: '/plans', data}))),
     editPlan: build.mutation(
-      planWrite(({id, ...data}) => ({method: 'PUT', url: `/plans/${id}`, data})),
+      planWrite(({id, ...data}) => ({method: 'PUT', url: planPath(id), data})),
     ),
-    cancelPlan: build.mutation(planWrite(({id}) => ({method: 'POST', url: `/plans/${id}/cancel`}))),
-    joinPlan: build.mutation(
-      planWrite(({id, ...data}) => ({method: 'POST', url: `/plans/${id}/rsvp`, data})),
+    cancelPlan: build.mutation(
+      planWrite(({id}) => ({method: 'POST', url: `${planPath(id)}/cancel`})),
     ),
-    leavePlan: build.mutation(planWrite(({id}) => ({method: 'DELETE', url: `/plans/${id}/rsvp`}))),
+    /** Takes the plan as it was shown, and `joinCommunity`. */
+    joinPlan: build.mutation({
+      ...planWrite(plan => ({
+        method: 'POST',
+        url: `${planPath(plan.id)}/rsvp`,
+        data: {
+          joinCommunity: plan.joinCommunity,
+          seenPricePyg: plan.pricePyg,
+          seenStartsAt: plan.startsAt,
+          seenEndsAt: plan.endsAt,
+          seenPlaceName: plan.placeName,
+          seenLat: plan.lat,
+          seenLng: plan.lng,
+        },
+      })),
+      onQueryStarted: onSuccess(dispatch => dispatch(registerForNotices())),
+    }),
+    /** Takes the plan as it was shown. */
+    leavePlan: build.mutation(
+      planWrite(
+        plan => ({
+          method: 'DELETE',
+          url: `${planPath(plan.id)}/rsvp`,
+          data: {seenState: plan.myRsvp.state, seenOthersWaiting: othersWaiting(plan) > 0},
+        }),
+        {quiet: true},
+      ),
+    ),
     removeAttendee: build.mutation(
-      planWrite(({id, userId}) => ({method: 'DELETE', url: `/plans/${id}/attendees/${userId}`})),
+      planWrite(({id, userId}) => ({method: 'DELETE', url: `${planPath(id)}/attendees/${userId}`})),
     ),
     allowAttendee: build.mutation(
       planWrite(({id, userId}) => ({
         method: 'POST',
-        url: `/plans/${id}/attendees/${userId}/allow`,
+        url: `${planPath(id)}/attendees/${userId}/allow`,
       })),
     ),
   }),
 });
 
 export const {
+  useMapPlansInfiniteQuery,
+  useCommunityPlansInfiniteQuery,
+  useCalendarInfiniteQuery,
   usePlanQuery,
   useAttendeesInfiniteQuery,
   usePlacesQuery,

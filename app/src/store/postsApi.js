@@ -8,8 +8,8 @@ export const {usePostsInfiniteQuery, useCreatePostMutation, useDeletePostMutatio
     endpoints: build => ({
       posts: build.infiniteQuery(
         pagedList(
-          communityId => ({url: feedOf(communityId)}),
-          (result, error, id) => [{type: 'Posts', id}],
+          ({communityId, withBlocked}) => ({url: feedOf(communityId), params: {withBlocked}}),
+          (result, error, {communityId: id}) => [{type: 'Posts', id}],
         ),
       ),
       createPost: build.mutation({

@@ -12,6 +12,8 @@ export const registrationSlice = createSlice({
     /** `Code` or `SignIn`, while that is where the app should open. */
     resumeAt: null,
     profileDraft: null,
+    /** What a sign-in left to say: `{isUnexpectedlyNew}`, or a `passwordOffer`. */
+    outcome: null,
   },
   reducers: {
     emailTyped(state, {payload}) {
@@ -26,6 +28,9 @@ export const registrationSlice = createSlice({
     sessionLost(state, {payload: email}) {
       Object.assign(state, {email, resumeAt: 'SignIn'});
     },
+    outcomeChanged(state, {payload}) {
+      state.outcome = payload;
+    },
     profileDrafted(state, {payload}) {
       state.profileDraft = payload;
     },
@@ -33,17 +38,29 @@ export const registrationSlice = createSlice({
   selectors: {
     selectTypedEmail: state => state.email,
     selectAttempt: state => state.attempt,
+    selectSignInOutcome: state => state.outcome,
     selectProfileDraft: state => state.profileDraft,
-    /** The screens that a guest's stack opens with, where that is not just Welcome. */
+    /** The screens of the flow that a guest was in, if any. */
     selectGuestTrail({resumeAt, attempt}) {
-      if (resumeAt === 'SignIn') return ['Welcome', 'SignIn'];
+      if (resumeAt === 'SignIn') return ['SignIn'];
       const isWaiting = resumeAt === 'Code' && Date.parse(attempt?.expiresAt) > now();
-      return isWaiting ? ['Welcome', attempt.from, 'Code'] : undefined;
+      return isWaiting ? [attempt.from, 'Code'] : [];
     },
   },
 });
 
-export const {emailTyped, attemptChanged, resumeAtChanged, sessionLost, profileDrafted} =
-  registrationSlice.actions;
-export const {selectTypedEmail, selectAttempt, selectProfileDraft, selectGuestTrail} =
-  registrationSlice.selectors;
+export const {
+  emailTyped,
+  attemptChanged,
+  resumeAtChanged,
+  sessionLost,
+  outcomeChanged,
+  profileDrafted,
+} = registrationSlice.actions;
+export const {
+  selectTypedEmail,
+  selectAttempt,
+  selectSignInOutcome,
+  selectProfileDraft,
+  selectGuestTrail,
+} = registrationSlice.selectors;

@@ -1,4 +1,5 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, original} from '@reduxjs/toolkit';
+import {copyWithStructuralSharing} from '@reduxjs/toolkit/query/react';
 
 /** Who is signed in. `accountChanged` also clears all that belonged to the last account. */
 export const sessionSlice = createSlice({
@@ -7,7 +8,8 @@ export const sessionSlice = createSlice({
   reducers: {
     accountChanged: (state, {payload: user}) => ({user}),
     userSaved(state, {payload: user}) {
-      if (state.user?.id === user.id) state.user = user;
+      if (state.user?.id === user.id)
+        state.user = copyWithStructuralSharing(original(state.user), user);
     },
   },
   selectors: {selectUser: state => state.user},

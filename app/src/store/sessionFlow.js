@@ -1,18 +1,19 @@
 import {t} from 'i18next';
-import {actFor, request} from '../services/http';
+import {actFor, request, wentThrough} from '../services/http';
 import {tellOtherTabs} from '../services/otherTabs';
-import {toast, toastRefusal} from '../services/toasts';
+import {clearToasts, toast, toastRefusal} from '../services/toasts';
 import {vault} from '../services/vault';
 import {serverApi} from './api';
+import {linkKept} from './device';
 import {launched} from './launch';
 import {sessionLost} from './registration';
 import {accountChanged, selectUser, userSaved} from './session';
-import {syncLanguage} from './syncAccount';
 
 const post = (url, data) => request({method: 'POST', url, data, anonymous: true});
 
 const changeAccount = user => dispatch => {
   actFor(user?.id);
+  clearToasts();
   dispatch(accountChanged(user));
   dispatch(serverApi.util.resetApiState());
 };
@@ -29,17 +30,14 @@ export const enterSession =
 
 /** Calls a route that signs in. Like a mutation, it shows a refusal and gives `{data}` or `{error}`. */
 export const signInAt = (url, body) => async dispatch => {
-  // The last chance to report a sign-out that was made while the server was out of reach.
-  settleSignOut();
   try {
     const data = await vault.inTurn(async () => {
       const session = await post(url, body);
-      // A browser's new cookie has replaced the retired one, whose session the server has ended.
-      vault.forgetRetired();
+      vault.noteNewSession();
       return session;
     });
     await dispatch(enterSession(data));
-    dispatch(syncLanguage());
+    settleSignOut();
     return {data};
   } catch (error) {
     toastRefusal(error);
@@ -54,16 +52,28 @@ const switchTo = user => async dispatch => {
 };
 
 /** Forgets the session on this device, without telling the server. */
-export const forgetSession = () => dispatch => {
+const forgetSession = () => dispatch => {
   tellOtherTabs(null);
   return dispatch(switchTo(null));
 };
 
-/** The server has refused to renew the session, so its owner is taken to Sign in. */
-export const loseSession = () => (dispatch, getState) => {
-  const {email} = selectUser(getState());
+export const finishDeletion = () => dispatch => {
+  dispatch(forgetSession());
+  toast('success', t('profile.delete.done'));
+};
+
+/**
+ * The server has refused to renew the session. Unless that is because its owner has just deleted the
+ * account, they are taken to Sign in, and from there back to `shownLink`.
+ */
+export const loseSession = shownLink => async (dispatch, getState) => {
+  const isDeleted = await wentThrough('DELETE', '/me');
+  const user = selectUser(getState());
+  if (!user) return;
+  if (isDeleted) return dispatch(finishDeletion());
+  if (shownLink) dispatch(linkKept(shownLink));
   dispatch(switchTo(null));
-  dispatch(sessionLost(email));
+  dispatch(sessionLost(user.email));
   toast('info', t('refusals.unauthenticated'));
 };
 
@@ -77,18 +87,12 @@ export const followOtherTab = user => (dispatch, getState) => {
 /** Tells the server of a sign-out that it has not heard of. A failure leaves it for the next try. */
 export const settleSignOut = () =>
   vault
-    .inTurn(async () => {
-      const credentials = vault.retired();
-      if (!credentials) return;
-      await post('/auth/signout', credentials);
-      vault.forgetRetired();
-    })
+    .inTurn(() => vault.settleRetired(credentials => post('/auth/signout', credentials)))
     .catch(() => {});
 
 /** Works offline too: the device forgets first, and the server is told when it can be. */
 export const signOut = () => async dispatch => {
-  vault.retire();
-  await dispatch(forgetSession());
+  await Promise.all([vault.retire(), dispatch(forgetSession())]);
   await settleSignOut();
 };
 

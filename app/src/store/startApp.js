@@ -1,12 +1,14 @@
 import i18next from 'i18next';
 import {Linking} from 'react-native';
 import {deviceLanguage} from '../i18n';
-import {shownSlug, slugIn} from '../navigation/links';
+import {linkIn, shownLink} from '../navigation/links';
 import {watchConnection} from '../services/connectivity';
 import {onSessionRefused} from '../services/http';
 import {watchOtherTabs} from '../services/otherTabs';
+import {keepPageOffline, readLinkPage} from '../services/page';
+import {onTimeJump, setClockLead} from '../services/time';
 import {serverApi} from './api';
-import {slugKept} from './device';
+import {clockMeasured, linkKept, selectChosenLanguage} from './device';
 import {selectStage} from './launch';
 import {followOtherTab, loseSession, resumeSession, settleSignOut} from './sessionFlow';
 import {syncAccount} from './syncAccount';
@@ -15,7 +17,7 @@ import {syncAccount} from './syncAccount';
 function followLanguage({getState, subscribe}) {
   const fallback = deviceLanguage();
   function follow() {
-    const language = getState().device.language ?? fallback;
+    const language = selectChosenLanguage(getState()) ?? fallback;
     if (language !== i18next.language) i18next.changeLanguage(language);
   }
   follow();
@@ -27,31 +29,37 @@ export async function startApp(store) {
   const {dispatch, getState} = store;
   const {onOnline, onOffline} = serverApi.internalActions;
 
-  const keepSlug = slug => slug && dispatch(slugKept(slug));
+  const keepLink = link => link && dispatch(linkKept(link));
 
-  onSessionRefused(() => {
-    // A link can be what first shows that a session has ended, and it still opens after Sign in.
-    keepSlug(shownSlug());
-    dispatch(loseSession());
-  });
+  setClockLead(getState().device.clockLead);
+  onSessionRefused(() => dispatch(loseSession(shownLink())));
   const stopFollowingLanguage = followLanguage(store);
-  keepSlug(slugIn(await Linking.getInitialURL()));
+  keepLink(linkIn(await Linking.getInitialURL()));
+  const {preview} = readLinkPage();
+  if (preview) {
+    dispatch(
+      serverApi.util.upsertQueryEntries([
+        {endpointName: 'linkPreview', arg: preview.shareSlug, value: preview},
+      ]),
+    );
+  }
   await dispatch(resumeSession());
+  keepPageOffline();
 
   // A member's links are opened by the navigator.
   const links = Linking.addEventListener('url', ({url}) => {
-    if (selectStage(getState()) !== 'member') keepSlug(slugIn(url));
+    if (selectStage(getState()) !== 'member') keepLink(linkIn(url));
   });
   const stops = [
     () => links.remove(),
     stopFollowingLanguage,
+    onTimeJump(lead => dispatch(clockMeasured(lead))),
     watchOtherTabs(user => dispatch(followOtherTab(user))),
     watchConnection(isOnline => {
       if (isOnline !== getState().api.config.online) dispatch(isOnline ? onOnline() : onOffline());
-      if (!isOnline) return;
-      settleSignOut();
-      dispatch(syncAccount());
+      if (isOnline) settleSignOut();
     }),
   ];
+  dispatch(syncAccount());
   return () => stops.forEach(stop => stop());
 }

@@ -1,7 +1,13 @@
+import {SECOND, toIso} from '@local-plans/core/time';
 import {createSlice} from '@reduxjs/toolkit';
+import {PATIENCE} from '../services/http';
 import {emit} from '../services/socket';
+import {now} from '../services/time';
 import {toastRefusal} from '../services/toasts';
 import {launched} from './launch';
+
+// Less than the app waits for an answer, by as much as its clock can differ from the server's.
+const MAY_ARRIVE_WITHIN = PATIENCE - 2 * SECOND;
 
 const find = (state, clientId) => state.find(draft => draft.clientId === clientId);
 
@@ -47,7 +53,8 @@ export const sendDraft =
     await writeToDevice();
     if (!isUnsent()) return;
     try {
-      const {message} = await emit('message:send', {planId, clientId, text});
+      const expiresAt = toIso(now() + MAY_ARRIVE_WITHIN);
+      const {message} = await emit('message:send', {planId, clientId, text, expiresAt});
       onStored(message);
       dispatch(draftDropped(clientId));
     } catch (error) {

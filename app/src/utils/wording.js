@@ -22,6 +22,9 @@ export function wordDate(day, pattern) {
   return text[0].toUpperCase() + text.slice(1);
 }
 
+/** `Tue 15 Jun`. Spanish spells the weekday out, since its `Mar` would read as March. */
+export const wordWeekday = day => wordDate(day, t('common.dayPattern'));
+
 /** `Today`, `Tomorrow`, `Yesterday`, or `Tue 15 Jun`, with the year when it is another. */
 export function wordDay(day, now) {
   const today = dayOf(now);
@@ -31,7 +34,8 @@ export function wordDay(day, now) {
     [shiftDay(today, 1)]: 'tomorrow',
   };
   if (near[day]) return t(`common.${near[day]}`);
-  return wordDate(day, day.slice(0, 4) === today.slice(0, 4) ? 'EEE d MMM' : 'EEE d MMM y');
+  const year = day.slice(0, 4);
+  return wordWeekday(day) + (today.startsWith(year) ? '' : ` ${year}`);
 }
 
 /** `Tomorrow 20:00` */
@@ -40,10 +44,10 @@ export function wordMoment(iso, now) {
   return `${wordDay(dayOf(instant), now)} ${timeOf(instant)}`;
 }
 
-/** `Tue 15 Jun · 20:00–21:30`, or both moments in full when the span lasts a day or more. */
+/** `Tue 15 Jun · 20:00–21:30`, or both moments in full when it ends on another day. */
 export function wordSpan({startsAt, endsAt}, now) {
   const [start, end] = [Date.parse(startsAt), Date.parse(endsAt)];
-  return end - start < DAY
+  return dayOf(start) === dayOf(end - 1)
     ? `${wordDay(dayOf(start), now)} · ${timeOf(start)}–${timeOf(end)}`
     : `${wordMoment(startsAt, now)} – ${wordMoment(endsAt, now)}`;
 }
