@@ -1,14 +1,9 @@
+import {initialsOf} from '@local-plans/core/text';
 import {StyleSheet, View} from 'react-native';
 import {colors, fonts, radius} from '../theme';
 import {Icon} from './Icon';
 import {Photo} from './Photo';
 import {Text} from './Text';
-
-const initialsOf = name =>
-  (name.match(/\S+/g) ?? [])
-    .slice(0, 2)
-    .map(([first]) => first.toUpperCase())
-    .join('');
 
 /** A person's photo, or their initials. `person` is null for a deleted account. */
 export function Avatar({person, preview, size = 40, style}) {

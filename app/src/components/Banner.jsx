@@ -4,7 +4,7 @@ import {Button} from './Button';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
-/** A line of standing news. `tone` is `warning` or `info`; `action` is `{label, onPress}`. */
+/** A message that stays in view. `tone` is `warning` or `info`; `action` is `{label, onPress}`. */
 export function Banner({tone = 'warning', icon, text, action, style, children}) {
   return (
     <View role="status" style={[styles.banner, styles[tone], style]}>

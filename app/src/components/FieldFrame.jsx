@@ -1,11 +1,17 @@
+import {use, useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {FieldProblem} from './FieldProblem';
 import {Text} from './Text';
+import {ProblemContext} from './useProblemScroll';
 
 /** The label above a control, with an optional `aside`, and the error below it. */
 export function FieldFrame({label, aside, error, errorId, style, children}) {
+  const frame = useRef(null);
+  const addProblem = use(ProblemContext);
+  useEffect(() => (error ? addProblem?.(frame.current) : undefined), [error, addProblem]);
+
   return (
-    <View style={[styles.frame, style]}>
+    <View ref={frame} collapsable={false} style={[styles.frame, style]}>
       {label && (
         <Text variant="label">
           {label}

@@ -2,14 +2,14 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {sizes, space} from '../theme';
 import {BackButton} from './BackButton';
-import {Navy} from './Navy';
+import {PatternedView} from './PatternedView';
 import {Text} from './Text';
 
 /** The navy top of a screen. `actions` end the title's row, and `children` go below it. */
 export function Header({title, subtitle, back = true, actions, children}) {
   const {top} = useSafeAreaInsets();
   return (
-    <Navy style={[styles.header, {paddingTop: top + space.md}]}>
+    <PatternedView style={[styles.header, {paddingTop: top + space.md}]}>
       <View style={styles.row}>
         {back && <BackButton />}
         <View style={[styles.titles, !back && styles.indented]}>
@@ -31,7 +31,7 @@ export function Header({title, subtitle, back = true, actions, children}) {
         {actions}
       </View>
       {children}
-    </Navy>
+    </PatternedView>
   );
 }
 

@@ -1,14 +1,17 @@
+import {useEffect} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
+import {removeLinkPage} from '../services/page';
 import {sizes, space} from '../theme';
 import {Card} from './Card';
 import {Halo} from './Halo';
-import {Navy} from './Navy';
+import {PatternedView} from './PatternedView';
 import {Text} from './Text';
 
 /** A card in place of the whole app, with its buttons as children. It needs no provider. */
 export function Interruption({icon, title, hint, children}) {
+  useEffect(() => void removeLinkPage(), []);
   return (
-    <Navy style={styles.ground}>
+    <PatternedView style={styles.ground}>
       <ScrollView contentContainerStyle={styles.middle}>
         <Card role="alert" style={styles.card}>
           <Halo icon={icon} />
@@ -21,7 +24,7 @@ export function Interruption({icon, title, hint, children}) {
           {children}
         </Card>
       </ScrollView>
-    </Navy>
+    </PatternedView>
   );
 }
 

@@ -26,10 +26,10 @@ export function OptionsSheet({options, onClose, ...sheet}) {
   return (
     <Sheet onClose={onClose} onClosed={runChosen} {...sheet}>
       <View>
-        {options.filter(Boolean).map(option => {
+        {options.filter(Boolean).map((option, index) => {
           const color = option.destructive ? 'error' : 'text';
           return (
-            <Tap key={option.label} onPress={() => choose(option)} style={styles.option}>
+            <Tap key={index} onPress={() => choose(option)} style={styles.option}>
               <Icon name={option.icon} size={22} color={color} />
               <Text variant="label" color={color} style={styles.label}>
                 {option.label}

@@ -1,6 +1,8 @@
 import {useMemo, useState} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {useBottomSpace} from '../hooks/useBottomSpace';
+import {useFresh} from '../hooks/useFresh';
+import {itemsOf} from '../store/api';
 import {space} from '../theme';
 import {LoadFailure} from './LoadFailure';
 import {Placeholders} from './Placeholders';
@@ -11,13 +13,18 @@ import {SavedCopyBanner} from './SavedCopyBanner';
  * states. `empty` shows when the list has nothing; `header` scrolls with it.
  */
 export function PagedList({query, header, empty, contentStyle, ...list}) {
-  const {currentData, error, isFetching, isFetchingNextPage, hasNextPage} = query;
+  const {currentData, error, isFetching, isFetchingNextPage, hasNextPage} = useFresh(query);
   const [isPulled, setPulled] = useState(false);
   const paddingBottom = useBottomSpace() + space.lg;
 
   const pages = currentData?.pages;
-  const items = useMemo(() => pages?.flatMap(page => page.items), [pages]);
+  const items = useMemo(() => itemsOf(currentData), [currentData]);
   const absent = error ? <LoadFailure query={query} /> : <Placeholders />;
+
+  function footer() {
+    if (isFetchingNextPage) return <Placeholders count={1} />;
+    return hasNextPage && error && <LoadFailure query={{...query, refetch: query.fetchNextPage}} />;
+  }
 
   async function pull() {
     setPulled(true);
@@ -36,8 +43,9 @@ export function PagedList({query, header, empty, contentStyle, ...list}) {
       }
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={pages ? empty : absent}
-      ListFooterComponent={isFetchingNextPage && <Placeholders count={1} />}
-      onEndReached={() => hasNextPage && !isFetching && !error && query.fetchNextPage()}
+      ListFooterComponent={footer()}
+      // Absent while busy: the list reports its end only once for each length.
+      onEndReached={hasNextPage && !isFetching && !error ? () => query.fetchNextPage() : null}
       refreshing={isPulled}
       onRefresh={pull}
       keyboardShouldPersistTaps="handled"

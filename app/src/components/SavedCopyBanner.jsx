@@ -12,10 +12,10 @@ export function SavedCopyBanner({query: {currentData, error, fulfilledTimeStamp,
   if (!currentData || (isOnline && !error)) return null;
 
   const isOffline = !isOnline || error.code === 'offline';
-  const text = t('common.savedCopy', {
-    reason: t(isOffline ? 'refusals.offline' : 'common.couldNotUpdate'),
-    age: wordAge(Date.now() - fulfilledTimeStamp),
-  });
+  const reason = t(isOffline ? 'refusals.offline' : 'common.couldNotUpdate');
+  const text = fulfilledTimeStamp
+    ? t('common.savedCopy', {reason, age: wordAge(Date.now() - fulfilledTimeStamp)})
+    : reason;
   const action = {label: t('common.retry'), onPress: refetch};
   return <Banner icon="cloud-offline-outline" text={text} action={action} style={style} />;
 }

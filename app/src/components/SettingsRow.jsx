@@ -4,11 +4,15 @@ import {Icon} from './Icon';
 import {Tap} from './Tap';
 import {Text} from './Text';
 
-/** A raised row on a navy page, all of which can be pressed. */
-export function SettingsRow({icon, label, detail, destructive, onPress}) {
+/** A raised row on a navy page, all of which can be pressed. With `on`, it is a switch. */
+export function SettingsRow({icon, label, detail, destructive, on, onPress}) {
+  const isSwitch = on !== undefined;
   const ink = destructive ? 'errorOnNavy' : 'white';
   return (
-    <Tap onPress={onPress} style={styles.row}>
+    <Tap
+      {...(isSwitch && {role: 'switch', 'aria-checked': on})}
+      onPress={onPress}
+      style={styles.row}>
       <Icon name={icon} size={22} color={ink} />
       <View style={styles.words}>
         <Text variant="link" color={ink}>
@@ -20,7 +24,13 @@ export function SettingsRow({icon, label, detail, destructive, onPress}) {
           </Text>
         )}
       </View>
-      <Icon name="chevron-forward" size={18} color="mutedOnNavy" />
+      {isSwitch ? (
+        <View style={[styles.track, on && styles.trackOn]}>
+          <View style={styles.thumb} />
+        </View>
+      ) : (
+        <Icon name="chevron-forward" size={18} color="mutedOnNavy" />
+      )}
     </Tap>
   );
 }
@@ -37,4 +47,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
   },
   words: {flex: 1},
+  track: {width: 46, padding: 3, borderRadius: radius.round, backgroundColor: colors.mutedOnNavy},
+  trackOn: {alignItems: 'flex-end', backgroundColor: colors.accent},
+  thumb: {width: 22, height: 22, borderRadius: radius.round, backgroundColor: colors.primary},
 });

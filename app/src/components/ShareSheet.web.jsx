@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {copyText} from '../services/clipboard';
 import {toast, toastRefusal} from '../services/toasts';
 import {Button} from './Button';
 import {Field} from './Field';
@@ -10,11 +11,10 @@ export function ShareSheet({visible, link, onClose}) {
 
   async function copy() {
     try {
-      await navigator.clipboard.writeText(link.url);
+      await copyText(link.url);
       toast('success', t('share.copied'));
       onClose();
     } catch {
-      // A browser may refuse, and has no clipboard at all without https.
       toast('error', t('share.notCopied'));
     }
   }

@@ -1,9 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, Platform, StyleSheet, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {singleTap} from '../services/singleTap';
 import {colors, radius, sizes, space} from '../theme';
 import {RoundButton} from './RoundButton';
+import {Scroll} from './Scroll';
 import {Text} from './Text';
 import {ToastHost} from './ToastHost';
 
@@ -28,7 +30,7 @@ export function Sheet({visible, title, action, footer, onClose, onClosed, childr
       backdropTransitionOutTiming={180}
       statusBarTranslucent
       navigationBarTranslucent
-      onBackdropPress={onClose}
+      onBackdropPress={singleTap(onClose)}
       onBackButtonPress={onClose}
       {...{[CLOSED]: onClosed}}
       style={styles.modal}>
@@ -41,9 +43,7 @@ export function Sheet({visible, title, action, footer, onClose, onClosed, childr
             {action}
             <RoundButton kind="plain" icon="close" label={t('common.close')} onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <Scroll contentStyle={styles.content}>{children}</Scroll>
           {footer && <View style={styles.content}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
     paddingRight: space.sm,
   },
   title: {flex: 1},
-  content: {gap: space.md, paddingHorizontal: 20, paddingVertical: space.sm},
+  content: {gap: space.md, paddingHorizontal: 20, paddingTop: space.sm, paddingBottom: space.sm},
 });

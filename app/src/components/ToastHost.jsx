@@ -1,22 +1,15 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useState, useSyncExternalStore} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import {showLatestToast} from '../services/toasts';
+import {currentToast, watchToasts} from '../services/toasts';
 import {space} from '../theme';
 import {ToastCard} from './ToastCard';
+import {WaitingPill} from './WaitingPill';
 
 const hosts = new Set();
 const tellHosts = () => [...hosts].forEach((tell, index) => tell(index === hosts.size - 1));
 
-function drawToast({isVisible, text1, props, hide, onPress}) {
-  function press() {
-    hide();
-    onPress?.();
-  }
-  return isVisible && <ToastCard tone={props.tone} text={text1} onPress={press} />;
-}
-
-const CONFIG = {notice: drawToast};
+const CONFIG = {notice: ({isVisible, props}) => isVisible && <ToastCard {...props} />};
 
 /**
  * Where toasts appear. A sheet has its own, above the app's. Only the newest host draws, since the
@@ -35,9 +28,25 @@ export function ToastHost() {
     };
   }, []);
 
+  const current = useSyncExternalStore(watchToasts, currentToast);
   useEffect(() => {
-    if (isNewest) showLatestToast();
-  }, [isNewest]);
+    if (!isNewest) return;
+    if (current) Toast.show({props: current});
+    else Toast.hide();
+  }, [isNewest, current]);
 
-  return isNewest && <Toast type="notice" config={CONFIG} topOffset={top + space.ms} />;
+  return (
+    isNewest && (
+      <>
+        <WaitingPill top={top} />
+        <Toast
+          type="notice"
+          config={CONFIG}
+          autoHide={false}
+          swipeable={false}
+          topOffset={top + space.ms}
+        />
+      </>
+    )
+  );
 }

@@ -2,10 +2,11 @@ export const en = {
   welcome: {
     headline: 'Find your people.\nMake the plan.',
     pitch: 'Football, music, travel and more, with the communities you choose.',
-    linkWaits: 'The plan that was shared with you opens once you sign in.',
+    linkWaits: 'The link that you opened continues once you sign in.',
+    withPassword: 'Or with a password',
   },
   createAccount: 'Create account',
-  withCode: 'Sign in with an email code',
+  withCode: 'Continue with email',
   emailMeACode: 'Email me a code',
   continue: 'Continue',
   email: 'Email',
@@ -15,7 +16,9 @@ export const en = {
     hint: "We'll send you a code to confirm your email.",
     codeOnly: 'Use only a code',
     haveAccount: 'Already have an account?',
-    known: "You already had an account, so you're signed in to it. Its password hasn't changed.",
+    known: "You already had an account, so you're signed in to it.",
+    knownPassword:
+      "You already had an account, so you're signed in to it. Its password hasn't changed.",
   },
   signIn: {
     title: 'Sign in',
@@ -26,13 +29,14 @@ export const en = {
   },
   request: {
     signin: {
-      title: 'Sign in with a code',
-      hint: "No password needed. If you're new, the code creates your account.",
+      title: 'Continue with email',
+      hint: "We'll send you a code. If you're new, it creates your account.",
     },
     reset: {
       title: 'Reset your password',
       hint: "We'll send you a code, and then you choose a new password.",
     },
+    havePassword: 'Have a password?',
   },
   password: {
     label: 'Password',
@@ -63,6 +67,16 @@ export const en = {
     resent: 'Code sent again. Check your spam folder too.',
     renew: 'Get a new code',
     printed: "This server sends no email. The code is printed in the server's terminal.",
+    sendingTo: "We're sending a 6-digit code to",
+    notSent: "The email couldn't be sent yet. We'll keep trying. Check the address meanwhile.",
+  },
+  toWelcome: 'Go to the start',
+  offer: {
+    title: 'You already had an account',
+    message:
+      "You're signed in to it. It has no password: do you want the one that you just typed? That signs your other devices out.",
+    action: 'Set this password',
+    stay: 'Keep using codes',
   },
 };
 
@@ -70,20 +84,22 @@ export const es = {
   welcome: {
     headline: 'Encontrá tu gente.\nArmá el plan.',
     pitch: 'Fútbol, música, viajes y más, con las comunidades que elegís.',
-    linkWaits: 'El plan que te compartieron se abre apenas entres.',
+    linkWaits: 'El enlace que abriste sigue apenas entres.',
+    withPassword: 'O con una contraseña',
   },
   createAccount: 'Crear cuenta',
-  withCode: 'Entrar con un código por correo',
+  withCode: 'Continuar con tu correo',
   emailMeACode: 'Enviarme un código',
   continue: 'Continuar',
   email: 'Correo',
   didYouMean: '¿Quisiste decir {{email}}?',
   signUp: {
     title: 'Creá tu cuenta',
-    hint: 'Te enviamos un código para confirmar tu correo.',
+    hint: 'Te vamos a enviar un código para confirmar tu correo.',
     codeOnly: 'Usar solo un código',
     haveAccount: '¿Ya tenés cuenta?',
-    known: 'Ya tenías una cuenta, así que entraste a esa. Su contraseña no cambió.',
+    known: 'Ya tenías una cuenta, así que entraste a esa.',
+    knownPassword: 'Ya tenías una cuenta, así que entraste a esa. Su contraseña no cambió.',
   },
   signIn: {
     title: 'Iniciá sesión',
@@ -94,13 +110,14 @@ export const es = {
   },
   request: {
     signin: {
-      title: 'Entrá con un código',
-      hint: 'No hace falta contraseña. Si es tu primera vez, el código crea tu cuenta.',
+      title: 'Entrá con tu correo',
+      hint: 'Te vamos a enviar un código. Si es tu primera vez, con él creás tu cuenta.',
     },
     reset: {
       title: 'Recuperá tu cuenta',
-      hint: 'Te enviamos un código y después elegís una contraseña nueva.',
+      hint: 'Te vamos a enviar un código y después elegís una contraseña nueva.',
     },
+    havePassword: '¿Tenés contraseña?',
   },
   password: {
     label: 'Contraseña',
@@ -131,5 +148,16 @@ export const es = {
     resent: 'Código reenviado. Mirá también en el correo no deseado.',
     renew: 'Pedir un código nuevo',
     printed: 'Este servidor no envía correos. El código aparece en su terminal.',
+    sendingTo: 'Estamos enviando un código de 6 dígitos a',
+    notSent:
+      'Todavía no se pudo enviar el correo. Seguimos intentando. Mientras tanto, revisá la dirección.',
+  },
+  toWelcome: 'Ir al inicio',
+  offer: {
+    title: 'Ya tenías una cuenta',
+    message:
+      'Entraste a esa. No tiene contraseña: ¿querés usar la que acabás de escribir? Eso cierra la sesión en tus otros dispositivos.',
+    action: 'Usar esta contraseña',
+    stay: 'Seguir con códigos',
   },
 };

@@ -15,6 +15,10 @@ export const en = {
   optionsHint: 'Opens the options for this message',
   deleted: 'Message deleted',
   confirmDelete: {title: 'Delete this message?', message: 'Nobody will be able to read it again.'},
+  unread: 'New messages',
+  copy: 'Copy',
+  copied: 'Message copied',
+  notCopied: "The message couldn't be copied.",
 };
 
 export const es = {
@@ -34,4 +38,8 @@ export const es = {
   optionsHint: 'Abre las opciones de este mensaje',
   deleted: 'Mensaje eliminado',
   confirmDelete: {title: '¿Eliminar este mensaje?', message: 'Nadie va a poder volver a leerlo.'},
+  unread: 'Mensajes nuevos',
+  copy: 'Copiar',
+  copied: 'Mensaje copiado',
+  notCopied: 'No se pudo copiar el mensaje.',
 };

@@ -44,6 +44,30 @@ export const en = {
     networking: 'Networking',
     other: 'Other',
   },
+  dayPattern: 'EEE d MMM',
+  waiting: 'Waiting for the server…',
+  tryAgainIn: 'Try again in {{time}}.',
+  showMore: 'Show more',
+  showLess: 'Show less',
+  stopUpload: 'Stop the upload',
+  leaveSaving: {
+    title: "Leave while it's saving?",
+    message: "If it doesn't go through, what you typed is lost.",
+    action: 'Leave anyway',
+    stay: 'Wait',
+  },
+  leaveUploading: {
+    title: 'Leave while the photo uploads?',
+    message: "The photo and your changes won't be saved.",
+    action: 'Leave anyway',
+    stay: 'Wait',
+  },
+  pages: {
+    terms: 'Terms',
+    privacy: 'Privacy',
+    safety: 'Safety',
+    'delete-account': 'Account deletion',
+  },
 };
 
 export const es = {
@@ -91,5 +115,29 @@ export const es = {
     gaming: 'Juegos',
     networking: 'Networking',
     other: 'Otros',
+  },
+  dayPattern: 'EEEE d MMM',
+  waiting: 'Esperando al servidor…',
+  tryAgainIn: 'Probá de nuevo en {{time}}.',
+  showMore: 'Ver más',
+  showLess: 'Ver menos',
+  stopUpload: 'Detener la subida',
+  leaveSaving: {
+    title: '¿Salir mientras se guarda?',
+    message: 'Si no llega a guardarse, perdés lo que escribiste.',
+    action: 'Salir igual',
+    stay: 'Esperar',
+  },
+  leaveUploading: {
+    title: '¿Salir mientras sube la foto?',
+    message: 'No se van a guardar ni la foto ni tus cambios.',
+    action: 'Salir igual',
+    stay: 'Esperar',
+  },
+  pages: {
+    terms: 'Términos',
+    privacy: 'Privacidad',
+    safety: 'Seguridad',
+    'delete-account': 'Eliminar cuenta',
   },
 };

@@ -1,7 +1,7 @@
 export const en = {
   join: {short: 'Join', long: 'Join community'},
   request: {short: 'Request', long: 'Request to join community'},
-  standing: {
+  membership: {
     member: 'Member',
     moderator: 'Moderator',
     admin: 'Admin',
@@ -45,9 +45,9 @@ export const en = {
       label: 'Leave',
       title: 'Leave {{name}}?',
       message:
-        'You lose your places in its upcoming plans, and any that you organize are cancelled.',
+        'You lose your seats in its upcoming plans, and any that you organize are cancelled.',
       message_approval:
-        'You lose your places in its upcoming plans, and any that you organize are cancelled. To return, you will need approval again.',
+        'You lose your seats in its upcoming plans, and any that you organize are cancelled. To return, you will need approval again.',
       action: 'Leave community',
     },
     withdraw: {
@@ -90,7 +90,12 @@ export const en = {
   members: {
     title: 'Members',
     tabs: {active: 'Members', pending: 'Requests', banned: 'Banned'},
-    empty: {active: 'No members', pending: 'No requests waiting', banned: 'Nobody is banned'},
+    empty: {
+      active: 'No members',
+      pending: 'No requests waiting',
+      banned: 'Nobody is banned',
+      search: 'Nobody here has that name',
+    },
     optionsFor: 'Options for {{name}}',
     approve: 'Approve',
     decline: 'Decline',
@@ -105,18 +110,18 @@ export const en = {
     ban: {
       action: 'Ban',
       title: 'Ban {{name}}?',
-      message:
-        'They lose access to the community and their places in its plans. Any that they organize are cancelled.',
+      message: 'They lose access to the community, and are told. You can lift the ban later.',
     },
+    search: 'Search members',
   },
 };
 
 export const es = {
   join: {short: 'Unirme', long: 'Unirme a la comunidad'},
   request: {short: 'Solicitar', long: 'Solicitar unirme a la comunidad'},
-  standing: {
+  membership: {
     member: 'Miembro',
-    moderator: 'Modera',
+    moderator: 'Moderador',
     admin: 'Admin',
     pending: 'Pendiente',
     banned: 'Sin acceso',
@@ -205,6 +210,7 @@ export const es = {
       active: 'No hay miembros',
       pending: 'No hay solicitudes pendientes',
       banned: 'No se expulsó a nadie',
+      search: 'Acá no hay nadie con ese nombre',
     },
     optionsFor: 'Opciones para {{name}}',
     approve: 'Aprobar',
@@ -221,7 +227,8 @@ export const es = {
       action: 'Expulsar',
       title: '¿Expulsar a {{name}}?',
       message:
-        'Pierde el acceso a la comunidad y su lugar en los planes. Se cancelan los que organiza.',
+        'Pierde el acceso a la comunidad y le avisamos. Podés levantar la expulsión después.',
     },
+    search: 'Buscar miembros',
   },
 };

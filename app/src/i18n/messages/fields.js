@@ -27,6 +27,8 @@ export const en = {
   before_start: 'The end must be after the start.',
   lasts_too_long: 'A plan can last up to 7 days.',
   below_going: 'More people than that are already going.',
+  unclear_city: 'Several cities fit that. Choose one, or mark yours on the map.',
+  same_address: 'This is already your address.',
 };
 
 export const es = {
@@ -57,4 +59,6 @@ export const es = {
   before_start: 'El fin tiene que ser después del inicio.',
   lasts_too_long: 'Un plan puede durar hasta 7 días.',
   below_going: 'Ya van más personas que ese cupo.',
+  unclear_city: 'Hay varias ciudades así. Elegí una o marcá la tuya en el mapa.',
+  same_address: 'Este ya es tu correo.',
 };

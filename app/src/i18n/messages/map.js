@@ -17,7 +17,7 @@ export const en = {
   position: '{{position}} of {{count}}',
   previous: 'Previous plan',
   next: 'Next plan',
-  truncated: 'Only the soonest plans are shown. Zoom in or filter to see others.',
+  truncated: 'Showing only the soonest 5,000 plans.',
   filters: {
     title: 'Filters',
     counted: 'Filters · {{count}}',
@@ -98,7 +98,7 @@ export const es = {
   position: '{{position}} de {{count}}',
   previous: 'Plan anterior',
   next: 'Plan siguiente',
-  truncated: 'Solo ves los planes más próximos. Acercá el mapa o filtrá para ver otros.',
+  truncated: 'Se muestran solo los 5.000 planes más próximos.',
   filters: {
     title: 'Filtros',
     counted: 'Filtros · {{count}}',

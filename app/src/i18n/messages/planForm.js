@@ -38,6 +38,8 @@ export const en = {
   category: 'Category',
   description: 'Description',
   descriptionExample: 'What to bring, how to find the group, how to pay',
+  repeatTitle: 'Repeat plan',
+  alreadyPublished: 'Your first try had already published it in {{name}}.',
 };
 
 export const es = {
@@ -80,4 +82,6 @@ export const es = {
   category: 'Categoría',
   description: 'Descripción',
   descriptionExample: 'Qué llevar, cómo encontrar al grupo, cómo se paga',
+  repeatTitle: 'Repetir el plan',
+  alreadyPublished: 'Tu primer intento ya lo había publicado en {{name}}.',
 };

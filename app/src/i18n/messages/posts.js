@@ -18,6 +18,10 @@ export const en = {
     message: 'Everyone will see "Removed by moderator" in its place. This can\'t be undone.',
     action: 'Remove',
   },
+  leftOut_one: "There's no room for 1 more image, so it was left out.",
+  leftOut: "There's no room for {{count}} more images, so they were left out.",
+  showBlocked: 'Moderate posts by people you blocked ({{count}})',
+  hideBlocked: 'Hide posts by people you blocked',
 };
 
 export const es = {
@@ -44,4 +48,8 @@ export const es = {
     message: 'En su lugar todos van a ver "Eliminado por un moderador". No se puede deshacer.',
     action: 'Quitar',
   },
+  leftOut_one: 'No hay lugar para 1 imagen más, así que quedó afuera.',
+  leftOut: 'No hay lugar para {{count}} imágenes más, así que quedaron afuera.',
+  showBlocked: 'Moderar publicaciones de gente que bloqueaste ({{count}})',
+  hideBlocked: 'Ocultar publicaciones de gente que bloqueaste',
 };

@@ -11,8 +11,13 @@ export const en = {
     interests: 'Interests',
     atLeastOne: 'choose at least one',
     saveAndDiscover: 'Save and discover',
-    saveAndOpen: 'Save and see the plan',
     saved: 'Profile saved',
+    saveAndGoOn: 'Save and continue',
+    saveAndJoin: 'Save and join the plan',
+    saveAndWait: 'Save and join the waitlist',
+    onlySave: 'Save without joining',
+    newAccount: "That address had no account, so we're creating one.",
+    acceptance: 'By going on, you accept the terms, the privacy policy and the safety rules.',
   },
   photo: {
     title: 'Your photo',
@@ -21,6 +26,7 @@ export const en = {
     another: 'Choose another',
     remove: 'Remove photo',
     uploading: 'Uploading photo… {{percent}}%',
+    lost: "Your photo couldn't be kept. You can add it again in Profile.",
   },
   city: {
     label: 'Home city',
@@ -57,7 +63,7 @@ export const en = {
   },
   delete: {
     title: 'Delete account',
-    hint: 'This removes your profile, photos, posts, memberships and places in plans, and cancels the plans you organize. Communities you own pass to their oldest moderator, or are archived.',
+    hint: 'This removes your profile, photos, posts, memberships and seats in plans, and cancels the plans you organize. Communities you own pass to their oldest moderator, or are archived.',
     question: {
       title: 'Delete your account?',
       message: 'This can\'t be undone. Your chat messages stay, shown as from "Deleted user".',
@@ -65,13 +71,24 @@ export const en = {
     },
     done: 'Your account was deleted',
   },
+  pages: 'Terms, privacy and safety',
+  planEmails: {
+    label: 'Emails that are not essential',
+    detail: 'Confirmations, reminders and repeats',
+  },
+  email: {
+    title: 'Change email',
+    new: 'New email',
+    hint: "Confirm that it's you, and we'll send a code to the new address. Your other devices will be signed out.",
+    done: 'Your address is now {{email}}.',
+  },
 };
 
 export const es = {
   edit: 'Editar perfil',
   language: 'Idioma',
   blocked: 'Usuarios bloqueados',
-  moderation: 'Cola de moderación',
+  moderation: 'Reportes',
   codeInstead: 'Usar un código por correo',
   form: {
     title: 'Tu perfil',
@@ -80,8 +97,14 @@ export const es = {
     interests: 'Intereses',
     atLeastOne: 'elegí al menos uno',
     saveAndDiscover: 'Guardar y descubrir',
-    saveAndOpen: 'Guardar y ver el plan',
     saved: 'Perfil guardado',
+    saveAndGoOn: 'Guardar y continuar',
+    saveAndJoin: 'Guardar y anotarme',
+    saveAndWait: 'Guardar y entrar a la lista de espera',
+    onlySave: 'Guardar sin anotarme',
+    newAccount: 'Ese correo no tenía cuenta, así que estamos creando una.',
+    acceptance:
+      'Al continuar, aceptás los términos, la política de privacidad y las reglas de seguridad.',
   },
   photo: {
     title: 'Tu foto',
@@ -90,6 +113,7 @@ export const es = {
     another: 'Elegir otra',
     remove: 'Quitar la foto',
     uploading: 'Subiendo la foto… {{percent}}%',
+    lost: 'No se pudo guardar tu foto. Podés agregarla de nuevo en Perfil.',
   },
   city: {
     label: 'Ciudad',
@@ -134,5 +158,16 @@ export const es = {
       action: 'Eliminar para siempre',
     },
     done: 'Tu cuenta fue eliminada',
+  },
+  pages: 'Términos, privacidad y seguridad',
+  planEmails: {
+    label: 'Correos no esenciales',
+    detail: 'Confirmaciones, recordatorios y repeticiones',
+  },
+  email: {
+    title: 'Cambiar el correo',
+    new: 'Correo nuevo',
+    hint: 'Confirmá que sos vos y te vamos a enviar un código al correo nuevo. Se va a cerrar la sesión en tus otros dispositivos.',
+    done: 'Tu correo ahora es {{email}}.',
   },
 };

@@ -5,6 +5,7 @@ export const en = {
   offline: "You're offline",
   share_unavailable: "Sharing couldn't be opened.",
   photos_unavailable: "Your photos couldn't be opened. Check the app's permissions.",
+  link_unavailable: "The link couldn't be opened.",
 };
 
 export const es = {
@@ -19,7 +20,7 @@ export const es = {
   profile_required: 'Primero completá tu perfil.',
   not_found: 'Eso ya no existe.',
   too_large: 'Es demasiado grande para enviar.',
-  rate_limited: 'Demasiadas solicitudes. Probá de nuevo en un momento.',
+  rate_limited: 'Demasiados intentos.',
   internal: 'Algo falló de nuestro lado. Probá de nuevo.',
   unavailable: 'El servidor está ocupado o reiniciándose. Probá en un rato.',
 
@@ -30,13 +31,13 @@ export const es = {
   account_suspended: 'Esta cuenta fue suspendida.',
   wrong_origin: 'Para iniciar sesión, abrí Local Plans en la dirección del servidor.',
   resend_too_soon: 'Esperá un momento antes de pedir el código de nuevo.',
-  too_many_codes: 'Se enviaron demasiados códigos a este correo. Probá más tarde.',
-  too_many_wrong_codes: 'Demasiados códigos incorrectos para este correo. Probá más tarde.',
+  too_many_codes: 'Se enviaron demasiados códigos a este correo.',
+  too_many_wrong_codes: 'Demasiados códigos incorrectos para este correo.',
   too_many_passwords: 'Demasiados intentos fallidos. Esperá, o entrá con un código.',
 
-  image_too_large: 'Elegí una imagen de hasta 10 MB y 50 megapíxeles.',
+  image_too_large: 'Esa imagen es demasiado grande. Elegí una más chica, de hasta 10 MB.',
   not_an_image: 'Elegí una imagen JPEG, PNG o WebP.',
-  upload_quota: 'Hoy ya subiste muchas imágenes. Probá mañana.',
+  upload_quota: 'Hoy ya subiste muchas imágenes.',
 
   members_only: 'Solo los miembros de la comunidad pueden hacer eso.',
   admins_only: 'Solo los administradores de la comunidad pueden hacer eso.',
@@ -60,4 +61,8 @@ export const es = {
   chat_archived: 'Este chat está archivado.',
   already_reported: 'Ya reportaste esto.',
   report_closed: 'Este reporte ya fue atendido.',
+  link_unavailable: 'No se pudo abrir el enlace.',
+  email_taken: 'Ese correo ya tiene una cuenta.',
+  plan_changed: 'Este plan acaba de cambiar. Miralo de nuevo.',
+  message_expired: 'Este mensaje tardó demasiado en llegar.',
 };

@@ -39,6 +39,16 @@ export const en = {
     gone: 'Already deleted',
     image: 'Reported image',
     note: 'Note: {{note}}',
+    count_one: '1 report',
+    count: '{{count}} reports',
+    moreThan: 'Over {{count}} reports',
+    inChat: 'In the chat of {{title}}',
+    sources: {
+      post: 'Reported from their post',
+      message: 'Reported from their message',
+      plan: 'Reported from the people of this plan',
+      community: 'Reported from the members of this community',
+    },
   },
   dismiss: {action: 'Dismiss', done: 'Report dismissed.'},
   remove: {
@@ -53,17 +63,38 @@ export const en = {
     action: 'Ban',
     title: 'Ban {{name}}?',
     message:
-      'They lose access to the community and their places in its plans, and what was reported is removed. You can lift the ban in Members.',
+      'They lose access to the community, and what was reported is removed. You can lift the ban in Members.',
     done: 'You banned {{name}}.',
   },
   suspend: {
     action: 'Suspend account',
     title: "Suspend {{name}}'s account?",
     message:
-      "They can't sign in again and leave all their communities and plans, and what was reported is removed. This can't be undone.",
+      "They can't sign in until you lift it, and leave all their communities and plans for good. What was reported is removed.",
     message_user:
-      "They can't sign in again and leave all their communities and plans. This can't be undone.",
+      "They can't sign in until you lift it, and leave all their communities and plans for good.",
     done: "You suspended {{name}}'s account.",
+  },
+  removeContent: 'Also remove their posts and messages',
+  effects: {
+    cancelledPlans_one: '1 plan will be cancelled.',
+    cancelledPlans: '{{count}} plans will be cancelled.',
+    peopleInThosePlans_one: '1 other person had signed up.',
+    peopleInThosePlans: '{{count}} other people had signed up.',
+    signUps_one: '1 sign-up will be withdrawn.',
+    signUps: '{{count}} sign-ups will be withdrawn.',
+    handedOverCommunities_one: '1 community will pass to a moderator.',
+    handedOverCommunities: '{{count}} communities will pass to their moderators.',
+    archivedCommunities_one: '1 community will be archived.',
+    archivedCommunities: '{{count}} communities will be archived.',
+  },
+  suspensions: {
+    title: 'Suspended accounts',
+    empty: 'Nobody is suspended',
+    emptyHint: 'Accounts are suspended from a report in the queue.',
+    lift: 'Lift',
+    liftName: 'Lift the suspension of {{name}}',
+    lifted: '{{name}} can sign in again.',
   },
 };
 
@@ -99,7 +130,7 @@ export const es = {
     lifted: 'Desbloqueaste a {{name}}.',
   },
   queue: {
-    title: 'Cola de moderación',
+    title: 'Reportes',
     central: 'Todo Local Plans',
     empty: 'No hay reportes pendientes',
     emptyHint: 'Los reportes nuevos van a aparecer acá.',
@@ -107,6 +138,16 @@ export const es = {
     gone: 'Ya se eliminó',
     image: 'Imagen reportada',
     note: 'Nota: {{note}}',
+    count_one: '1 reporte',
+    count: '{{count}} reportes',
+    moreThan: 'Más de {{count}} reportes',
+    inChat: 'En el chat de {{title}}',
+    sources: {
+      post: 'Reporte hecho desde su publicación',
+      message: 'Reporte hecho desde su mensaje',
+      plan: 'Reporte hecho desde los anotados de este plan',
+      community: 'Reporte hecho desde los miembros de esta comunidad',
+    },
   },
   dismiss: {action: 'Descartar', done: 'Reporte descartado.'},
   remove: {
@@ -121,16 +162,37 @@ export const es = {
     action: 'Expulsar',
     title: '¿Expulsar a {{name}}?',
     message:
-      'Pierde el acceso a la comunidad y sus lugares en los planes, y se elimina lo reportado. Podés levantar la expulsión en Miembros.',
+      'Pierde el acceso a la comunidad y se elimina lo reportado. Podés levantar la expulsión en Miembros.',
     done: 'Expulsaste a {{name}}.',
   },
   suspend: {
     action: 'Suspender cuenta',
     title: '¿Suspender la cuenta de {{name}}?',
     message:
-      'No va a poder iniciar sesión, sale de todas sus comunidades y planes, y se elimina lo reportado. No se puede deshacer.',
+      'No va a poder iniciar sesión hasta que la levantes y sale para siempre de sus comunidades y planes. Se elimina lo reportado.',
     message_user:
-      'No va a poder iniciar sesión y sale de todas sus comunidades y planes. No se puede deshacer.',
+      'No va a poder iniciar sesión hasta que la levantes y sale para siempre de sus comunidades y planes.',
     done: 'Suspendiste la cuenta de {{name}}.',
+  },
+  removeContent: 'Eliminar también sus publicaciones y mensajes',
+  effects: {
+    cancelledPlans_one: 'Se cancela 1 plan.',
+    cancelledPlans: 'Se cancelan {{count}} planes.',
+    peopleInThosePlans_one: 'Había 1 persona más anotada.',
+    peopleInThosePlans: 'Había {{count}} personas más anotadas.',
+    signUps_one: 'Se retira 1 inscripción.',
+    signUps: 'Se retiran {{count}} inscripciones.',
+    handedOverCommunities_one: '1 comunidad pasa a un moderador.',
+    handedOverCommunities: '{{count}} comunidades pasan a sus moderadores.',
+    archivedCommunities_one: 'Se archiva 1 comunidad.',
+    archivedCommunities: 'Se archivan {{count}} comunidades.',
+  },
+  suspensions: {
+    title: 'Cuentas suspendidas',
+    empty: 'No hay cuentas suspendidas',
+    emptyHint: 'Las cuentas se suspenden desde un reporte.',
+    lift: 'Levantar',
+    liftName: 'Levantar la suspensión de {{name}}',
+    lifted: '{{name}} puede volver a iniciar sesión.',
   },
 };

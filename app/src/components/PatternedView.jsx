@@ -4,7 +4,7 @@ import {colors} from '../theme';
 const TILE = 336;
 
 /** The navy ground with its faint doodles. */
-export function Navy({style, children, ...props}) {
+export function PatternedView({style, children, ...props}) {
   return (
     <View style={[styles.ground, style]} {...props}>
       <Image
