@@ -1,7 +1,10 @@
 import {setTimeout} from 'node:timers/promises';
 
+/** How long a test waits, in milliseconds. A lower `PATIENCE` makes failing tests quicker to rerun. */
+export const PATIENCE = Number(process.env.PATIENCE ?? 30_000);
+
 /** Repeats `check` until it gives something truthy without throwing, and gives that. */
-export async function eventually(check, patience = Number(process.env.PATIENCE ?? 30_000)) {
+export async function eventually(check, patience = PATIENCE) {
   const deadline = Date.now() + patience;
   for (;;) {
     try {

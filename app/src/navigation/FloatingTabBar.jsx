@@ -2,15 +2,19 @@ import {BottomTabBarHeightCallbackContext} from '@react-navigation/bottom-tabs';
 import {use} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
 import {Icon} from '../components/Icon';
 import {Tap} from '../components/Tap';
 import {Text} from '../components/Text';
+import {UnreadMark} from '../components/UnreadMark';
+import {selectHasUnreadChat} from '../store/unreadChats';
 import {colors, radius, shadows, space} from '../theme';
 
 const ICONS = {Map: 'map', Communities: 'people', Calendar: 'calendar', Profile: 'person'};
 
 export function FloatingTabBar({state, navigation, insets}) {
   const {t} = useTranslation();
+  const hasUnreadChat = useSelector(selectHasUnreadChat);
   const reportHeight = use(BottomTabBarHeightCallbackContext);
 
   function open({key, name}) {
@@ -26,18 +30,25 @@ export function FloatingTabBar({state, navigation, insets}) {
         {state.routes.map((route, index) => {
           const isActive = index === state.index;
           const color = isActive ? 'white' : 'primary';
+          const isMarked = route.name === 'Calendar' && hasUnreadChat;
           return (
             <Tap
+              aria-label={
+                isMarked ? `${t('common.tabs.Calendar')}, ${t('chat.unread')}` : undefined
+              }
               key={route.key}
               role="tab"
               aria-selected={isActive}
               onPress={() => open(route)}
               style={[styles.tab, isActive && styles.active]}>
-              <Icon
-                name={ICONS[route.name] + (isActive ? '' : '-outline')}
-                size={22}
-                color={color}
-              />
+              <View>
+                <Icon
+                  name={ICONS[route.name] + (isActive ? '' : '-outline')}
+                  size={22}
+                  color={color}
+                />
+                {isMarked && <UnreadMark />}
+              </View>
               <Text variant="tiny" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
                 {t(`common.tabs.${route.name}`)}
               </Text>

@@ -3,7 +3,10 @@ import {lazy, Suspense, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 import {ConfirmHost} from '../components/ConfirmHost';
-import {selectWaitingSlug, slugKept} from '../store/device';
+import {PasswordOffer} from '../screens/auth/PasswordOffer';
+import {readLinkPage, removeLinkPage} from '../services/page';
+import {dismissCountdown} from '../services/toasts';
+import {linkKept, selectWaitingLink} from '../store/device';
 import {selectStage} from '../store/launch';
 import {selectGuestTrail} from '../store/registration';
 import {selectUser} from '../store/session';
@@ -30,17 +33,25 @@ const DISCOVER = routes({
   state: routes({name: 'Communities', state: routes({name: 'MyCommunities'}, {name: 'Discover'})}),
 });
 
-/** Where a member lands: on a shared link that is waiting, else a newcomer on Discover. */
-function landing(slug, previousStage) {
-  if (slug) return routes({name: 'Tabs'}, {name: 'Plan', params: {slug}});
+/** Where a member lands: on a link that is waiting, else a newcomer on Discover. */
+function memberLanding(link, previousStage) {
+  if (link) return routes({name: 'Tabs'}, link);
   return previousStage === 'setup' ? DISCOVER : undefined;
+}
+
+/** Where a guest lands: on the plan that was shared with them, or further on if they had gone on. */
+function guestLanding(link, trail) {
+  const shared = link?.params?.slug ? [{name: 'SharedPlan', params: {slug: link.params.slug}}] : [];
+  const names = !trail.length && readLinkPage().wasPressed ? ['CodeSignIn'] : trail;
+  const above = [...shared, ...names.map(name => ({name}))];
+  return above.length ? routes({name: 'Welcome'}, ...above) : undefined;
 }
 
 export function RootNavigator() {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const stage = useSelector(selectStage);
-  const slug = useSelector(selectWaitingSlug);
+  const link = useSelector(selectWaitingLink);
   const guestTrail = useSelector(selectGuestTrail, shallowEqual);
   const userId = useSelector(state => selectUser(state)?.id);
 
@@ -48,11 +59,16 @@ export function RootNavigator() {
   if (stages.current !== stage) setStages({current: stage, previous: stages.current});
   if (!stage) return null;
 
-  const isMember = stage === 'member';
   const starts = {
-    guest: guestTrail && routes(...guestTrail.map(name => ({name}))),
-    member: landing(slug, stages.previous),
+    guest: guestLanding(link, guestTrail),
+    member: memberLanding(link, stages.previous),
   };
+
+  function takeOver() {
+    removeLinkPage();
+    if (stage === 'member') dispatch(linkKept(null));
+  }
+
   const StageStack = STACKS[stage];
   return (
     <Suspense>
@@ -63,10 +79,12 @@ export function RootNavigator() {
         linking={LINKING[stage]}
         documentTitle={{formatter: () => t('common.appName')}}
         initialState={starts[stage]}
-        onReady={() => isMember && dispatch(slugKept(null))}>
+        onStateChange={dismissCountdown}
+        onReady={takeOver}>
         {/* In here, a question goes with the account that it was put to. */}
         <ConfirmHost>
           <StageStack />
+          <PasswordOffer />
         </ConfirmHost>
       </NavigationContainer>
     </Suspense>

@@ -1,18 +1,49 @@
+import {cleanSlug} from '@local-plans/core/text';
 import {
   createNavigationContainerRef,
   findFocusedRoute,
   getPathFromState,
+  getStateFromPath,
 } from '@react-navigation/native';
 import {linkOrigin} from '../services/settings';
 
-/** The slug of a share link, or undefined for any other address. */
-export const slugIn = url => /^\w+:\/\/[^/]+\/p\/([^/?#]+)/.exec(url ?? '')?.[1];
+// The screens that a link can be sent to, and so those that wait for someone to sign in.
+const LINKED_SCREENS = [
+  'Plan',
+  'Chat',
+  'Attendees',
+  'Community',
+  'Members',
+  'Moderation',
+  'DeleteAccount',
+];
+
+const asLink = ({name, params} = {}) => (LINKED_SCREENS.includes(name) ? {name, params} : null);
+
+/** The params of `Tabs` that open Discover. React Navigation acts on each such object only once. */
+export const discoverParams = () => ({
+  screen: 'Communities',
+  params: {screen: 'Discover', initial: false},
+});
 
 export const navigationRef = createNavigationContainerRef();
 
-/** The slug of the share link that the screen now showing was opened by, if any. */
-export const shownSlug = () =>
-  navigationRef.isReady() ? navigationRef.getCurrentRoute().params?.slug : undefined;
+export const shownRoute = () =>
+  navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
+
+export const shownLink = () => asLink(shownRoute());
+
+const stateAt = (path, config) =>
+  getStateFromPath(
+    path.replace(/^\/?p\/(.+)/, (_, typed) => `/p/${cleanSlug(typed) || typed}`),
+    config,
+  );
+
+/** The screen that an address leads a member to, if it is one to wait for. */
+export function linkIn(url) {
+  const state = url && stateAt(url.replace(/^\w+:\/\/[^/]+|#.*/g, ''), LINKING.member.config);
+  return state ? asLink(findFocusedRoute(state)) : null;
+}
 
 /** A plan is at the link that opened it, and its share sheet is no part of its address. */
 function addressOf(state, config) {
@@ -25,6 +56,7 @@ const linkingOf = config => ({
   prefixes: [linkOrigin],
   config,
   getPathFromState: addressOf,
+  getStateFromPath: stateAt,
   // The link that launched the app is kept in the store, where it survives registration.
   getInitialURL: () => null,
 });
@@ -35,6 +67,7 @@ export const LINKING = {
     initialRouteName: 'Welcome',
     screens: {
       Welcome: '',
+      SharedPlan: 'p/:slug',
       SignUp: 'app/sign-up',
       SignIn: 'app/sign-in',
       CodeSignIn: 'app/sign-in-with-code',
@@ -61,6 +94,9 @@ export const LINKING = {
       },
       EditProfile: 'app/profile/edit',
       Password: 'app/profile/password',
+      ChangeEmail: 'app/profile/email',
+      Notices: 'app/notices',
+      Suspensions: 'app/suspensions',
       Devices: 'app/profile/devices',
       DeleteAccount: 'app/profile/delete',
       Chat: 'app/plans/:planId/chat',

@@ -1,5 +1,8 @@
 import {CATEGORIES, LANGUAGES} from '#core/choices';
+import {CITIES} from '#core/cities';
+import {metresBetween} from '#core/places';
 import {cleanSlug} from '#core/text';
+import {VENUES} from '#core/venues';
 import {prepare} from '../db/prepare.js';
 import {shape} from '../http/replySchemas.js';
 import {cardColumn, cardOf} from '../plans/card.js';
@@ -19,6 +22,7 @@ export const PREVIEW = shape.record(
       startsAt: shape.time,
       endsAt: shape.time,
       when: shape.record(Object.fromEntries(LANGUAGES.map(language => [language, shape.text]))),
+      city: shape.orNull(shape.record({name: shape.text, lat: shape.number, lng: shape.number})),
       ...PLAN_FACTS,
     }),
   },
@@ -32,12 +36,28 @@ const findShared = prepare((db, {slug, now}, engine) =>
     .where('communities.archivedAt', 'is', null),
 );
 
+const FARTHEST_CITY_METRES = 30_000;
+
+// A large city's own point can be further from its edge than its neighbour's is, so venues count too.
+const LANDMARKS = [
+  ...CITIES.map(city => ({...city, city})),
+  ...VENUES.map(venue => ({...venue, city: CITIES.find(({name}) => name === venue.city)})),
+].filter(({city}) => city);
+
+function cityAt(point) {
+  const nearest = LANDMARKS.reduce((a, b) =>
+    metresBetween(b, point) < metresBetween(a, point) ? b : a,
+  );
+  const {name, lat, lng} = nearest.city;
+  return metresBetween(nearest, point) <= FARTHEST_CITY_METRES ? {name, lat, lng} : null;
+}
+
 const withCapital = text => text[0].toUpperCase() + text.slice(1);
 
 function publicPlanOf(row) {
   const {version, communityId, communityName, organizerId, myRsvp, ...card} = cardOf(row);
   const when = LANGUAGES.map(language => [language, withCapital(describeTimes(row, language))]);
-  return {...card, description: row.description, when: Object.fromEntries(when)};
+  return {...card, description: row.description, city: cityAt(row), when: Object.fromEntries(when)};
 }
 
 /**

@@ -2,7 +2,7 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {toast} from '../../services/toasts';
-import {attemptChanged, resumeAtChanged, selectAttempt} from '../../store/registration';
+import {outcomeChanged, resumeAtChanged, selectAttempt} from '../../store/registration';
 import {signInAt} from '../../store/sessionFlow';
 import {AuthPage} from './AuthPage';
 import {CodeForm} from './CodeForm';
@@ -29,8 +29,17 @@ export function Code({navigation}) {
     if (error)
       return {error: {...error, fields: error.fields && {newPassword: error.fields.password}}};
 
-    if (isReset && !data.created) toast('success', t('auth.password.changed'));
-    if (attempt.from === 'SignUp' && !data.created) toast('info', t('auth.signUp.known'));
+    const {created, passwordOffer} = data;
+    dispatch(
+      outcomeChanged({
+        isUnexpectedlyNew: created && ['SignIn', 'ForgotPassword'].includes(attempt.from),
+        passwordOffer,
+      }),
+    );
+    if (created || passwordOffer) return;
+    if (isReset) toast('success', t('auth.password.changed'));
+    else if (attempt.from === 'SignUp')
+      toast('info', t(attempt.purpose ? 'auth.signUp.known' : 'auth.signUp.knownPassword'));
   }
 
   return (
@@ -39,7 +48,7 @@ export function Code({navigation}) {
         attempt={attempt}
         asksNewPassword={isReset}
         action={{label: t(isReset ? 'auth.password.save' : 'auth.code.confirm')}}
-        onAttempt={changes => dispatch(attemptChanged(changes))}
+
         onChangeAddress={() => navigation.goBack()}
         onSubmit={finish}
       />

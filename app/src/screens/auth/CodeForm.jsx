@@ -1,10 +1,12 @@
 import {MINUTE, SECOND} from '@local-plans/core/time';
 import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Text} from '../../components/Text';
 import {useNow} from '../../hooks/useNow';
 import {useConfigQuery} from '../../store/api';
+import {attemptChanged} from '../../store/registration';
 import {CodeField} from './CodeField';
 import {NewPasswordField} from './NewPasswordField';
 import {ResendButton} from './ResendButton';
@@ -13,19 +15,22 @@ import {useCodeForm} from './useCodeForm';
 import {useNewAttempt} from './useNewAttempt';
 
 /**
- * Finishes an attempt with `onSubmit({attemptId, code, newPassword?})`, and reports each change to
- * the attempt through `onAttempt`. `action` holds the props of its button.
+ * Finishes the stored attempt with `onSubmit({attemptId, code, newPassword?})`. `action` holds the
+ * props of its button.
  */
 export function CodeForm({action, onChangeAddress, ...options}) {
-  const {attempt, asksNewPassword, onAttempt} = options;
+  const {attempt, asksNewPassword} = options;
+  const dispatch = useDispatch();
+
+  const onAttempt = changes => dispatch(attemptChanged(changes));
   const {t} = useTranslation();
   const {data: config} = useConfigQuery();
-  const form = useCodeForm(options);
-  const [start, isStarting] = useNewAttempt(onAttempt);
+  const form = useCodeForm({...options, onAttempt});
+  const [start, isStarting] = useNewAttempt();
   const timeLeft = Date.parse(attempt.expiresAt) - useNow({step: SECOND});
 
   if (timeLeft <= 0 || attempt.triesLeft === 0) {
-    // A sign-up has no `purpose`. Its password is kept nowhere, so it starts again from its form.
+    // One with no `purpose` took a password, which is kept nowhere, so it starts again from its form.
     const renew = attempt.purpose ? () => start(attempt) : onChangeAddress;
     return (
       <>
@@ -37,7 +42,7 @@ export function CodeForm({action, onChangeAddress, ...options}) {
 
   return (
     <>
-      <SentTo email={attempt.email} onChange={onChangeAddress} />
+      <SentTo attempt={attempt} onChange={onChangeAddress} />
       {config?.mailIsPrinted && (
         <Banner tone="info" icon="terminal-outline" text={t('auth.code.printed')} />
       )}

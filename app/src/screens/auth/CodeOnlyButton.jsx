@@ -11,12 +11,6 @@ export function CodeOnlyButton({form, label}) {
   }
 
   return (
-    <Button
-      kind="outline"
-      icon="mail-outline"
-      label={label}
-      busy={isStarting}
-      onPress={askForCode}
-    />
+    <Button kind="text" icon="mail-outline" label={label} busy={isStarting} onPress={askForCode} />
   );
 }

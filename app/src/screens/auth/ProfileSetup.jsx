@@ -1,19 +1,69 @@
-import {useEffect} from 'react';
+import {seatsLeft} from '@local-plans/core/planRules';
+import {useEffect, useEffectEvent, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
+import {Button} from '../../components/Button';
 import {RoundButton} from '../../components/RoundButton';
-import {selectWaitingSlug} from '../../store/device';
-import {profileDrafted, selectProfileDraft} from '../../store/registration';
+import {Text} from '../../components/Text';
+import {toast} from '../../services/toasts';
+import {useSaveProfileMutation} from '../../store/accountApi';
+import {selectWaitingLink} from '../../store/device';
+import {useJoinPlanMutation} from '../../store/plansApi';
+import {profileDrafted, selectProfileDraft, selectSignInOutcome} from '../../store/registration';
 import {ProfileForm} from '../profile/ProfileForm';
-import {useProfileForm} from '../profile/useProfileForm';
+import {homeAt, useProfileForm} from '../profile/useProfileForm';
 import {useSignOut} from '../profile/useSignOut';
+import {PageLinks} from './PageLinks';
+import {useWaitingPlan} from './WaitingPlan';
 
 export function ProfileSetup() {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const hasWaitingLink = Boolean(useSelector(selectWaitingSlug));
-  const form = useProfileForm({draft: useSelector(selectProfileDraft)});
+  const link = useSelector(selectWaitingLink);
+  const isUnexpectedlyNew = useSelector(selectSignInOutcome)?.isUnexpectedlyNew;
+  const plan = useWaitingPlan();
+  const [joinPlan] = useJoinPlanMutation();
+  const [saveProfile] = useSaveProfileMutation();
   const signOut = useSignOut();
+  const canJoin = plan?.status === 'published';
+  const skipsJoining = useRef(false);
+
+  async function save(profile) {
+    const result = await saveProfile({...profile, acceptsTerms: true});
+    if (result.error?.fields?.photoUrl) {
+      toast('info', t('profile.photo.lost'));
+      return save({...profile, photoUrl: null});
+    }
+    if (result.data && canJoin && !skipsJoining.current) joinPlan({...plan, joinCommunity: true});
+    return result;
+  }
+
+  const form = useProfileForm({
+    draft: useSelector(selectProfileDraft),
+    onSubmit: save,
+    // An image that no record holds is deleted after a day, and setup can wait longer than that.
+    onPhoto: photoUrl => saveProfile({photoUrl}),
+  });
+
+  const startFromPlan = useEffectEvent(() => {
+    const {interests, homeCity} = form.values;
+    form.merge({
+      ...(!interests.length && {interests: [plan.category]}),
+      ...(!homeCity && plan.city && homeAt(plan.city)),
+    });
+  });
+  useEffect(() => {
+    if (plan?.id) startFromPlan();
+  }, [plan?.id]);
+
+  async function onlySave() {
+    skipsJoining.current = true;
+    await form.submit();
+    skipsJoining.current = false;
+  }
+
+  const joining = canJoin && (seatsLeft(plan) ? 'saveAndJoin' : 'saveAndWait');
 
   useEffect(() => {
     dispatch(profileDrafted(form.values));
@@ -22,7 +72,19 @@ export function ProfileSetup() {
   return (
     <ProfileForm
       form={form}
-      action={t(hasWaitingLink ? 'profile.form.saveAndOpen' : 'profile.form.saveAndDiscover')}
+      action={t(`profile.form.${joining || (link ? 'saveAndGoOn' : 'saveAndDiscover')}`)}
+      hint={isUnexpectedlyNew ? t('profile.form.newAccount') : undefined}
+      aboveAction={
+        <View>
+          <Text variant="caption" color="muted" align="center">
+            {t('profile.form.acceptance')}
+          </Text>
+          <PageLinks pages={['terms', 'privacy', 'safety']} />
+        </View>
+      }
+      belowAction={
+        canJoin && <Button kind="text" label={t('profile.form.onlySave')} onPress={onlySave} />
+      }
       corner={
         <RoundButton icon="log-out-outline" label={t('profile.signOut.action')} onPress={signOut} />
       }

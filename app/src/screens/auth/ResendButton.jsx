@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {Text} from '../../components/Text';
 import {useNow} from '../../hooks/useNow';
-import {toast} from '../../services/toasts';
+import {wordDuration} from '../../services/toasts';
 import {useSendCodeMutation} from '../../store/accountApi';
 import {space} from '../../theme';
 
@@ -18,9 +18,7 @@ export function ResendButton({attempt: {attemptId, resendAt}, onAttempt}) {
   async function resend() {
     const {data, error} = await sendCode({attemptId});
     if (error?.code === 'code_expired') onAttempt({triesLeft: 0});
-    if (!data) return;
-    onAttempt(data);
-    toast('success', t('auth.code.resent'));
+    if (data) onAttempt(data);
   }
 
   if (wait <= 0) {
@@ -28,7 +26,7 @@ export function ResendButton({attempt: {attemptId, resendAt}, onAttempt}) {
   }
   return (
     <Text color="muted" align="center" style={styles.countdown}>
-      {t('auth.code.resendIn', {time: `0:${String(seconds).padStart(2, '0')}`})}
+      {t('auth.code.resendIn', {time: wordDuration(seconds)})}
     </Text>
   );
 }

@@ -4,11 +4,12 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {Navy} from '../../components/Navy';
+import {PatternedView} from '../../components/PatternedView';
 import {Text} from '../../components/Text';
-import {selectWaitingSlug} from '../../store/device';
+import {selectWaitingLink} from '../../store/device';
 import {colors, radius, space} from '../../theme';
 import {Brand} from './Brand';
+import {PageLinks} from './PageLinks';
 
 // Below this width the headline's two lines would break into three.
 const ROOMY = 370;
@@ -17,11 +18,11 @@ export function Welcome({navigation}) {
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
   const {width} = useWindowDimensions();
-  const hasWaitingLink = Boolean(useSelector(selectWaitingSlug));
+  const hasWaitingLink = Boolean(useSelector(selectWaitingLink));
   const open = name => () => navigation.navigate(name);
 
   return (
-    <Navy style={styles.page}>
+    <PatternedView style={styles.page}>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <View style={[styles.pitch, {marginTop: top}]}>
           <Brand />
@@ -37,14 +38,22 @@ export function Welcome({navigation}) {
             {t('auth.welcome.pitch')}
           </Text>
         </View>
-        <View style={[styles.panel, {paddingBottom: bottom + space.lg}]}>
+        <View style={[styles.panel, {paddingBottom: bottom + space.sm}]}>
           {hasWaitingLink && <Banner tone="info" icon="link" text={t('auth.welcome.linkWaits')} />}
-          <Button label={t('auth.createAccount')} onPress={open('SignUp')} />
-          <Button kind="outline" label={t('auth.signIn.action')} onPress={open('SignIn')} />
-          <Button kind="text" label={t('auth.withCode')} onPress={open('CodeSignIn')} />
+          <Button icon="mail-outline" label={t('auth.withCode')} onPress={open('CodeSignIn')} />
+          <View>
+            <Text variant="caption" color="muted" align="center">
+              {t('auth.welcome.withPassword')}
+            </Text>
+            <View style={styles.links}>
+              <Button kind="text" label={t('auth.createAccount')} onPress={open('SignUp')} />
+              <Button kind="text" label={t('auth.signIn.action')} onPress={open('SignIn')} />
+            </View>
+            <PageLinks />
+          </View>
         </View>
       </ScrollView>
-    </Navy>
+    </PatternedView>
   );
 }
 
@@ -52,6 +61,7 @@ const styles = StyleSheet.create({
   page: {flex: 1},
   content: {flexGrow: 1},
   pitch: {flexGrow: 1, justifyContent: 'center', gap: space.md, padding: space.lg},
+  links: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.md},
   headline: {marginTop: space.md},
   panel: {
     gap: space.ms,

@@ -8,13 +8,14 @@ const CODE = codeSchema.pick(['code']);
 const CODE_AND_PASSWORD = CODE.concat(passwordChangeSchema.pick(['newPassword']));
 
 /** A code, and perhaps a new password. A complete code submits itself, or moves to the password. */
-export function useCodeForm({attempt, asksNewPassword, onAttempt, onSubmit}) {
+export function useCodeForm({attempt, asksNewPassword, onAttempt, onSubmit, onSaved}) {
   const {t} = useTranslation();
   const [wrongCode, setWrongCode] = useState(null);
 
   const form = useForm({
     schema: asksNewPassword ? CODE_AND_PASSWORD : CODE,
     initialValues: {code: '', newPassword: ''},
+    onSaved,
     async onSubmit(values) {
       const result = await onSubmit({attemptId: attempt.attemptId, ...values});
       const {code, triesLeft = 0} = result?.error ?? {};

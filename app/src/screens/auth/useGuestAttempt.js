@@ -8,9 +8,9 @@ export function useGuestAttempt() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const {name} = useRoute();
-  return useNewAttempt(attempt => {
+  return useNewAttempt(() => {
     if (!navigation.isFocused()) return;
-    dispatch(attemptChanged({...attempt, from: name}));
+    dispatch(attemptChanged({from: name}));
     navigation.navigate('Code');
   });
 }

@@ -1,4 +1,4 @@
-import {CITIES, findCities} from '@local-plans/core/cities';
+import {CITIES, citiesMeant, findCities} from '@local-plans/core/cities';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -7,6 +7,7 @@ import {Icon} from '../../components/Icon';
 import {SpotPicker} from '../../components/map/SpotPicker';
 import {colors, radius, shadows, space} from '../../theme';
 import {CityRow} from './CityRow';
+import {homeAt} from './useProfileForm';
 
 const SUGGESTIONS = 3;
 const WIDE_ZOOM = 3;
@@ -23,8 +24,8 @@ export function CityField({form, onFocusChange}) {
   const isListed = CITIES.some(({lat, lng}) => lat === homeLat && lng === homeLng);
   const suggestions = isTyped && !point ? findCities(homeCity, SUGGESTIONS) : [];
 
-  const choose = ({name, lat, lng}) => form.merge({homeCity: name, homeLat: lat, homeLng: lng});
-  const isPartial = suggestions.length > 0 && !cityNamed(homeCity);
+  const choose = city => form.merge(homeAt(city));
+  const isPartial = suggestions.length > 0 && citiesMeant(homeCity).length !== 1;
 
   return (
     <Field

@@ -1,26 +1,16 @@
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
-import {useConfirm} from '../../components/ConfirmHost';
-import {toast} from '../../services/toasts';
 import {useDeleteAccountMutation} from '../../store/accountApi';
-import {forgetSession} from '../../store/sessionFlow';
+import {useConfirmDeparture} from '../moderation/useConfirmDeparture';
 import {ProofPage} from './ProofPage';
 
 export function DeleteAccount() {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
-  const confirm = useConfirm();
+  const confirmDeparture = useConfirmDeparture();
   const [deleteAccount] = useDeleteAccountMutation();
 
   async function remove(proof) {
     const question = t('profile.delete.question', {returnObjects: true});
-    if (!(await confirm({...question, destructive: true}))) return;
-    const result = await deleteAccount(proof);
-    if (!result.error) {
-      dispatch(forgetSession());
-      toast('success', t('profile.delete.done'));
-    }
-    return result;
+    if (await confirmDeparture('/me', question)) return deleteAccount(proof);
   }
 
   const title = t('profile.delete.title');

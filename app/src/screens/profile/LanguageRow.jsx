@@ -5,7 +5,7 @@ import {useDispatch} from 'react-redux';
 import {OptionsSheet} from '../../components/OptionsSheet';
 import {SettingsRow} from '../../components/SettingsRow';
 import {languageChosen} from '../../store/device';
-import {syncLanguage} from '../../store/syncAccount';
+import {syncAccount} from '../../store/syncAccount';
 
 // Each in its own words, so that someone lost in the other language can find theirs.
 const NAMES = {es: 'Español', en: 'English'};
@@ -20,7 +20,7 @@ export function LanguageRow() {
     icon: language === i18n.language ? 'radio-button-on' : 'radio-button-off',
     onPress() {
       dispatch(languageChosen(language));
-      dispatch(syncLanguage());
+      dispatch(syncAccount());
     },
   }));
 

@@ -8,12 +8,13 @@ import {PasswordField} from '../auth/PasswordField';
 const CURRENT = signInSchema.pick(['password']);
 const CURRENT_AND_NEW = CURRENT.concat(passwordChangeSchema.pick(['newPassword']));
 
-export function PasswordProof({email, asksNewPassword, action, onSubmit}) {
+export function PasswordProof({email, asksNewPassword, action, onSubmit, onSaved}) {
   const {t} = useTranslation();
   const form = useForm({
     schema: asksNewPassword ? CURRENT_AND_NEW : CURRENT,
     initialValues: {password: '', newPassword: ''},
     onSubmit,
+    onSaved,
   });
 
   return (

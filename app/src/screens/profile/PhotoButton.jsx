@@ -8,7 +8,7 @@ import {Tap} from '../../components/Tap';
 import {colors, radius} from '../../theme';
 
 /** The avatar of a profile form, which adds, replaces or removes its photo. */
-export function PhotoButton({form: {values, photo, set}}) {
+export function PhotoButton({form: {values, set, ...photo}}) {
   const {t} = useTranslation();
   const [isChoosing, setChoosing] = useState(false);
   const label = t(values.photoUrl ? 'profile.photo.change' : 'profile.photo.add');

@@ -1,14 +1,19 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
+import {OptionsSheet} from '../../components/OptionsSheet';
 import {Page} from '../../components/Page';
 import {Scroll} from '../../components/Scroll';
 import {SettingsRow} from '../../components/SettingsRow';
+import {useSaveProfileMutation} from '../../store/accountApi';
 import {selectUser} from '../../store/session';
 import {space} from '../../theme';
+import {openPublicPage, PUBLIC_PAGES} from '../auth/PageLinks';
 import {CreditsRow} from './CreditsRow';
 import {LanguageRow} from './LanguageRow';
+import {ModeratorRows} from './ModeratorRows';
 import {ProfileSummary} from './ProfileSummary';
 import {useSignOut} from './useSignOut';
 
@@ -17,6 +22,8 @@ export function Profile({navigation}) {
   const {top} = useSafeAreaInsets();
   const user = useSelector(selectUser);
   const signOut = useSignOut();
+  const [saveProfile] = useSaveProfileMutation();
+  const [isShowingPages, setShowingPages] = useState(false);
   const open = name => () => navigation.navigate(name);
 
   return (
@@ -30,6 +37,17 @@ export function Profile({navigation}) {
         />
         <LanguageRow />
         <SettingsRow
+          icon="notifications-outline"
+          {...t('profile.planEmails', {returnObjects: true})}
+          on={user.planEmails ?? true}
+          onPress={() => saveProfile({planEmails: user.planEmails === false})}
+        />
+        <SettingsRow
+          icon="mail-outline"
+          label={t('profile.email.title')}
+          onPress={open('ChangeEmail')}
+        />
+        <SettingsRow
           icon="key-outline"
           label={t(user.hasPassword ? 'profile.password.change' : 'profile.password.set')}
           onPress={open('Password')}
@@ -40,13 +58,22 @@ export function Profile({navigation}) {
           onPress={open('Devices')}
         />
         <SettingsRow icon="ban-outline" label={t('profile.blocked')} onPress={open('Blocked')} />
-        {user.isModerator && (
-          <SettingsRow
-            icon="shield-checkmark-outline"
-            label={t('profile.moderation')}
-            onPress={open('Moderation')}
-          />
-        )}
+        {user.isModerator && <ModeratorRows open={open} />}
+        <SettingsRow
+          icon="document-text-outline"
+          label={t('profile.pages')}
+          onPress={() => setShowingPages(true)}
+        />
+        <OptionsSheet
+          visible={isShowingPages}
+          title={t('profile.pages')}
+          options={PUBLIC_PAGES.map(page => ({
+            label: t(`common.pages.${page}`),
+            icon: 'open-outline',
+            onPress: () => openPublicPage(page),
+          }))}
+          onClose={() => setShowingPages(false)}
+        />
         <CreditsRow />
         <SettingsRow icon="log-out-outline" label={t('profile.signOut.action')} onPress={signOut} />
         <SettingsRow

@@ -5,15 +5,15 @@ import {Button} from '../../components/Button';
 import {CategoryChip} from '../../components/CategoryChip';
 import {ChipGroup} from '../../components/ChipGroup';
 import {Field} from '../../components/Field';
-import {FieldProblem} from '../../components/FieldProblem';
+import {FieldFrame} from '../../components/FieldFrame';
 import {AuthPage} from '../auth/AuthPage';
 import {CityField} from './CityField';
 import {PhotoButton} from './PhotoButton';
 
 /** The page on which a profile is first set up and later edited. `action` labels its button. */
-export function ProfileForm({form, action, corner}) {
+export function ProfileForm({form, action, hint, corner, aboveAction, belowAction}) {
   const {t} = useTranslation();
-  const {uploading} = form.photo;
+  const {uploading} = form;
   const photoError = form.errorOf('photoUrl');
 
   // The city's suggestions open below it, where the keyboard would hide them.
@@ -24,24 +24,33 @@ export function ProfileForm({form, action, corner}) {
   return (
     <AuthPage
       title={t('profile.form.title')}
-      hint={t('profile.form.hint')}
+      hint={hint ?? t('profile.form.hint')}
       corner={corner}
       aside={<PhotoButton form={form} />}
       scroll={{ref: scroller, onContentSizeChange: revealSuggestions}}
       footer={
-        <Button
-          label={
-            uploading
-              ? t('profile.photo.uploading', {percent: Math.round(uploading.progress * 100)})
-              : action
-          }
-          busy={form.isSubmitting || Boolean(uploading)}
-          onPress={form.submit}
-        />
+        <>
+          {aboveAction}
+          <Button
+            label={
+              uploading
+                ? t('profile.photo.uploading', {percent: Math.round(uploading.progress * 100)})
+                : action
+            }
+            busy={form.isSubmitting || Boolean(uploading)}
+            onPress={form.submit}
+          />
+          {uploading ? (
+            <Button kind="text" label={t('common.stopUpload')} onPress={uploading.stop} />
+          ) : (
+            belowAction
+          )}
+        </>
       }>
-      {photoError && <FieldProblem text={photoError} />}
+      {photoError && <FieldFrame error={photoError} />}
       <Field
         label={t('profile.form.name')}
+        autoFocus={!form.values.displayName}
         autoComplete="name"
         autoCapitalize="words"
         autoCorrect={false}

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Avatar} from '../../components/Avatar';
-import {Navy} from '../../components/Navy';
+import {PatternedView} from '../../components/PatternedView';
 import {Text} from '../../components/Text';
 import {space} from '../../theme';
 
@@ -9,7 +9,7 @@ export function ProfileSummary({user}) {
   const {t} = useTranslation();
   const interests = user.interests.map(category => t(`common.categories.${category}`));
   return (
-    <Navy style={styles.summary}>
+    <PatternedView style={styles.summary}>
       <Avatar person={user} size={100} style={styles.avatar} />
       <Text role="heading" variant="header" color="white" align="center">
         {user.displayName}
@@ -20,7 +20,7 @@ export function ProfileSummary({user}) {
       <Text variant="chip" color="accent" align="center">
         {`${user.homeCity} · ${interests.join(', ')}`}
       </Text>
-    </Navy>
+    </PatternedView>
   );
 }
 

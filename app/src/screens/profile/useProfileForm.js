@@ -1,12 +1,12 @@
+import {citiesMeant} from '@local-plans/core/cities';
 import {profileSchema} from '@local-plans/core/schemas/accounts';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import {useForm} from '../../hooks/useForm';
 import {usePhotoUpload} from '../../hooks/usePhotoUpload';
-import {useSaveProfileMutation} from '../../store/accountApi';
 import {selectUser} from '../../store/session';
 
-const valuesOf = ({displayName, interests, homeCity, homeLat, homeLng, photoUrl}) => ({
+export const profileOf = ({displayName, interests, homeCity, homeLat, homeLng, photoUrl}) => ({
   displayName: displayName ?? '',
   interests,
   homeCity: homeCity ?? '',
@@ -15,26 +15,26 @@ const valuesOf = ({displayName, interests, homeCity, homeLat, homeLng, photoUrl}
   photoUrl,
 });
 
-/** `asuncion`, typed in full, is saved as the list spells it. The server adds where it is. */
-const spelledCity = ({homeCity, homeLat}) =>
-  (homeLat === null && cityNamed(homeCity)?.name) || homeCity;
+export const homeAt = ({name, lat, lng}) => ({homeCity: name, homeLat: lat, homeLng: lng});
 
-export function useProfileForm({draft, onSaved}) {
+const checkCity = ({homeCity, homeLat}) =>
+  homeLat === null && citiesMeant(homeCity).length > 1 && {homeCity: 'unclear_city'};
+
+export function useProfileForm({draft, onSubmit, onSaved, onPhoto}) {
   const user = useSelector(selectUser);
-  const [initialValues] = useState(draft ?? valuesOf(user));
-  const [saveProfile] = useSaveProfileMutation();
-  const photo = usePhotoUpload(url => form.set('photoUrl', url));
+  const [initialValues] = useState(draft ?? profileOf(user));
+  const photo = usePhotoUpload(url => {
+    form.set('photoUrl', url);
+    onPhoto?.(url);
+  });
 
   const form = useForm({
     schema: profileSchema,
     initialValues,
-    async onSubmit(profile) {
-      // The keyboard's Done key must not save ahead of the photo either.
-      if (photo.uploading) return;
-      const result = await saveProfile({...profile, homeCity: spelledCity(profile)});
-      if (result.data) onSaved?.();
-      return result;
-    },
+    check: checkCity,
+    // The keyboard's Done key must not save ahead of the photo either.
+    onSubmit: profile => (photo.uploading ? undefined : onSubmit(profile)),
+    onSaved,
   });
 
   function toggleInterest(category) {
@@ -43,5 +43,5 @@ export function useProfileForm({draft, onSaved}) {
     form.set('interests', interests.includes(category) ? others : [...others, category]);
   }
 
-  return {...form, photo, toggleInterest};
+  return {...form, ...photo, toggleInterest};
 }
