@@ -4,6 +4,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import {promisify} from 'node:util';
 import zlib from 'node:zlib';
+import {generateSW} from 'workbox-build';
 import {exportApp} from './expo.js';
 import {ROOT, fromRoot, listFiles} from './paths.js';
 
@@ -36,10 +37,48 @@ function isBuiltFrom(sources) {
   return existsSync(OUTPUT) && existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources;
 }
 
+/** With its content's hash in its name, a browser cannot pair one release's page with another's styles. */
+async function nameStylesByContent() {
+  const [styles, page] = ['page.css', 'index.html'].map(name => path.join(STAGING, name));
+  const name = `page-${createHash('md5')
+    .update(await fs.readFile(styles))
+    .digest('hex')}.css`;
+  await fs.copyFile(styles, path.join(STAGING, name));
+  await fs.writeFile(page, (await fs.readFile(page, 'utf8')).replace('/page.css', `/${name}`));
+}
+
+/**
+ * The worker keeps the app's files, and nothing of the API. A page always comes from the server if it
+ * can, so a new release shows at the next load.
+ */
+const writeServiceWorker = () =>
+  generateSW({
+    globDirectory: STAGING,
+    globPatterns: ['**'],
+    globIgnores: ['preview.png', 'page.css', 'texts.css', 'send-form.js'],
+    swDest: path.join(STAGING, 'service-worker.js'),
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    skipWaiting: true,
+    clientsClaim: true,
+    directoryIndex: null,
+    maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
+    runtimeCaching: [
+      {
+        urlPattern: ({request, url}) =>
+          request.mode === 'navigate' && /^\/($|app\/|p\/)/.test(url.pathname),
+        handler: 'NetworkOnly',
+        options: {precacheFallback: {fallbackURL: 'index.html'}},
+      },
+    ],
+  });
+
 async function bundle(sources) {
   console.error('Building the app for browsers. The first time takes a minute or two.');
   exportApp({platforms: ['web'], folder: STAGING});
   await fs.rm(path.join(STAGING, 'metadata.json'));
+  await nameStylesByContent();
+  await writeServiceWorker();
   await fs.rm(OUTPUT, {recursive: true, force: true});
   await fs.mkdir(path.dirname(OUTPUT), {recursive: true});
   await fs.rename(STAGING, OUTPUT);
