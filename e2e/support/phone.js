@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import {openSession} from '../../server/src/accounts/sessions.js';
+import {PATIENCE} from '../../server/testing/eventually.js';
+import {paceClicks} from './paceClicks.js';
 import {watchPolicy} from './watchPolicy.js';
 
 const LOCALES = {en: 'en-US', es: 'es-PY'};
@@ -66,6 +68,8 @@ export async function openPhone(t, browser, server, options = {}) {
     baseURL: server.url,
     viewport: {width, height: 844},
     locale: LOCALES[language],
+    // A worker would take requests out of a test's reach.
+    serviceWorkers: 'block',
     timezoneId: 'America/Asuncion',
     storageState: user && (await signedInState(server, user)),
     ...rest,
@@ -82,6 +86,8 @@ export async function openPhone(t, browser, server, options = {}) {
 
   const connection = await wireConnection(context);
   const page = await context.newPage();
+  page.setDefaultTimeout(PATIENCE);
+  paceClicks(page);
   const shown = locator => locator.filter({visible: true});
   const text = words => shown(page.getByText(words, {exact: true}));
   await page.goto(path);

@@ -8,6 +8,7 @@ import {PagedList} from '../../components/PagedList';
 import {Text} from '../../components/Text';
 import {space} from '../../theme';
 import {wordDate} from '../../utils/wording';
+import {Bell} from '../notices/Bell';
 import {PlanRow} from '../plans/PlanRow';
 import {MonthGrid} from './MonthGrid';
 import {useCalendar} from './useCalendar';
@@ -19,7 +20,7 @@ export function Calendar({navigation}) {
   const dayAsOnePage = plansByDay && {pages: [{items: plansByDay[day] ?? []}]};
 
   const backToToday = day !== today && (
-    <Button kind="light" small pill label={t('common.today')} onPress={() => choose(null)} />
+    <Button kind="light" small pill label={t('common.today')} onPress={() => choose(today)} />
   );
   const header = (
     <>
@@ -32,7 +33,16 @@ export function Calendar({navigation}) {
 
   return (
     <Page>
-      <Header back={false} title={t('common.tabs.Calendar')} actions={backToToday} />
+      <Header
+        back={false}
+        title={t('common.tabs.Calendar')}
+        actions={
+          <>
+            {backToToday}
+            <Bell />
+          </>
+        }
+      />
       <PagedList
         query={{...query, currentData: dayAsOnePage}}
         header={header}

@@ -7,13 +7,13 @@ import {wordDate} from '../../utils/wording';
 
 const MOST_DOTS = 3;
 
-/** `count` is the number of the day's plans, and is absent while that is unknown. */
-export function DayCell({day, count, isToday, isChosen, onPress}) {
+/** `plans` is absent while they are unknown. A cancelled one has a hollow dot. */
+export function DayCell({day, plans, isToday, isChosen, onPress}) {
   const {t} = useTranslation();
   const label = [
     wordDate(day, t('calendar.dayPattern')),
     isToday && t('calendar.today'),
-    count !== undefined && t('calendar.planCount', {count}),
+    plans && t('calendar.planCount', {count: plans.length}),
   ];
 
   return (
@@ -29,8 +29,16 @@ export function DayCell({day, count, isToday, isChosen, onPress}) {
         {Number(day.slice(-2))}
       </Text>
       <View style={styles.dots}>
-        {Array.from({length: Math.min(count ?? 0, MOST_DOTS)}, (_, index) => (
-          <View key={index} testID="dot" style={[styles.dot, isChosen && styles.dotOnNavy]} />
+        {plans?.slice(0, MOST_DOTS).map(({id, status}) => (
+          <View
+            key={id}
+            testID={status === 'cancelled' ? 'hollow dot' : 'dot'}
+            style={[
+              styles.dot,
+              isChosen && styles.dotOnNavy,
+              status === 'cancelled' && styles.hollow,
+            ]}
+          />
         ))}
       </View>
     </Tap>
@@ -49,5 +57,6 @@ const styles = StyleSheet.create({
   chosen: {backgroundColor: colors.primary},
   dots: {height: 6, flexDirection: 'row', gap: 2},
   dot: {width: 6, borderRadius: radius.round, backgroundColor: colors.info},
+  hollow: {borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.clear},
   dotOnNavy: {backgroundColor: colors.accent},
 });

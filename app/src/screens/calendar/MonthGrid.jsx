@@ -20,7 +20,7 @@ export function MonthGrid({calendar: {today, day: chosen, plansByDay, choose, op
       <DayCell
         key={day}
         day={day}
-        count={plansByDay && (plansByDay[day]?.length ?? 0)}
+        plans={plansByDay && (plansByDay[day] ?? [])}
         isToday={day === today}
         isChosen={day === chosen}
         onPress={() => choose(day)}
@@ -33,6 +33,7 @@ export function MonthGrid({calendar: {today, day: chosen, plansByDay, choose, op
     <Card style={styles.card}>
       <View style={styles.row}>
         <RoundButton
+          repeats
           kind="plain"
           icon="chevron-back"
           label={t('calendar.previous')}
@@ -42,6 +43,7 @@ export function MonthGrid({calendar: {today, day: chosen, plansByDay, choose, op
           {wordDate(chosen, 'LLLL y')}
         </Text>
         <RoundButton
+          repeats
           kind="plain"
           icon="chevron-forward"
           label={t('calendar.next')}

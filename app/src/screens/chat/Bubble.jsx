@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {FoldedText} from '../../components/FoldedText';
 import {Tap} from '../../components/Tap';
 import {Text} from '../../components/Text';
 import {deviceClock} from '../../services/time';
@@ -27,27 +28,37 @@ export function Bubble({message, isMine, onOptions}) {
     failure && styles.failed,
   ];
 
-  const content = (
-    <View style={styles.words}>
-      <Text color={(isNavy && 'white') || (isDeleted ? 'muted' : 'text')} style={styles.text}>
-        {isDeleted ? absence : message.text}
-      </Text>
-      <Text variant="tiny" color={isNavy ? 'mutedOnNavy' : 'muted'} style={styles.time}>
-        {time}
-      </Text>
-    </View>
-  );
+  function frame(words, shownText) {
+    const content = (
+      <View style={styles.words}>
+        {words}
+        <Text variant="tiny" color={isNavy ? 'mutedOnNavy' : 'muted'} style={styles.time}>
+          {time}
+        </Text>
+      </View>
+    );
+    if (!isStored) return <View style={style}>{content}</View>;
+    return (
+      <Tap
+        aria-label={`${name}: ${shownText}, ${time}`}
+        accessibilityHint={t('chat.optionsHint')}
+        onPress={onOptions}
+        onLongPress={onOptions}
+        style={style}>
+        {content}
+      </Tap>
+    );
+  }
 
-  if (!isStored) return <View style={style}>{content}</View>;
+  const color = (isNavy && 'white') || (isDeleted ? 'muted' : 'text');
   return (
-    <Tap
-      aria-label={`${name}: ${message.text}, ${time}`}
-      accessibilityHint={t('chat.optionsHint')}
-      onPress={onOptions}
-      onLongPress={onOptions}
-      style={style}>
-      {content}
-    </Tap>
+    <FoldedText
+      isInButton={isStored}
+      text={isDeleted ? absence : message.text}
+      frame={frame}
+      color={color}
+      style={styles.text}
+    />
   );
 }
 

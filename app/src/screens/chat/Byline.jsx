@@ -6,8 +6,8 @@ import {sizes, space} from '../../theme';
 import {wordName} from '../../utils/wording';
 import {useSafety} from '../moderation/SafetyHost';
 
-/** Who wrote the messages below it. `author` is null for a deleted account. */
-export function Byline({author}) {
+/** Who wrote the messages below it. A deleted account's have no author. */
+export function Byline({message: {id, author}}) {
   const {openPerson} = useSafety();
   const content = (
     <>
@@ -20,7 +20,9 @@ export function Byline({author}) {
 
   if (!author) return <View style={styles.byline}>{content}</View>;
   return (
-    <Tap onPress={() => openPerson(author)} style={styles.byline}>
+    <Tap
+      onPress={() => openPerson(author, {sourceType: 'message', sourceId: id})}
+      style={styles.byline}>
       {content}
     </Tap>
   );

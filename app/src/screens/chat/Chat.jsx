@@ -1,5 +1,5 @@
 import {isPlanOver} from '@local-plans/core/planRules';
-import {useMemo, useRef, useState} from 'react';
+import {useCallback, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -7,19 +7,20 @@ import {Header} from '../../components/Header';
 import {Page} from '../../components/Page';
 import {SavedCopyBanner} from '../../components/SavedCopyBanner';
 import {useNow} from '../../hooks/useNow';
+import {usePlan} from '../../hooks/usePlans';
+import {deviceClock} from '../../services/time';
 import {isDenial} from '../../store/api';
-import {usePlanQuery} from '../../store/plansApi';
 import {selectUser} from '../../store/session';
 import {space} from '../../theme';
 import {wordSpan} from '../../utils/wording';
-import {isAdmin} from '../communities/standing';
-import {RECHECK_EVERY} from './followChat';
+import {isAdmin} from '../communities/permissions';
 import {MessageField} from './MessageField';
 import {MessageList} from './MessageList';
 import {MessageOptions} from './MessageOptions';
 import {MessageRow} from './MessageRow';
 import {rowsOf} from './transcript';
 import {useDrafts} from './useDrafts';
+import {useMarkRead} from './useMarkRead';
 import {useTranscript} from './useTranscript';
 
 /** Its state belongs to one plan, so give it `planId` as its key too. */
@@ -31,17 +32,32 @@ export function Chat({planId}) {
 
   const transcript = useTranscript(planId);
   const {history, messages} = transcript;
-  const {drafts, send, retry, discard} = useDrafts(planId, myId, transcript);
+  const {drafts, send, retry} = useDrafts(planId, myId, transcript);
   const isDenied = isDenial(history.error);
   const rows = useMemo(
     () => (isDenied ? [] : rowsOf(messages, drafts, myId)),
     [isDenied, messages, drafts, myId],
   );
 
-  const {currentData: plan} = usePlanQuery({id: planId}, {pollingInterval: RECHECK_EVERY});
+  useMarkRead(planId, Boolean(history.currentData));
+
+  const {currentData: plan} = usePlan({id: planId});
   const now = useNow({wakeAt: plan && Date.parse(plan.endsAt)});
   const isArchived = Boolean(plan) && isPlanOver(plan, now);
   const name = plan?.title || t('chat.title');
+
+  const today = deviceClock.dayOf(now);
+  const drawRow = useCallback(
+    ({item: {key, ...row}}) => (
+      <MessageRow
+        {...row}
+        today={today}
+        onOptions={setOptions}
+        onRetry={isArchived ? null : retry}
+      />
+    ),
+    [today, isArchived, retry],
+  );
 
   function write(text) {
     send(text);
@@ -60,15 +76,7 @@ export function Chat({planId}) {
         history={history}
         data={rows}
         isArchived={isArchived}
-        renderItem={({item: row}) => (
-          <MessageRow
-            row={row}
-            now={now}
-            onOptions={() => setOptions({visible: true, message: row.message, isMine: row.isMine})}
-            onRetry={isArchived ? null : () => retry(row.message)}
-            onDiscard={() => discard(row.message)}
-          />
-        )}
+        renderItem={drawRow}
       />
       {!isDenied && <MessageField disabled={isArchived} onSend={write} />}
       <MessageOptions

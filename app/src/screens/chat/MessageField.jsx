@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {FieldProblem} from '../../components/FieldProblem';
 import {RoundButton} from '../../components/RoundButton';
+import {Text} from '../../components/Text';
 import {useBottomSpace} from '../../hooks/useBottomSpace';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useFieldInput} from '../../hooks/useFieldInput';
@@ -32,6 +33,11 @@ export function MessageField({disabled, onSend}) {
 
   return (
     <View style={[styles.bar, {paddingBottom}]}>
+      {disabled && text !== '' && (
+        <Text variant="chip" color="muted" align="center">
+          {t('chat.readOnly')}
+        </Text>
+      )}
       {problem && (
         <FieldProblem
           id={errorId}

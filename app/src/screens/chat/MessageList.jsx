@@ -15,7 +15,9 @@ export function MessageList({history, data, isArchived, ...list}) {
 
   function aboveOldest() {
     if (!currentData) return error ? <LoadFailure query={history} /> : <Placeholders height={56} />;
-    if (hasNextPage && !error) return <Placeholders count={1} height={56} />;
+    if (hasNextPage && error)
+      return <LoadFailure query={{...history, refetch: history.fetchNextPage}} />;
+    if (hasNextPage) return <Placeholders count={1} height={56} />;
     if (data.length) return null;
     return isArchived ? (
       <Outcome icon="archive-outline" title={t('chat.emptyArchive')} />
@@ -29,6 +31,7 @@ export function MessageList({history, data, isArchived, ...list}) {
       inverted
       data={data}
       initialNumToRender={20}
+      windowSize={7}
       ListFooterComponent={aboveOldest()}
       ListFooterComponentStyle={styles.above}
       // Absent while busy: the list reports its end only once for each length.

@@ -1,10 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../components/ConfirmHost';
+import {linksIn, openLink} from '../../components/LinkedText';
 import {OptionsSheet} from '../../components/OptionsSheet';
+import {copyText} from '../../services/clipboard';
+import {toast} from '../../services/toasts';
 import {useEraseMessageMutation} from '../../store/chatApi';
 import {useSafety} from '../moderation/SafetyHost';
 
-/** Report for someone else's message, and Delete for its author or an admin. */
+/** Copy and its links for all, Report for someone else's message, and Delete for its author or an admin. */
 export function MessageOptions({visible, message, isMine, isAdmin, onClose, onDeleted}) {
   const {t} = useTranslation();
   const confirm = useConfirm();
@@ -18,7 +21,20 @@ export function MessageOptions({visible, message, isMine, isAdmin, onClose, onDe
     if (!error) onDeleted();
   }
 
+  const copy = () =>
+    copyText(message.text).then(
+      () => toast('success', t('chat.copied')),
+      () => toast('error', t('chat.notCopied')),
+    );
+
   const options = [
+    {label: t('chat.copy'), icon: 'copy-outline', onPress: copy},
+    // A phone's screen reader cannot reach a link inside the message's own button.
+    ...linksIn(message?.text ?? '').map(({value, href}) => ({
+      label: value,
+      icon: 'open-outline',
+      onPress: () => openLink(href),
+    })),
     !isMine && {
       label: t('safety.report.action'),
       icon: 'flag-outline',

@@ -1,29 +1,40 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../../components/Text';
+import {deviceClock} from '../../services/time';
 import {colors, radius, space} from '../../theme';
 import {wordDay} from '../../utils/wording';
 import {Bubble} from './Bubble';
 import {Byline} from './Byline';
 import {SendFailure} from './SendFailure';
 
-export function MessageRow({row, now, onOptions, onRetry, onDiscard}) {
-  const {message, isMine, day, opensRun} = row;
-
+/** Memoised, so that a new message redraws no other. */
+export const MessageRow = memo(function MessageRow({
+  message,
+  isMine,
+  day,
+  opensRun,
+  today,
+  onOptions,
+  onRetry,
+}) {
   return (
     <View style={[styles.row, isMine && styles.mine, isMine && opensRun && styles.apart]}>
       {day && (
         <Text variant="tiny" color="muted" style={styles.day}>
-          {wordDay(day, now)}
+          {wordDay(day, deviceClock.instantAt(today))}
         </Text>
       )}
-      {opensRun && !isMine && <Byline author={message.author} />}
-      <Bubble message={message} isMine={isMine} onOptions={onOptions} />
-      {message.failure && (
-        <SendFailure code={message.failure} onRetry={onRetry} onDiscard={onDiscard} />
-      )}
+      {opensRun && !isMine && <Byline message={message} />}
+      <Bubble
+        message={message}
+        isMine={isMine}
+        onOptions={() => onOptions({visible: true, message, isMine})}
+      />
+      {message.failure && <SendFailure draft={message} onRetry={onRetry} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {alignItems: 'flex-start', paddingTop: space.xs},

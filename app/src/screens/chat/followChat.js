@@ -5,7 +5,7 @@ import {emit, listen} from '../../services/socket';
 import {isDenial} from '../../store/api';
 
 /** A lost event shows as a gap before the next one. This finds it when no next one comes. */
-export const RECHECK_EVERY = 30 * SECOND;
+const RECHECK_EVERY = 30 * SECOND;
 
 /**
  * Hands `onChanges` every message sent or deleted after `revision`, at least once and in any order.
@@ -39,8 +39,8 @@ export function followChat(planId, revision, {onChanges, onDenied}) {
 
   async function rejoin() {
     // Fetching finds out about a refusal too, and still works where sockets do not.
-    await emit('join:plan', {planId}).catch(() => {});
-    catchUp();
+    const joined = await emit('join:plan', {planId}).catch(() => null);
+    if (joined?.revision !== revision) catchUp();
   }
 
   function hear(change) {

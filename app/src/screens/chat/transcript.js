@@ -8,8 +8,11 @@ export function withChanges(known, changes) {
   const merged = new Map(known);
   for (const change of changes) {
     const held = merged.get(change.id);
-    const isNewer = !held || change.revision > held.revision;
-    merged.set(change.id, isNewer ? {...held, ...change} : {...change, ...held});
+    const isNewer = change.revision > held?.revision;
+    merged.set(
+      change.id,
+      held ? Object.assign({}, ...(isNewer ? [held, change] : [change, held])) : change,
+    );
   }
   return merged;
 }

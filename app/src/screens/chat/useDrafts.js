@@ -1,5 +1,5 @@
 import {toIso} from '@local-plans/core/time';
-import {useEffect, useMemo} from 'react';
+import {useCallback, useEffect, useMemo} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {now} from '../../services/time';
 import {draftDropped, selectUnsent, sendDraft} from '../../store/unsent';
@@ -22,12 +22,10 @@ export function useDrafts(planId, myId, {messages, addChanges}) {
     for (const {clientId} of arrived) dispatch(draftDropped(clientId));
   }, [arrived, dispatch]);
 
-  const deliver = draft => dispatch(sendDraft(draft, message => addChanges([message])));
-
-  return {
-    drafts,
-    send: text => deliver({planId, clientId: newClientId(), text, createdAt: toIso(now())}),
-    retry: deliver,
-    discard: ({clientId}) => dispatch(draftDropped(clientId)),
-  };
+  const retry = useCallback(
+    draft => dispatch(sendDraft(draft, message => addChanges([message]))),
+    [dispatch, addChanges],
+  );
+  const send = text => retry({planId, clientId: newClientId(), text, createdAt: toIso(now())});
+  return {drafts, send, retry};
 }

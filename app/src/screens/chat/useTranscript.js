@@ -1,5 +1,14 @@
-import {useEffect, useEffectEvent, useMemo, useReducer, useRef} from 'react';
-import {useDispatch} from 'react-redux';
+import {
+  startTransition,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {useRetry} from '../../hooks/useFresh';
 import {updateChatHistory, useChatHistoryInfiniteQuery} from '../../store/chatApi';
 import {followChat} from './followChat';
 import {asOnePage, mergeHistory, withChanges} from './transcript';
@@ -8,19 +17,27 @@ import {asOnePage, mergeHistory, withChanges} from './transcript';
 export function useTranscript(planId) {
   const dispatch = useDispatch();
   const history = useChatHistoryInfiniteQuery(planId);
-  const [heard, addChanges] = useReducer(withChanges, new Map());
+  const [heard, setHeard] = useState(new Map());
+  const addChanges = useCallback(changes => setHeard(known => withChanges(known, changes)), []);
   const follower = useRef(null);
-
   const pages = history.currentData?.pages;
-  const isLoaded = Boolean(pages);
-  const follow = useEffectEvent(() =>
-    followChat(planId, pages[0].revision, {onChanges: addChanges, onDenied: history.refetch}),
-  );
+  const newestPage = pages?.[0];
+  const epoch = useSelector(state => state.launch.epoch);
+  useRetry(history);
+
+  // What was heard on top of one page, or from a database since restored, is no guide to the next.
+  const follow = useEffectEvent(() => {
+    setHeard(new Map());
+    return followChat(planId, newestPage.revision, {
+      onChanges: changes => startTransition(() => addChanges(changes)),
+      onDenied: history.refetch,
+    });
+  });
   useEffect(() => {
-    if (!isLoaded) return;
+    if (!newestPage) return;
     follower.current = follow();
     return follower.current.stop;
-  }, [isLoaded]);
+  }, [newestPage, epoch]);
 
   // Reopening draws the cache first, and offline nothing else, so it must hold what was heard too.
   const keep = useEffectEvent(() =>

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Badge} from '../../components/Badge';
 import {Card} from '../../components/Card';
 import {CategoryTile} from '../../components/CategoryTile';
+import {FoldedText} from '../../components/FoldedText';
 import {Photo} from '../../components/Photo';
 import {Text} from '../../components/Text';
 import {categoryLooks, colors, radius, space} from '../../theme';
@@ -39,13 +40,13 @@ export function AboutCard({community}) {
         )}
         {myMembership && <MembershipBadge membership={myMembership} />}
       </View>
-      {description !== '' && <Text>{description}</Text>}
+      {description !== '' && <FoldedText text={description} />}
       {rules !== '' && (
         <View>
           <Text role="heading" variant="link">
             {t('communities.detail.rules')}
           </Text>
-          <Text color="muted">{rules}</Text>
+          <FoldedText color="muted" text={rules} />
         </View>
       )}
       <CommunityActions community={community} />

@@ -5,16 +5,22 @@ import {Photo} from '../../components/Photo';
 import {RoundButton} from '../../components/RoundButton';
 import {colors, radius, space} from '../../theme';
 
-/** An image in a form: how far it has been sent while `uploading`, and then a way to remove it. */
+/** An image in a form: how far it has been sent while `uploading`, and a way to be rid of it. */
 export function AttachedPhoto({url, uploading, removeLabel, onRemove, style}) {
   const {t} = useTranslation();
   return (
     <View style={[styles.frame, style]}>
-      <Photo url={url} preview={uploading?.preview} style={StyleSheet.absoluteFill} />
-      {uploading ? (
+      {(url || uploading.preview) && (
+        <Photo url={url} preview={uploading?.preview} style={StyleSheet.absoluteFill} />
+      )}
+      <RoundButton
+        kind="floating"
+        icon="close"
+        label={uploading ? t('common.stopUpload') : removeLabel}
+        onPress={uploading?.stop ?? onRemove}
+      />
+      {uploading && (
         <Badge label={t('posts.uploading', {percent: Math.round(uploading.progress * 100)})} />
-      ) : (
-        <RoundButton kind="floating" icon="close" label={removeLabel} onPress={onRemove} />
       )}
     </View>
   );
@@ -23,6 +29,7 @@ export function AttachedPhoto({url, uploading, removeLabel, onRemove, style}) {
 const styles = StyleSheet.create({
   frame: {
     alignItems: 'flex-end',
+    justifyContent: 'space-between',
     padding: space.sm,
     overflow: 'hidden',
     borderRadius: radius.md,

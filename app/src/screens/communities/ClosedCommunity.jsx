@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Outcome} from '../../components/Outcome';
 import {Scroll} from '../../components/Scroll';
 import {AboutCard} from './AboutCard';
-import {isBanned} from './standing';
+import {isBanned} from './permissions';
 
 /** All that a banned member sees, or an outsider of a community that needs approval. */
 export function ClosedCommunity({community}) {

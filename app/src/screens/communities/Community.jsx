@@ -3,7 +3,7 @@ import {Header} from '../../components/Header';
 import {Page} from '../../components/Page';
 import {ClosedCommunity} from './ClosedCommunity';
 import {CommunityTabs} from './CommunityTabs';
-import {canRead} from './standing';
+import {canRead} from './permissions';
 import {WithCommunity} from './WithCommunity';
 
 export function Community({route}) {

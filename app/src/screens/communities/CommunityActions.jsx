@@ -6,16 +6,18 @@ import {Chip} from '../../components/Chip';
 import {space} from '../../theme';
 import {LeaveButton} from './LeaveButton';
 import {MembershipButton} from './MembershipButton';
-import {isAdmin, isBanned, isMember} from './standing';
+import {isAdmin, isBanned, isMember} from './permissions';
 
 export function CommunityActions({community}) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
-  const {id, myMembership, pendingCount: count} = community;
+  const {id, myMembership, pendingCount, reportCount} = community;
   if (!myMembership) return <MembershipButton community={community} />;
   if (isBanned(community)) return null;
 
-  const requests = count > 0 ? ` · ${t('communities.requestCount', {count})}` : '';
+  const requests =
+    pendingCount > 0 ? ` · ${t('communities.requestCount', {count: pendingCount})}` : '';
+  const reports = reportCount > 0 ? ` · ${reportCount}` : '';
   return (
     <>
       <View style={styles.row}>
@@ -43,7 +45,7 @@ export function CommunityActions({community}) {
           />
           <Chip
             icon="shield-checkmark-outline"
-            label={t('safety.queue.title')}
+            label={t('safety.queue.title') + reports}
             onPress={() => navigate('Moderation', {communityId: id})}
           />
         </View>

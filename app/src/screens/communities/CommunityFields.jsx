@@ -8,6 +8,7 @@ import {ChipGroup} from '../../components/ChipGroup';
 import {Field} from '../../components/Field';
 import {Scroll} from '../../components/Scroll';
 import {Text} from '../../components/Text';
+import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {usePhotoUpload} from '../../hooks/usePhotoUpload';
 import {CoverField} from './CoverField';
 import {useCommunityForm} from './useCommunityForm';
@@ -18,6 +19,7 @@ export function CommunityFields({saved}) {
   const {t} = useTranslation();
   const form = useCommunityForm(saved);
   const {pick, uploading} = usePhotoUpload(url => form.set('coverUrl', url));
+  useDiscardGuard({...form, uploading});
   const {category, coverUrl, visibility} = form.values;
   const optional = {multiline: true, aside: t('common.optional')};
 

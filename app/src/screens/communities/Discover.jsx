@@ -35,7 +35,7 @@ export function Discover({navigation}) {
         data={communities}
         header={<CategoryStrip value={category} onChange={setCategory} />}
         renderItem={({item}) => (
-          <CommunityRow community={item}>
+          <CommunityRow community={item} nextPlan={item.nextPlan}>
             <MembershipButton small pill community={item} onJoin={holdOrder} />
           </CommunityRow>
         )}

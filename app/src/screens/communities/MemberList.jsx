@@ -6,15 +6,15 @@ import {PagedList} from '../../components/PagedList';
 import {useMembersInfiniteQuery} from '../../store/communitiesApi';
 import {space} from '../../theme';
 import {MemberRow} from './MemberRow';
+import {isAdmin} from './permissions';
 import {Segments} from './Segments';
-import {isAdmin} from './standing';
 
 /** Admins also get the requests, which come first while any are waiting, and the bans. */
-export function MemberList({community, initialStatus}) {
+export function MemberList({community, initialStatus, q}) {
   const {t} = useTranslation();
   const [tab, setTab] = useState(initialStatus ?? (community.pendingCount ? 'pending' : 'active'));
   const status = isAdmin(community) ? tab : 'active';
-  const query = useMembersInfiniteQuery({id: community.id, status});
+  const query = useMembersInfiniteQuery({id: community.id, status, q});
   const labels = t('communities.members.tabs', {returnObjects: true});
 
   return (
@@ -23,7 +23,12 @@ export function MemberList({community, initialStatus}) {
       header={isAdmin(community) && <Segments labels={labels} value={tab} onChange={setTab} />}
       keyExtractor={member => member.user.id}
       renderItem={({item}) => <MemberRow community={community} member={item} />}
-      empty={<Outcome icon="people-outline" title={t(`communities.members.empty.${status}`)} />}
+      empty={
+        <Outcome
+          icon="people-outline"
+          title={t(`communities.members.empty.${q ? 'search' : status}`)}
+        />
+      }
       contentStyle={isAdmin(community) && styles.list}
     />
   );

@@ -18,7 +18,8 @@ export function MemberRow({community, member}) {
       <View style={styles.row}>
         <PersonLink
           person={user}
-          caption={role !== 'member' && t(`communities.standing.${role}`)}
+          source={{sourceType: 'community', sourceId: community.id}}
+          caption={role !== 'member' && t(`communities.membership.${role}`)}
         />
         <MoreButton
           label={t('communities.members.optionsFor', {name})}

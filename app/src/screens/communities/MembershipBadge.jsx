@@ -11,6 +11,6 @@ const LOOKS = {
 
 export function MembershipBadge({membership: {role, status}}) {
   const {t} = useTranslation();
-  const standing = status === 'active' ? role : status;
-  return <Badge label={t(`communities.standing.${standing}`)} {...LOOKS[standing]} />;
+  const state = status === 'active' ? role : status;
+  return <Badge label={t(`communities.membership.${state}`)} {...LOOKS[state]} />;
 }

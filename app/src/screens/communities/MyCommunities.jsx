@@ -1,33 +1,52 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {Badge} from '../../components/Badge';
 import {Button} from '../../components/Button';
 import {Header} from '../../components/Header';
 import {Outcome} from '../../components/Outcome';
 import {Page} from '../../components/Page';
 import {PagedList} from '../../components/PagedList';
-import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
 import {useMyCommunitiesInfiniteQuery} from '../../store/communitiesApi';
+import {space} from '../../theme';
+import {Bell} from '../notices/Bell';
 import {CommunityRow} from './CommunityRow';
 import {CreateCommunityButton} from './CreateCommunityButton';
 import {MembershipBadge} from './MembershipBadge';
-import {isAdmin, isMember} from './standing';
+import {isAdmin, isMember} from './permissions';
 
 export function MyCommunities({navigation}) {
   const {t} = useTranslation();
   const query = useMyCommunitiesInfiniteQuery();
-  // No event tells an admin of a new request.
-  useRefetchOnFocus(query);
 
   function markOf(community) {
-    const {pendingCount: count, myMembership} = community;
-    if (count > 0) return <Badge tone="warning" label={t('communities.requestCount', {count})} />;
+    const {pendingCount, reportCount, myMembership} = community;
+    if (pendingCount || reportCount) {
+      return (
+        <View style={styles.counts}>
+          {pendingCount > 0 && (
+            <Badge tone="warning" label={t('communities.requestCount', {count: pendingCount})} />
+          )}
+          {reportCount > 0 && (
+            <Badge tone="error" label={t('safety.queue.count', {count: reportCount})} />
+          )}
+        </View>
+      );
+    }
     const isPlainMember = isMember(community) && !isAdmin(community);
     return !isPlainMember && <MembershipBadge membership={myMembership} />;
   }
 
   return (
     <Page>
-      <Header back={false} title={t('common.tabs.Communities')} actions={<CreateCommunityButton />}>
+      <Header
+        back={false}
+        title={t('common.tabs.Communities')}
+        actions={
+          <>
+            <CreateCommunityButton />
+            <Bell />
+          </>
+        }>
         <Button
           kind="light"
           pill
@@ -50,3 +69,7 @@ export function MyCommunities({navigation}) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  counts: {alignItems: 'flex-end', gap: space.xs},
+});

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../components/Card';
+import {FoldedText} from '../../components/FoldedText';
 import {Text} from '../../components/Text';
 import {useNow} from '../../hooks/useNow';
 import {wordMoment} from '../../utils/wording';
@@ -22,10 +23,14 @@ export function PostCard({post, canRemove}) {
   return (
     <Card role="article">
       <View style={styles.top}>
-        <PersonLink person={post.author} caption={wordMoment(post.createdAt, now)} />
+        <PersonLink
+          person={post.author}
+          source={{sourceType: 'post', sourceId: post.id}}
+          caption={wordMoment(post.createdAt, now)}
+        />
         <PostMenu post={post} canRemove={canRemove} />
       </View>
-      <Text selectable>{post.text}</Text>
+      <FoldedText selectable text={post.text} />
       {post.imageUrls.length > 0 && <PostImages urls={post.imageUrls} />}
     </Card>
   );

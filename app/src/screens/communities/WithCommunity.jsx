@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {Awaiting} from '../../components/Awaiting';
+import {useFresh} from '../../hooks/useFresh';
 import {useCommunityQuery} from '../../store/communitiesApi';
 
 /**
@@ -7,7 +8,7 @@ import {useCommunityQuery} from '../../store/communitiesApi';
  * cached copy serves only after the server has failed to give a newer one.
  */
 export function WithCommunity({id, fresh, children}) {
-  const query = useCommunityQuery(id);
+  const query = useFresh(useCommunityQuery(id));
   const {currentData: community, error, fulfilledTimeStamp} = query;
   const [cachedAt] = useState(fulfilledTimeStamp);
   const isAwaited = fresh && !error && fulfilledTimeStamp === cachedAt;

@@ -1,9 +1,8 @@
 import {communitySchema} from '@local-plans/core/schemas/communities';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useForm} from '../../hooks/useForm';
-import {useSaveChanges} from '../../hooks/useSaveChanges';
+import {useSaveChanges, useSaveNew} from '../../hooks/useSave';
 import {useSaveCommunityMutation} from '../../store/communitiesApi';
 
 /** Creates a community, or edits `saved` when it has an id. */
@@ -13,17 +12,12 @@ export function useCommunityForm({id, name, category, description, rules, coverU
   const [initialValues] = useState({name, category, description, rules, coverUrl, visibility});
   const saveChanges = useSaveChanges(initialValues, changes => save({id, ...changes}));
 
-  const form = useForm({
+  const saveNew = useSaveNew(save, (created, changes) => save({id: created.id, ...changes}));
+
+  return useForm({
     schema: communitySchema,
     initialValues,
-    async onSubmit(values) {
-      const result = await (id ? saveChanges(values) : save(values));
-      if (result.error) return result;
-      if (id) navigation.goBack();
-      else navigation.replace('Community', {id: result.data.id});
-      return result;
-    },
+    onSubmit: id ? saveChanges : saveNew,
+    onSaved: saved => (id ? navigation.goBack() : navigation.replace('Community', {id: saved.id})),
   });
-  useDiscardGuard(form);
-  return form;
 }

@@ -1,31 +1,32 @@
 import {postSchema} from '@local-plans/core/schemas/communities';
 import {useNavigation} from '@react-navigation/native';
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useForm} from '../../hooks/useForm';
 import {usePhotoUpload} from '../../hooks/usePhotoUpload';
-import {useCreatePostMutation} from '../../store/postsApi';
-import {newClientId} from '../../utils/newClientId';
+import {useSaveNew} from '../../hooks/useSave';
+import {useCreatePostMutation, useDeletePostMutation} from '../../store/postsApi';
 
 export function useComposer(communityId) {
   const navigation = useNavigation();
   const [createPost] = useCreatePostMutation();
   const [imageUrls, setImageUrls] = useState([]);
   const upload = usePhotoUpload(url => setImageUrls(urls => [...urls, url]));
-  const clientIds = useRef({});
+  const [deletePost] = useDeletePostMutation();
+
+  // A post cannot be edited, so one that went out in an earlier wording is replaced.
+  const save = useSaveNew(createPost, async (earlier, changes, createAnew) => {
+    const deleted = await deletePost(earlier.id);
+    return deleted.error ? deleted : createAnew();
+  });
 
   const form = useForm({
     schema: postSchema,
     initialValues: {text: ''},
-    async onSubmit({text}) {
-      // Under an earlier try's id, an edited post would be answered with the unedited one.
-      const clientId = (clientIds.current[JSON.stringify([text, imageUrls])] ??= newClientId());
-      const result = await createPost({communityId, text, imageUrls, clientId});
-      if (result.data) navigation.goBack();
-      return result;
-    },
+    onSubmit: ({text}) => save({communityId, text, imageUrls}),
+    onSaved: () => navigation.goBack(),
   });
-  useDiscardGuard({...form, isDirty: form.isDirty || imageUrls.length > 0});
+  useDiscardGuard({...form, ...upload, isDirty: form.isDirty || imageUrls.length > 0});
 
   const detach = url => setImageUrls(urls => urls.filter(other => other !== url));
   return {form, imageUrls, detach, ...upload};

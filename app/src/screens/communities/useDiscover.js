@@ -1,6 +1,7 @@
 import {cleanLine, hasVisibleText} from '@local-plans/core/text';
 import {useState} from 'react';
 import {useSettled} from '../../hooks/useSettled';
+import {itemsOf} from '../../store/api';
 import {useDiscoverInfiniteQuery} from '../../store/communitiesApi';
 
 function inOrderOf(ids, communities) {
@@ -23,7 +24,7 @@ export function useDiscover(typed, category) {
   if (held && (held.q !== q || held.category !== category)) setHeld(null);
 
   const currentData = query.error ? query.currentData : query.data;
-  const listed = currentData?.pages.flatMap(page => page.items) ?? [];
+  const listed = itemsOf(currentData) ?? [];
   const communities = inOrderOf(held?.ids ?? [], listed);
 
   return {

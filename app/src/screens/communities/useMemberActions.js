@@ -1,12 +1,18 @@
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../components/ConfirmHost';
-import {useChangeMemberMutation, useDeclineRequestMutation} from '../../store/communitiesApi';
-import {canBan, isOwner} from './standing';
+import {
+  communityPath,
+  useChangeMemberMutation,
+  useDeclineRequestMutation,
+} from '../../store/communitiesApi';
+import {useConfirmDeparture} from '../moderation/useConfirmDeparture';
+import {canBan, isOwner} from './permissions';
 
 /** What the user may do about a member: `buttons` for their row, and `options` for its sheet. */
 export function useMemberActions(community, member) {
   const {t} = useTranslation();
   const confirm = useConfirm();
+  const confirmDeparture = useConfirmDeparture();
   const [changeMember, changing] = useChangeMemberMutation();
   const [declineRequest, declining] = useDeclineRequestMutation();
   const {user, role, status} = member;
@@ -17,12 +23,17 @@ export function useMemberActions(community, member) {
 
   const change = (key, changes) => ({label: word(key), onPress: () => apply(changes)});
 
-  function changeIfSure(key, changes) {
-    const question = word(key);
-    async function onPress() {
-      if (await confirm({...question, destructive: true})) apply(changes);
-    }
-    return {label: question.action, onPress};
+  async function handOver() {
+    if (await confirm({...word('handOver'), destructive: true})) apply({role: 'admin'});
+  }
+
+  async function ban() {
+    const question = {...word('ban'), option: t('safety.removeContent')};
+    const answer = await confirmDeparture(
+      `${communityPath(community.id)}/members/${user.id}`,
+      question,
+    );
+    if (answer) apply({status: 'banned', removeContent: answer.isTicked});
   }
 
   const letIn = {status: 'active', seenStatus: status};
@@ -44,12 +55,13 @@ export function useMemberActions(community, member) {
       },
     canSetRole &&
       role === 'moderator' && {icon: 'shield-outline', ...change('demote', {role: 'member'})},
-    canSetRole && {icon: 'key-outline', ...changeIfSure('handOver', {role: 'admin'})},
+    canSetRole && {icon: 'key-outline', label: word('handOver').action, onPress: handOver},
     status !== 'banned' &&
       canBan(community, member) && {
         icon: 'ban-outline',
         destructive: true,
-        ...changeIfSure('ban', {status: 'banned'}),
+        label: word('ban').action,
+        onPress: ban,
       },
   ];
 

@@ -7,14 +7,14 @@ import {Card} from '../../components/Card';
 import {LoadFailure} from '../../components/LoadFailure';
 import {Outcome} from '../../components/Outcome';
 import {Text} from '../../components/Text';
-import {DISCOVER_ROUTE} from '../../navigation/discoverRoute';
+import {discoverParams} from '../../navigation/links';
 import {radius, shadows, sizes, space} from '../../theme';
 
 /** Says why there are no plans to see, and offers the way out. `isShort` leaves out the icon. */
 export function EmptyState({state: {kind, query}, isShort, onClearFilter, onShowNearest}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const discover = () => navigation.navigate('Tabs', DISCOVER_ROUTE);
+  const discover = () => navigation.navigate('Tabs', discoverParams());
   const words = part => t(`map.empty.${kind}.${part}`);
 
   if (kind === 'loading') {

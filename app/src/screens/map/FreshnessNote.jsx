@@ -5,18 +5,18 @@ import {SavedCopyBanner} from '../../components/SavedCopyBanner';
 import {shadows} from '../../theme';
 
 /** Warns that the plans in view are old, or are not all that there are. */
-export function FreshnessNote({found: {query, isCutHere, failedSearch}}) {
+export function FreshnessNote({found: {query, isAtLimit}}) {
   const {t} = useTranslation();
-  const retry = failedSearch && {label: t('common.retry'), onPress: failedSearch.refetch};
+
   return (
     <>
       <SavedCopyBanner query={query} style={styles.note} />
-      {(isCutHere || failedSearch) && (
+      {isAtLimit && (
         <Banner
           tone="info"
           icon="layers-outline"
           text={t('map.truncated')}
-          action={retry}
+
           style={styles.note}
         />
       )}

@@ -44,6 +44,7 @@ export function PlanDeck({group, chosen, onChoose, onZoomIn}) {
           <View style={styles.pager}>
             <RoundButton
               icon="chevron-back"
+              repeats
               kind="solid"
               label={t('map.previous')}
               onPress={() => turn(-1)}
@@ -53,6 +54,7 @@ export function PlanDeck({group, chosen, onChoose, onZoomIn}) {
             </Text>
             <RoundButton
               icon="chevron-forward"
+              repeats
               kind="solid"
               label={t('map.next')}
               onPress={() => turn(1)}

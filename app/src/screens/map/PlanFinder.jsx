@@ -36,7 +36,7 @@ export function PlanFinder({camera, here, isList, choice, tools, banner}) {
   };
 
   const {view} = camera;
-  const found = useMapPlans(filter, view.bounds);
+  const found = useMapPlans(filter);
   const selection = usePins(found, view, choice);
   const emptyState = useEmptyState(found, isList ? null : view.bounds);
   // On a short screen, an empty state with the banner below it would cover a column of buttons.

@@ -18,7 +18,7 @@ export function PlanList({found, tools, empty}) {
     <>
       <View style={styles.top}>
         <Text role="heading" variant="header" style={styles.title}>
-          {count ? t(found.isCut ? 'map.morePlans' : 'map.plans', {count}) : t('map.listTitle')}
+          {count ? t(found.hasMore ? 'map.morePlans' : 'map.plans', {count}) : t('map.listTitle')}
         </Text>
         {tools}
       </View>

@@ -5,15 +5,15 @@ import {FilterContext} from './FilterContext';
 
 export function ShowPlansButton({onPress}) {
   const {t} = useTranslation();
-  const {plans, isCut, isSearching} = use(FilterContext).found;
+  const {plans, hasMore} = use(FilterContext).found;
   const count = plans.length;
-  const outcome = (isCut && 'showMore') || (count ? 'show' : 'none');
+  const outcome = (hasMore && 'showMore') || (count ? 'show' : 'none');
   return (
     <Button
       aria-live="polite"
       kind={outcome === 'none' ? 'outline' : 'solid'}
       label={t(`map.filters.${outcome}`, {count})}
-      busy={isSearching}
+
       onPress={onPress}
     />
   );

@@ -1,30 +1,9 @@
-import {useTranslation} from 'react-i18next';
-import {Header} from '../../components/Header';
-import {Outcome} from '../../components/Outcome';
-import {Page} from '../../components/Page';
-import {PagedList} from '../../components/PagedList';
-import {useBlocksInfiniteQuery} from '../../store/blocksApi';
-import {BlockedRow} from './BlockedRow';
+import {useBlocksInfiniteQuery, useLiftBlockMutation} from '../../store/safetyApi';
+import {BarredPeople} from './BarredPeople';
 
 export function Blocked() {
-  const {t} = useTranslation();
-  const query = useBlocksInfiniteQuery();
-
+  const [liftBlock] = useLiftBlockMutation();
   return (
-    <Page>
-      <Header title={t('safety.blocked.title')} />
-      <PagedList
-        query={query}
-        keyExtractor={block => block.blockedId}
-        renderItem={({item}) => <BlockedRow person={item.user} />}
-        empty={
-          <Outcome
-            icon="shield-checkmark-outline"
-            title={t('safety.blocked.empty')}
-            hint={t('safety.blocked.emptyHint')}
-          />
-        }
-      />
-    </Page>
+    <BarredPeople query={useBlocksInfiniteQuery()} words="safety.blocked" onLift={liftBlock} />
   );
 }

@@ -4,7 +4,7 @@ import {Outcome} from '../../components/Outcome';
 import {Page} from '../../components/Page';
 import {PagedList} from '../../components/PagedList';
 import {useNow} from '../../hooks/useNow';
-import {useReportsInfiniteQuery} from '../../store/reportsApi';
+import {useReportsInfiniteQuery} from '../../store/safetyApi';
 import {ReportCard} from './ReportCard';
 
 /** A community's queue, or the central one when no community is named. */

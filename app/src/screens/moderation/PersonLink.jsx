@@ -6,13 +6,13 @@ import {selectUser} from '../../store/session';
 import {useSafety} from './SafetyHost';
 
 /** A person who fills a row. Pressing anyone but oneself offers Block and Report. */
-export function PersonLink({person, caption}) {
+export function PersonLink({person, source, caption}) {
   const {openPerson} = useSafety();
   const isMe = useSelector(state => selectUser(state)?.id === person.id);
 
   if (isMe) return <PersonLine person={person} caption={caption} style={styles.wide} />;
   return (
-    <Tap onPress={() => openPerson(person)} style={styles.wide}>
+    <Tap onPress={() => openPerson(person, source)} style={styles.wide}>
       <PersonLine person={person} caption={caption} />
     </Tap>
   );

@@ -3,9 +3,10 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {useConfirm} from '../../components/ConfirmHost';
 import {toast} from '../../services/toasts';
-import {useResolveReportMutation} from '../../store/reportsApi';
+import {useResolveReportMutation} from '../../store/safetyApi';
 import {space} from '../../theme';
 import {wordName} from '../../utils/wording';
+import {useConfirmDeparture} from './useConfirmDeparture';
 
 const KINDS = {dismiss: 'outline', remove: 'solid', ban: 'danger'};
 const ICONS = {remove: 'trash-outline', ban: 'ban'};
@@ -14,6 +15,7 @@ const ICONS = {remove: 'trash-outline', ban: 'ban'};
 export function ReportActions({report, isCentral}) {
   const {t} = useTranslation();
   const confirm = useConfirm();
+  const confirmDeparture = useConfirmDeparture();
   const [resolveReport, {isLoading, originalArgs}] = useResolveReportMutation();
 
   function word(action, part) {
@@ -24,18 +26,25 @@ export function ReportActions({report, isCentral}) {
     });
   }
 
-  const isSure = action =>
-    confirm({
+  function ask(action) {
+    if (action === 'dismiss') return true;
+    const question = {
       icon: ICONS[action],
       title: word(action, 'title'),
       message: word(action, 'message'),
       action: word(action, 'action'),
-      destructive: true,
+    };
+    if (action === 'remove') return confirm({...question, destructive: true});
+    return confirmDeparture(`/reports/${report.id}`, {
+      ...question,
+      option: t('safety.removeContent'),
     });
+  }
 
   async function resolve(action) {
-    if (action !== 'dismiss' && !(await isSure(action))) return;
-    const {error} = await resolveReport({id: report.id, action});
+    const answer = await ask(action);
+    if (!answer) return;
+    const {error} = await resolveReport({id: report.id, action, removeContent: answer.isTicked});
     if (!error) toast('success', word(action, 'done'));
   }
 

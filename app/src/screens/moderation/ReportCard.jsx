@@ -17,11 +17,23 @@ export function ReportCard({report, isCentral, now}) {
     <Card style={styles.card}>
       <PersonLine person={report.author} caption={facts.filter(Boolean).join(' · ')} />
       <View style={styles.badges}>
-        <Badge tone="warning" icon="flag" label={t(`safety.reasons.${report.reason}`)} />
+        <Badge
+          tone="error"
+          icon="flag"
+          label={t('safety.queue.count', {count: report.reportCount})}
+        />
+        {report.reasons.map(reason => (
+          <Badge key={reason} tone="warning" label={t(`safety.reasons.${reason}`)} />
+        ))}
         <Badge label={t(`safety.queue.targets.${report.targetType}`)} />
         {report.targetGone && <Badge label={t('safety.queue.gone')} />}
       </View>
       <View style={styles.copy}>
+        {Boolean(report.planTitle) && (
+          <Text variant="tag" color="muted">
+            {t('safety.queue.inChat', {title: report.planTitle})}
+          </Text>
+        )}
         <Text>{report.text}</Text>
         {report.imageUrls.map(url => (
           <Photo
@@ -33,7 +45,19 @@ export function ReportCard({report, isCentral, now}) {
           />
         ))}
       </View>
-      {report.note && <Text color="muted">{t('safety.queue.note', {note: report.note})}</Text>}
+      {report.sources.map(({type, text}) => (
+        <View key={text} style={styles.copy}>
+          <Text variant="tag" color="muted">
+            {t(`safety.queue.sources.${type}`)}
+          </Text>
+          <Text>{text}</Text>
+        </View>
+      ))}
+      {report.notes.map(note => (
+        <Text key={note} color="muted">
+          {t('safety.queue.note', {note})}
+        </Text>
+      ))}
       <ReportActions report={report} isCentral={isCentral} />
     </Card>
   );

@@ -8,7 +8,7 @@ import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
 import {useForm} from '../../hooks/useForm';
 import {toast} from '../../services/toasts';
-import {useFileReportMutation} from '../../store/reportsApi';
+import {useFileReportMutation} from '../../store/safetyApi';
 import {ReasonRow} from './ReasonRow';
 
 export function ReportSheet({target, visible, onClose}) {

@@ -1,10 +1,15 @@
 import {createContext, use, useMemo, useState} from 'react';
+import {toast, wordRefusal} from '../../services/toasts';
+import {useLookUpMutation} from '../../store/safetyApi';
 import {PersonSheet} from './PersonSheet';
 import {ReportSheet} from './ReportSheet';
 
 const SafetyContext = createContext(null);
 
-/** Gives `report({targetType, targetId})`, and `openPerson(person)`, which offers Block and Report. */
+/**
+ * Gives `report({targetType, targetId})`, and `openPerson(person, {sourceType, sourceId})`, which
+ * offers Block and Report. Both first ask the server what the user has already done.
+ */
 export const useSafety = () => use(SafetyContext);
 
 export function SafetyHost({children}) {
@@ -12,20 +17,26 @@ export function SafetyHost({children}) {
   // Both outlive their sheet's closing: it needs them to slide away, and a typed note is kept.
   const [person, setPerson] = useState(null);
   const [target, setTarget] = useState(null);
+  const [lookUp] = useLookUpMutation();
   const close = () => setOpenSheet(null);
 
   const safety = useMemo(
     () => ({
-      openPerson(chosen) {
-        setPerson(chosen);
+      async openPerson(chosen, source) {
+        const {data} = await lookUp(`/me/safety/${chosen.id}`);
+        if (!data) return;
+        setPerson({person: chosen, source, isBlocked: data.isBlocked});
         setOpenSheet('person');
       },
-      report(chosen) {
+      async report(chosen) {
+        const {data} = await lookUp(`/me/safety/${chosen.targetId}`);
+        if (data?.isReported) toast('info', wordRefusal({code: 'already_reported'}));
+        if (!data || data.isReported) return;
         setTarget(chosen);
         setOpenSheet('report');
       },
     }),
-    [],
+    [lookUp],
   );
 
   return (
@@ -33,7 +44,7 @@ export function SafetyHost({children}) {
       {children}
       {person && (
         <PersonSheet
-          person={person}
+          {...person}
           visible={openSheet === 'person'}
           onReport={safety.report}
           onClose={close}

@@ -3,15 +3,17 @@ import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {useConfirm} from '../../components/ConfirmHost';
+import {Text} from '../../components/Text';
 import {toast} from '../../services/toasts';
 import {useAllowAttendeeMutation, useRemoveAttendeeMutation} from '../../store/plansApi';
 import {space} from '../../theme';
 import {PersonLink} from '../moderation/PersonLink';
-import {wordPosition} from './standing';
+import {wordPosition} from './signUpState';
 
 export function AttendeeRow({
   planId,
   attendee: {user, state, position},
+  number,
   isOrganizer,
   isMe,
   canManage,
@@ -50,8 +52,17 @@ export function AttendeeRow({
 
   return (
     <Card style={styles.row}>
-      <PersonLink person={user} caption={notes.join(' · ') || null} />
-      {canManage && !isOrganizer && (
+      {number && (
+        <Text variant="tag" color="muted" align="center" style={styles.number}>
+          {number}
+        </Text>
+      )}
+      <PersonLink
+        person={user}
+        source={{sourceType: 'plan', sourceId: planId}}
+        caption={notes.join(' · ') || null}
+      />
+      {canManage && !isOrganizer && state !== 'left' && (
         <Button
           kind="text"
           small
@@ -65,6 +76,7 @@ export function AttendeeRow({
 }
 
 const styles = StyleSheet.create({
+  number: {minWidth: 20},
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -8,22 +8,23 @@ import {Page} from '../../components/Page';
 import {PagedList} from '../../components/PagedList';
 import {Text} from '../../components/Text';
 import {useNow} from '../../hooks/useNow';
+import {usePlan} from '../../hooks/usePlans';
+import {itemsOf} from '../../store/api';
 import {useAttendeesInfiniteQuery} from '../../store/plansApi';
 import {selectUser} from '../../store/session';
 import {space} from '../../theme';
 import {AttendeeRow} from './AttendeeRow';
-import {wordTitle} from './standing';
-import {useKnownPlan} from './useKnownPlan';
+import {wordTitle} from './signUpState';
 
-/** Who is going and waiting. The organizer also sees whom they removed. */
+/** Who is going and waiting. The organizer also sees who dropped out or was removed. */
 export function Attendees({route}) {
   const {id} = route.params;
   const {t} = useTranslation();
   const now = useNow();
   const user = useSelector(selectUser);
-  const plan = useKnownPlan({id}).currentData;
+  const plan = usePlan({id}).currentData;
   const query = useAttendeesInfiniteQuery(id);
-  const everyone = query.currentData?.pages.flatMap(page => page.items);
+  const everyone = itemsOf(query.currentData);
   const canManage = Boolean(plan) && plan.organizerId === user?.id && !isPlanOver(plan, now);
 
   const drawRow = ({item, index}) => (
@@ -36,6 +37,7 @@ export function Attendees({route}) {
       <AttendeeRow
         planId={id}
         attendee={item}
+        number={item.state === 'going' ? index + 1 : item.position}
         isOrganizer={item.user.id === plan?.organizerId}
         isMe={item.user.id === user?.id}
         canManage={canManage}

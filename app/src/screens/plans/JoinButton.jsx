@@ -4,11 +4,8 @@ import {useSelector} from 'react-redux';
 import {Button} from '../../components/Button';
 import {useNow} from '../../hooks/useNow';
 import {selectUser} from '../../store/session';
-import {signUpStep} from './standing';
+import {signUpStep} from './signUpState';
 import {useSignUp} from './useSignUp';
-
-// The button holds still this long, or the second half of a double tap on Join would press Leave.
-const DOUBLE_TAP = 500;
 
 /**
  * Join, Join waitlist or Leave, for a card or a full plan. It draws nothing for the organizer, for
@@ -30,8 +27,7 @@ export function JoinButton({plan, leaveLook = {kind: 'outline'}, ...button}) {
     if (isPressed.current) return;
     isPressed.current = true;
     setPressedStep(step);
-    const pause = new Promise(resolve => setTimeout(resolve, DOUBLE_TAP));
-    await Promise.all([step === 'leave' ? leave() : join(), pause]);
+    await (step === 'leave' ? leave() : join());
     isPressed.current = false;
     setPressedStep(null);
   }

@@ -5,25 +5,26 @@ import {Card} from '../../components/Card';
 import {Text} from '../../components/Text';
 import {colors, radius, space} from '../../theme';
 import {Faces} from './Faces';
-import {isOutsider, wordGoing} from './standing';
+import {isOutsider, wordGoing} from './signUpState';
 
 /** How full a plan is and, for members, who is going. */
-export function PeopleCard({plan}) {
+export function PeopleCard({plan, phase}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {id, goingCount, waitingCount, capacity, attendees = []} = plan;
 
+  const isOn = !['ended', 'cancelled'].includes(phase);
   return (
     <Card style={styles.card}>
       <View style={styles.counts}>
-        <Text variant="strong">{wordGoing(plan)}</Text>
-        {waitingCount > 0 && (
+        <Text variant="strong">{wordGoing(plan, phase)}</Text>
+        {isOn && waitingCount > 0 && (
           <Text variant="tag" color="warning">
             {t('plans.waiting', {count: waitingCount})}
           </Text>
         )}
       </View>
-      {capacity !== null && (
+      {isOn && capacity !== null && (
         <View aria-hidden style={styles.track}>
           <View style={[styles.filled, {width: `${(100 * goingCount) / capacity}%`}]} />
         </View>

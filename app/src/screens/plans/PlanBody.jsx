@@ -1,11 +1,11 @@
 import {StyleSheet} from 'react-native';
 import {Card} from '../../components/Card';
+import {FoldedText} from '../../components/FoldedText';
 import {Placeholders} from '../../components/Placeholders';
 import {SavedCopyBanner} from '../../components/SavedCopyBanner';
 import {Scroll} from '../../components/Scroll';
-import {Text} from '../../components/Text';
 import {useBottomSpace} from '../../hooks/useBottomSpace';
-import {isDetailed} from '../../store/planCopies';
+import {isDetailed} from '../../store/plans';
 import {space} from '../../theme';
 import {ACTION_BAR_SPACE, ActionBar} from './ActionBar';
 import {MembersOnlyCard} from './MembersOnlyCard';
@@ -26,12 +26,10 @@ export function PlanBody({plan, query}) {
         <SavedCopyBanner query={query} />
         {plan.restricted && <MembersOnlyCard community={plan.community} />}
         {Boolean(plan.placeName) && <PlaceCard plan={plan} />}
-        {!plan.restricted && <PeopleCard plan={plan} />}
+        {!plan.restricted && <PeopleCard plan={plan} phase={phase} />}
         {Boolean(plan.description) && (
           <Card style={styles.description}>
-            <Text selectable color="muted">
-              {plan.description}
-            </Text>
+            <FoldedText selectable color="muted" text={plan.description} />
           </Card>
         )}
         {!isDetailed(plan) && query.isFetching && <Placeholders count={1} height={60} />}

@@ -1,28 +1,28 @@
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {BackButton} from '../../components/BackButton';
-import {Navy} from '../../components/Navy';
 import {Page} from '../../components/Page';
+import {PatternedView} from '../../components/PatternedView';
 import {Placeholders} from '../../components/Placeholders';
 import {Scroll} from '../../components/Scroll';
+import {usePlan} from '../../hooks/usePlans';
 import {radius, sizes, space} from '../../theme';
 import {PlanBody} from './PlanBody';
 import {PlanMenu} from './PlanMenu';
 import {PlanUnavailable} from './PlanUnavailable';
-import {useKnownPlan} from './useKnownPlan';
 
 const OVERLAP = 90;
 
 /** Takes `{id}` or `{slug}`. With `share`, it opens with the share sheet. */
 export function PlanDetail({route: {params}}) {
   const {top} = useSafeAreaInsets();
-  const query = useKnownPlan(params);
+  const query = usePlan(params);
   const plan = query.currentData;
   const barHeight = top + sizes.touch + 2 * space.md;
 
   return (
     <Page>
-      <Navy style={[styles.banner, {height: barHeight + OVERLAP}]} />
+      <PatternedView style={[styles.banner, {height: barHeight + OVERLAP}]} />
       <View style={[styles.bar, {height: barHeight, paddingTop: top}]}>
         <BackButton style={styles.back} />
         {plan && <PlanMenu key={plan.id} plan={plan} />}

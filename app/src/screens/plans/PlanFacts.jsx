@@ -2,7 +2,7 @@ import {seatsLeft} from '@local-plans/core/planRules';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../components/Badge';
 import {wordMoment, wordPrice} from '../../utils/wording';
-import {wordGoing} from './standing';
+import {wordGoing} from './signUpState';
 import {StateBadges} from './StateBadges';
 import {usePhase} from './usePhase';
 

@@ -8,7 +8,7 @@ import {useCancelPlanMutation} from '../../store/plansApi';
 import {selectUser} from '../../store/session';
 import {useSafety} from '../moderation/SafetyHost';
 import {SharePlan} from './SharePlan';
-import {wordTitle} from './standing';
+import {wordTitle} from './signUpState';
 import {usePhase} from './usePhase';
 
 /** The end of the top bar: Share, and a menu with Edit and Cancel, or with Report. */

@@ -3,13 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {RoundButton} from '../../components/RoundButton';
 import {ShareSheet} from '../../components/ShareSheet';
 import {deviceClock} from '../../services/time';
-import {wordDate} from '../../utils/wording';
+import {wordPrice, wordWeekday} from '../../utils/wording';
 
-function linkOf({title, startsAt, shareUrl}) {
+function linkOf({title, startsAt, placeName, pricePyg, restricted, shareUrl}) {
   const start = Date.parse(startsAt);
   // Never "Tomorrow": the message may be read on any day.
-  const day = wordDate(deviceClock.dayOf(start), 'EEE d MMM');
-  return {title, text: `${title} · ${day} ${deviceClock.timeOf(start)}`, url: shareUrl};
+  const when = `${wordWeekday(deviceClock.dayOf(start))} ${deviceClock.timeOf(start)}`;
+  const facts = restricted ? [] : [placeName, wordPrice(pricePyg)];
+  return {title, text: [title, when, ...facts].join(' · '), url: shareUrl};
 }
 
 /** The Share button. Its sheet follows the route's `share`, so that publishing can open it. */

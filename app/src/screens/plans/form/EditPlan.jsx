@@ -5,12 +5,12 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Awaiting} from '../../../components/Awaiting';
 import {Outcome} from '../../../components/Outcome';
-import {useSaveChanges} from '../../../hooks/useSaveChanges';
+import {usePlan} from '../../../hooks/usePlans';
+import {useSaveChanges} from '../../../hooks/useSave';
 import {now} from '../../../services/time';
-import {isDetailed} from '../../../store/planCopies';
+import {isDetailed} from '../../../store/plans';
 import {useEditPlanMutation} from '../../../store/plansApi';
 import {selectUser} from '../../../store/session';
-import {useKnownPlan} from '../useKnownPlan';
 import {draftOf} from './planDraft';
 import {PlanFields} from './PlanFields';
 
@@ -24,22 +24,22 @@ export function EditPlan({id}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const user = useSelector(selectUser);
-  const query = useKnownPlan({id});
+  const query = usePlan({id});
   const plan = query.currentData;
   const [editPlan] = useEditPlanMutation();
   const [opened, setOpened] = useState(null);
   const saveChanges = useSaveChanges(opened, changes => editPlan({id, ...changes}));
 
-  async function save(fields) {
-    const result = await saveChanges(fields);
-    if (!result.error) navigation.goBack();
-    return result;
-  }
-
   if (opened) {
     const action = t('common.save');
     return (
-      <PlanFields draft={draftOf(opened)} saved={plan ?? opened} action={action} onSave={save} />
+      <PlanFields
+        draft={draftOf(opened)}
+        saved={plan ?? opened}
+        action={action}
+        onSave={saveChanges}
+        onSaved={() => navigation.goBack()}
+      />
     );
   }
   if (!plan || !isDetailed(plan)) return <Awaiting query={query} height={72} />;

@@ -1,41 +1,30 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 import {Awaiting} from '../../../components/Awaiting';
 import {Outcome} from '../../../components/Outcome';
-import {DISCOVER_ROUTE} from '../../../navigation/discoverRoute';
+import {useEveryPage} from '../../../hooks/useFresh';
+import {discoverParams} from '../../../navigation/links';
 import {now} from '../../../services/time';
-import {planPublished, selectLastCommunityId} from '../../../store/planHabits';
-import {useCreatePlanMutation, useEditPlanMutation} from '../../../store/plansApi';
-import {changesTo} from '../../../utils/changesTo';
-import {newClientId} from '../../../utils/newClientId';
+import {itemsOf} from '../../../store/api';
+import {useMyCommunitiesInfiniteQuery} from '../../../store/communitiesApi';
+import {selectLastCommunityId} from '../../../store/planHabits';
+import {isMember} from '../../communities/permissions';
 import {newDraft} from './planDraft';
 import {PlanFields} from './PlanFields';
-import {useActiveCommunities} from './useActiveCommunities';
+import {usePublishing} from './usePublishing';
 
 export function NewPlan({communityId}) {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
+
   const navigation = useNavigation();
   const lastId = useSelector(selectLastCommunityId);
-  const {query, communities, isSettled} = useActiveCommunities();
-  const [createPlan] = useCreatePlanMutation();
-  const [editPlan] = useEditPlanMutation();
-  const [attempt] = useState(newClientId);
+  const query = useEveryPage(useMyCommunitiesInfiniteQuery());
+  const communities = itemsOf(query.currentData)?.filter(isMember);
+  const isSettled = !query.isFetching && (!query.hasNextPage || query.error);
+  const publishing = usePublishing();
   const [draft, setDraft] = useState(null);
-
-  async function publish(fields) {
-    const created = await createPlan({...fields, clientId: `${attempt}-${fields.communityId}`});
-    if (created.error) return created;
-    // An earlier try whose reply was lost gives its plan back, without what was typed since.
-    const {id} = created.data;
-    const changes = changesTo(created.data, fields);
-    const saved = changes ? await editPlan({id, ...changes}) : created;
-    if (saved.error) return saved;
-    dispatch(planPublished(saved.data));
-    navigation.replace('Plan', {id, share: true});
-  }
 
   const find = id => communities?.find(community => community.id === id);
   if (!draft && communities?.length && (isSettled || !communityId || find(communityId))) {
@@ -43,10 +32,7 @@ export function NewPlan({communityId}) {
     setDraft(newDraft(find(communityId) ?? only ?? find(lastId), now()));
   }
 
-  if (draft) {
-    const action = t('planForm.publish');
-    return <PlanFields draft={draft} communities={communities} action={action} onSave={publish} />;
-  }
+  if (draft) return <PlanFields draft={draft} communities={communities} {...publishing} />;
   if (!communities || !isSettled || query.error) return <Awaiting query={query} height={72} />;
   return (
     <Outcome
@@ -55,7 +41,7 @@ export function NewPlan({communityId}) {
       hint={t('planForm.noCommunityHint')}
       action={{
         label: t('planForm.discover'),
-        onPress: () => navigation.popTo('Tabs', DISCOVER_ROUTE),
+        onPress: () => navigation.popTo('Tabs', discoverParams()),
       }}
     />
   );

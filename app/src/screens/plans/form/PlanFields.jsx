@@ -1,5 +1,4 @@
 import {CATEGORIES} from '@local-plans/core/choices';
-import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
@@ -17,30 +16,23 @@ import {PlaceField} from './PlaceField';
 import {draftProblems, draftSchema, fieldsOf} from './planDraft';
 import {TimeFields} from './TimeFields';
 
-// These have no input to take the focus, which is what brings an error into view.
-const PICKED = ['communityId', 'lat', 'startsAt', 'endsAt'];
-
 /** The form itself. A new plan has `communities` to choose from, and an edited one is `saved`. */
-export function PlanFields({draft, communities, saved, action, onSave}) {
+export function PlanFields({draft, communities, saved, action, onSave, onSaved}) {
   const {t} = useTranslation();
-  const scroll = useRef(null);
+
   const paddingBottom = useBottomSpace() + space.ms;
   const form = useForm({
     schema: draftSchema,
     initialValues: draft,
     check: values => draftProblems(values, now(), saved),
     onSubmit: cleaned => onSave(fieldsOf(cleaned)),
+    onSaved,
   });
   useDiscardGuard(form);
 
-  const isPickWrong = PICKED.some(name => form.errorOf(name));
-  useEffect(() => {
-    if (isPickWrong) scroll.current.scrollTo({y: 0});
-  }, [isPickWrong, form.isSubmitting]);
-
   return (
     <>
-      <Scroll ref={scroll} contentStyle={styles.content}>
+      <Scroll contentStyle={styles.content}>
         <Field
           label={t('planForm.title')}
           placeholder={t('planForm.titleExample')}

@@ -3,15 +3,24 @@ import {Header} from '../../../components/Header';
 import {Page} from '../../../components/Page';
 import {EditPlan} from './EditPlan';
 import {NewPlan} from './NewPlan';
+import {RepeatPlan} from './RepeatPlan';
 
-/** Takes `{id}` to edit a plan, and otherwise creates one, in `{communityId}` if that is given. */
+/** Takes `{id}` to edit a plan, `{repeatOf}` to repeat one, or at most `{communityId}` for a new one. */
 export function PlanForm({route}) {
   const {t} = useTranslation();
-  const {id, communityId} = route.params ?? {};
+  const {id, repeatOf, communityId} = route.params ?? {};
+
+  function choose() {
+    if (id) return ['plans.editPlan', <EditPlan key={id} id={id} />];
+    if (repeatOf) return ['planForm.repeatTitle', <RepeatPlan key={repeatOf} id={repeatOf} />];
+    return ['planForm.newTitle', <NewPlan key="new" communityId={communityId} />];
+  }
+
+  const [title, form] = choose();
   return (
     <Page ground="white">
-      <Header title={t(id ? 'plans.editPlan' : 'planForm.newTitle')} />
-      {id ? <EditPlan key={id} id={id} /> : <NewPlan communityId={communityId} />}
+      <Header title={t(title)} />
+      {form}
     </Page>
   );
 }

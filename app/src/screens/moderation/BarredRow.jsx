@@ -1,20 +1,22 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {PersonLine} from '../../components/PersonLine';
 import {toast} from '../../services/toasts';
-import {useLiftBlockMutation} from '../../store/blocksApi';
 import {space} from '../../theme';
 
-export function BlockedRow({person}) {
+export function BarredRow({person, words, onLift}) {
   const {t} = useTranslation();
-  const [liftBlock, {isLoading}] = useLiftBlockMutation();
+  const [isLifting, setLifting] = useState(false);
   const name = person.displayName;
 
-  async function unblock() {
-    const {error} = await liftBlock(person.id);
-    if (!error) toast('success', t('safety.blocked.lifted', {name}));
+  async function lift() {
+    setLifting(true);
+    const {error} = await onLift(person.id);
+    setLifting(false);
+    if (!error) toast('success', t(`${words}.lifted`, {name}));
   }
 
   return (
@@ -23,10 +25,10 @@ export function BlockedRow({person}) {
       <Button
         small
         kind="outline"
-        label={t('safety.blocked.lift')}
-        aria-label={t('safety.blocked.liftName', {name})}
-        busy={isLoading}
-        onPress={unblock}
+        label={t(`${words}.lift`)}
+        aria-label={t(`${words}.liftName`, {name})}
+        busy={isLifting}
+        onPress={lift}
       />
     </Card>
   );
