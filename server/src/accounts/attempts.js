@@ -111,7 +111,8 @@ export async function holdAttempt(ctx, attemptId, fits = () => true) {
 
 function resendCode(ctx, client, attemptId) {
   return ctx.transact(async tx => {
-    const attempt = await holdAttempt(tx, attemptId);
+    // An offered password waits in an attempt that has no code.
+    const attempt = await holdAttempt(tx, attemptId, ({purpose}) => purpose !== 'offer');
     const wait = attempt.resendAt - tx.now();
     if (wait > 0) throw new Refusal('resend_too_soon', {retryAfter: Math.ceil(wait / SECOND)});
 
