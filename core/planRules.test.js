@@ -30,7 +30,7 @@ test("cancelled is final, and the server's word that a plan ended beats a slow c
   assert.equal(planPhase({...plan, status: 'ended'}, NOW), 'ended');
 });
 
-test('places left are endless with no capacity', () => {
+test('seats left are endless with no capacity', () => {
   assert.equal(seatsLeft({capacity: 10, goingCount: 9}), 1);
   assert.equal(seatsLeft({capacity: null, goingCount: 900}), Infinity);
 });

@@ -52,7 +52,9 @@ test('oversized bodies, images and events are refused without being held in memo
   ]);
   for (const status of await Promise.all(floods)) assert.ok([400, 413].includes(status), status);
 
-  const bomb = await plainImage(8000, 8000).png().toBuffer();
+  const jpegOf = (width, height) =>
+    plainImage(width, height).jpeg({optimiseCoding: false}).toBuffer();
+  const bomb = await jpegOf(15_000, 14_100);
   const refuseFile = (code, bytes) => ana.refused(code, 'POST', '/uploads', formWith(bytes));
   await refuseFile('image_too_large', bomb);
   await refuseFile('image_too_large', Buffer.alloc(11 * MEGABYTE));
@@ -62,7 +64,7 @@ test('oversized bodies, images and events are refused without being held in memo
   socket.emit('message:send', {text: 'a'.repeat(MEGABYTE)});
   await eventually(() => socket.disconnected);
 
-  await uploadImage(ana);
+  await uploadImage(ana, await jpegOf(9248, 6936));
   assert.doesNotMatch(server.output(), /"level"/);
   if (canMeasure) {
     const growth = peakMegabytes(server.pid) - before;

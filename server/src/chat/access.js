@@ -4,7 +4,7 @@ import {isBlocking} from '../blocks/access.js';
 import {assertAdmin, assertMember} from '../communities/access.js';
 import {findPlan, isOpen} from '../plans/access.js';
 
-/** The plan with the user's standing, as `findPlan` gives it, if the user may read its chat. */
+/** The plan with the user's membership, as `findPlan` gives it, if the user may read its chat. */
 export async function findChat(ctx, user, planId) {
   const plan = await findPlan(ctx, user, planId);
   assertMember(plan);

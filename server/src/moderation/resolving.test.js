@@ -90,7 +90,7 @@ test('a ban reaches an author who has left', async t => {
   await beto.refused('banned', 'POST', `/communities/${community.id}/membership`);
 });
 
-test('a central ban suspends the account, frees its places and passes its community on', async t => {
+test('a central ban suspends the account, frees its seats and passes its community on', async t => {
   const {ana, beto, owner, moderator, staff, community, plan, ctx} = await stage(t);
   const full = await makePlan(ana, community, {capacity: 2}, [owner, beto]);
   const filed = await report(ana, 'user', owner);

@@ -1,4 +1,4 @@
-// Who may see or do what in a plan. `findPlan` gives a standing, so the checks of
+// Who may see or do what in a plan. `findPlan` gives the user's membership, so the checks of
 // communities/access.js, such as `assertMember`, take its result too.
 import {Refusal} from '#core/refusals';
 import {assertCanRead, isMember} from '../communities/access.js';

@@ -36,8 +36,8 @@ const lockMembership = prepare((db, {userId, planId}, engine) =>
     .$call(lockingRows(engine)),
 );
 
-/** Keeps a ban or a departure from passing a join. Gives the user's standing in the community. */
+/** Keeps a ban or a departure from passing a join. Gives the user's membership of the community. */
 export async function lockMyMembership(tx, user, planId) {
-  const [standing] = await lockMembership(tx, {userId: user.id, planId});
-  return standing ?? {myStatus: null};
+  const [membership] = await lockMembership(tx, {userId: user.id, planId});
+  return membership ?? {myStatus: null};
 }

@@ -40,7 +40,7 @@ test('200 members joining a plan of 10 at once leave 10 going and the rest in on
   }
 });
 
-test('the last place is given once, though one of its two seekers taps twice', async t => {
+test('the last seat is given once, though one of its two seekers taps twice', async t => {
   const server = await startServer(t);
   const [ana, a, b, ...guests] = await makeCrowd(server, 11);
   const plan = await makePlan(

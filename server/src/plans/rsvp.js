@@ -44,9 +44,9 @@ export const joinPlan = (ctx, user, planId, {joinCommunity, ...seen} = {}) =>
       const {communityId} = await findPlan(tx, user, planId);
       await enterCommunity(tx, user, communityId);
     }
-    const standing = await lockMyMembership(tx, user, planId);
+    const membership = await lockMyMembership(tx, user, planId);
     const plan = await lockPlan(tx, planId);
-    assertMember(standing);
+    assertMember(membership);
     assertOpen(plan, tx.now());
     if (!(await seat(tx, plan, user.id))) return assertNotRemoved(tx, planId, user.id);
     // After the seat, so that repeating a join that went through still succeeds.

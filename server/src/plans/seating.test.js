@@ -48,7 +48,7 @@ for (const [way, takeOut] of Object.entries(WAYS_OUT)) {
   });
 }
 
-test('someone who left rejoins at the back, and a repeated join keeps its place', async t => {
+test('someone who left rejoins at the back, and a repeated join keeps its position', async t => {
   const {ana, cami, dani, plan, rsvp} = await fullPlan(t);
   assert.equal((await cami.delete(rsvp)).myRsvp, null);
   assert.equal((await cami.delete(rsvp)).myRsvp, null);
