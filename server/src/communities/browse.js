@@ -3,10 +3,19 @@ import {searchKey} from '#core/text';
 import {toIso} from '#core/time';
 import {contains} from '../db/contains.js';
 import {idsOf} from '../db/idsOf.js';
-import {isAmong} from '../db/isAmong.js';
 import {ascending, descending, readPage} from '../db/paging.js';
+import {prepare} from '../db/prepare.js';
+import {preparePage} from '../db/preparePage.js';
 import {assertAdmin, assertMember, canRead, findCommunity} from './access.js';
-import {communityOf, memberOf, selectCommunities, selectMembers} from './records.js';
+import {QUEUE_COUNTS} from './queues.js';
+import {
+  COMMUNITY,
+  MY_MEMBERSHIP,
+  communityOf,
+  memberOf,
+  selectCommunities,
+  selectMembers,
+} from './records.js';
 import {matchesSearch, partsOf} from './search.js';
 
 const BY_ID = ascending('communities.id', 'string');
@@ -17,30 +26,27 @@ const OLDEST_FIRST = [ascending('joinedAt', 'number'), ascending('userId', 'stri
 export const readCommunity = async (ctx, user, communityId) =>
   communityOf(await findCommunity(ctx, user, communityId));
 
-function findNextPlans(ctx, communityIds) {
-  const next = ctx.db
+// The ids come as one JSON value, so that one statement takes any number of them.
+const findNextPlans = prepare((db, {ids, now}, {pool}) => {
+  const given = pool ? sql`jsonb_array_elements_text(${ids})` : sql`json_each(${ids})`;
+  const next = db
     .selectFrom('plans')
     .select('id')
-    .whereRef('communityId', '=', 'communities.id')
+    .whereRef('communityId', '=', 'given.value')
     .where('status', '=', sql.lit('published'))
-    .where('startsAt', '>', ctx.now())
+    .where('startsAt', '>', now)
     .orderBy('startsAt')
     .orderBy('id')
-    .limit(1);
-  const ids = ctx.db
-    .selectFrom('communities')
-    .select(next.as('id'))
-    .where(isAmong(ctx, 'communities.id', communityIds));
-  return ctx.db
+    .limit(sql.lit(1));
+  return db
     .selectFrom('plans')
     .select(['id', 'communityId', 'title', 'startsAt'])
-    .where('id', 'in', ids)
-    .execute();
-}
+    .where('id', 'in', db.selectFrom(given.as('given')).select(next.as('id')));
+});
 
-async function readCommunities(ctx, query, order, page) {
-  const {items, nextCursor} = await readPage(query, order, page);
-  const plans = await findNextPlans(ctx, idsOf(items.filter(canRead)));
+async function withNextPlans(ctx, {items, nextCursor}) {
+  const ids = JSON.stringify(idsOf(items.filter(canRead)));
+  const plans = await findNextPlans(ctx, {ids, now: ctx.now()});
   const nextPlans = new Map(
     plans.map(({communityId, ...plan}) => [communityId, {...plan, startsAt: toIso(plan.startsAt)}]),
   );
@@ -52,15 +58,22 @@ async function readCommunities(ctx, query, order, page) {
 
 export async function discoverCommunities(ctx, user, {q, category, ...page}) {
   const query = selectCommunities(ctx.db, user.id).where(await matchesSearch(ctx, q, category));
-  return readCommunities(ctx, query, LARGEST_FIRST, page);
+  return withNextPlans(ctx, await readPage(query, LARGEST_FIRST, page));
 }
 
-export function listMyCommunities(ctx, user, page) {
-  const query = selectCommunities(ctx.db, user.id)
-    .select('mine.joinedAt')
-    .where('mine.status', 'in', ['active', 'pending']);
-  return readCommunities(ctx, query, LAST_JOINED_FIRST, page);
-}
+const COLUMNS = COMMUNITY.required.filter(name => name !== 'myMembership');
+
+const readMyCommunities = preparePage(LAST_JOINED_FIRST, (db, {userId}) =>
+  selectCommunities(db, userId)
+    // A prepared statement names its columns.
+    .clearSelect()
+    .select(COLUMNS.map(name => `communities.${name}`))
+    .select([...MY_MEMBERSHIP, ...QUEUE_COUNTS, 'mine.joinedAt'])
+    .where('mine.status', 'in', ['active', 'pending']),
+);
+
+export const listMyCommunities = async (ctx, user, page) =>
+  withNextPlans(ctx, await readMyCommunities(ctx, {userId: user.id}, page));
 
 export async function listMembers(ctx, user, communityId, {status, q = '', ...page}) {
   const community = await findCommunity(ctx, user, communityId);

@@ -8,11 +8,11 @@ import {isAmong} from '../db/isAmong.js';
  * close the central ones too.
  */
 export const IS_CENTRAL = sql`(
-  not exists (select 1 from communities as own where own.id = reports."communityId" and own."archivedAt" is null)
-  or exists (
-    select 1 from memberships as author
-    where author."communityId" = reports."communityId" and author."userId" = reports."authorId"
-      and author.role <> 'member'
+  reports."communityId" is null
+  or reports."communityId" in (select id from communities as archived where archived."archivedAt" is not null)
+  or coalesce(reports."authorId", '') in (
+    select "userId" from memberships as admins
+    where admins."communityId" = reports."communityId" and admins.role <> 'member'
   )
   or exists (
     select 1 from reports as peers

@@ -9,9 +9,12 @@ const SHORTEST = 2048;
 // Below this, compressing takes no longer than handing the reply to another thread.
 const SHORTEST_HANDED_OVER = 12_000;
 
+// A whole map fits in one chunk, and so goes to the other thread and back only once.
+const chunkSize = 64 * 1024;
+
 // The default levels take several times as long, for a reply that is barely smaller.
 const QUICK_BROTLI = {params: {[constants.BROTLI_PARAM_QUALITY]: 1}};
-const QUICK_GZIP = {level: 3, memLevel: 6};
+const QUICK_GZIP = {level: 3};
 const ENCODINGS = {
   br: [brotliCompressSync, brotliCompress, QUICK_BROTLI],
   gzip: [gzipSync, gzip, QUICK_GZIP],
@@ -31,6 +34,6 @@ export function compressReplies(app) {
     reply.header('content-encoding', encoding);
     const [atOnce, onWorker, options] = ENCODINGS[encoding];
     if (payload.length < SHORTEST_HANDED_OVER) return done(null, atOnce(payload, options));
-    onWorker(payload, options, done);
+    onWorker(payload, {...options, chunkSize}, done);
   });
 }

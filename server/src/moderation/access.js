@@ -26,14 +26,11 @@ const IS_FIRST_ON_ITS_TARGET = sql`not exists (
 /** Gives `{reports}`, the query for each target's oldest open report, without those about the user. */
 export async function openQueue(ctx, user, communityId) {
   await assertRunsQueue(ctx, user, communityId);
-  const open = selectForModerator(ctx, user)
-    .where('reports.status', '=', 'open')
-    .where(IS_FIRST_ON_ITS_TARGET);
-  return {
-    reports: communityId
-      ? open.where('reports.communityId', '=', communityId).where(sql`not ${IS_CENTRAL}`)
-      : open.where(IS_CENTRAL),
-  };
+  const open = selectForModerator(ctx, user).where('reports.status', '=', 'open');
+  const inQueue = communityId
+    ? open.where('reports.communityId', '=', communityId).where(sql`not ${IS_CENTRAL}`)
+    : open.where(IS_CENTRAL);
+  return {reports: inQueue.where(IS_FIRST_ON_ITS_TARGET)};
 }
 
 /** A report in a queue that the user runs, with `isCentral`. One about themselves is not found. */

@@ -2,7 +2,7 @@ import {sql} from 'kysely';
 import {MAX_MAP_PLANS} from '#core/limits';
 import {comesAfter, readCursor, writeCursor} from '../db/paging.js';
 import {prepare} from '../db/prepare.js';
-import {cardColumn, cardOf} from './card.js';
+import {cardColumn} from './card.js';
 import {SOONEST_FIRST} from './lists.js';
 import {overlapping, selectPlans, spanOf, unfinished} from './records.js';
 
@@ -33,28 +33,43 @@ function selectMap(db, {userId, now, cursor, bbox, spansAntimeridian, category, 
     .limit(sql.lit(MAX_MAP_PLANS + 1));
 }
 
-const findCards = prepare(selectMap);
+// JSON has no line break of its own, so this marks where each card ends.
+const BETWEEN_CARDS = ',\n';
+
+/** All the cards come as one value, which is much quicker to read than a row for each. */
+const findCards = prepare((db, values, engine) => {
+  const text = sql`coalesce(string_agg(card, ${sql.lit(BETWEEN_CARDS)}), '')`;
+  return db
+    .selectFrom(selectMap(db, values, engine).as('sorted'))
+    .select(sql`count(*)`.as('count'))
+    .select((engine.pool ? text : sql`cast(${text} as blob)`).as('cards'));
+});
+
+/** Drops the card that does not fit, and gives the cursor that leads to it. */
+function cutShort(cards) {
+  const items = cards.subarray(0, cards.lastIndexOf(BETWEEN_CARDS));
+  const last = JSON.parse(items.subarray(items.lastIndexOf('\n')));
+  const nextCursor = writeCursor({...last, startsAt: Date.parse(last.startsAt)}, SOONEST_FIRST);
+  return {items, nextCursor};
+}
 
 /** Gives the reply's JSON, as bytes. */
 export async function listMap(ctx, user, {bbox, category, cursor, ...span}) {
-  const now = ctx.now();
-  const rows = await findCards(ctx, {
+  const [{count, cards}] = await findCards(ctx, {
     userId: user.id,
-    now,
+    now: ctx.now(),
     category,
     bbox,
     spansAntimeridian: bbox && bbox[0] > bbox[2],
-    cursor: cursor && readCursor(cursor, SOONEST_FIRST),
+    cursor: cursor ? readCursor(cursor, SOONEST_FIRST) : undefined,
     ...spanOf(span),
   });
-  const page = rows.slice(0, MAX_MAP_PLANS);
-  const truncated = rows.length > page.length;
-  const last = truncated && cardOf(page.at(-1));
-  const nextCursor = last
-    ? writeCursor({...last, startsAt: Date.parse(last.startsAt)}, SOONEST_FIRST)
-    : null;
-  const items = page.map(({card}) => card).join();
-  return Buffer.from(
-    `{"items":[${items}],"truncated":${truncated},"nextCursor":${JSON.stringify(nextCursor)}}`,
-  );
+  const all = ctx.pool ? Buffer.from(cards) : cards;
+  const truncated = count > MAX_MAP_PLANS;
+  const {items, nextCursor} = truncated ? cutShort(all) : {items: all, nextCursor: null};
+  return Buffer.concat([
+    Buffer.from('{"items":['),
+    items,
+    Buffer.from(`],"truncated":${truncated},"nextCursor":${JSON.stringify(nextCursor)}}`),
+  ]);
 }

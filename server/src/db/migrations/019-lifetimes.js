@@ -24,5 +24,7 @@ export default ({key}) => [
   )`,
 
   `create index users_suspended on users ("suspendedAt", id) where "suspendedAt" is not null`,
-  `create index memberships_of_admins on memberships ("communityId") where role <> 'member'`,
+  `create index memberships_of_admins on memberships ("communityId", "userId", role)
+    where role <> 'member'`,
+  `create index communities_archived on communities ("archivedAt", id) where "archivedAt" is not null`,
 ];
