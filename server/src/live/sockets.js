@@ -1,4 +1,4 @@
-import {setImmediate} from 'node:timers/promises';
+import {setImmediate, setTimeout as pause} from 'node:timers/promises';
 import {Refusal} from '#core/refusals';
 import {MINUTE} from '#core/time';
 import {refusalFor} from '../http/errors.js';
@@ -6,6 +6,8 @@ import {createAnswerer} from './createAnswerer.js';
 import {enterRooms} from './enterRooms.js';
 
 const RENEW_AHEAD = MINUTE;
+// An app answers `ready` with several reads. After a restart, all of them at once would time out.
+const BETWEEN_GREETINGS = 2;
 
 /** A refusal in the form that reaches a client's `connect_error` handler, as `error.data`. */
 export const handshakeError = refusal =>
@@ -34,6 +36,7 @@ export function serveSockets(app, ctx, {events, authenticate, greet}) {
   const {io} = ctx.live;
   const answerer = createAnswerer(ctx, events);
   let isClosing = false;
+  let nextGreeting = Promise.resolve();
 
   function allowRequest(request, decide) {
     try {
@@ -49,8 +52,15 @@ export function serveSockets(app, ctx, {events, authenticate, greet}) {
     return user;
   }
 
+  function turnToGreet() {
+    const turn = nextGreeting;
+    nextGreeting = turn.then(() => pause(BETWEEN_GREETINGS, null, {ref: false}));
+    return turn;
+  }
+
   async function welcome(socket) {
     await enterRooms(ctx, socket);
+    await turnToGreet();
     socket.emit('ready', {epoch: ctx.live.epoch, ...(await greet(ctx, socket.data.user))});
   }
 
