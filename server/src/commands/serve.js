@@ -5,6 +5,9 @@ import {OperatorError} from '../OperatorError.js';
 import {startReminders} from '../plans/reminders.js';
 import {assertMailCanArrive, readSettings} from '../settings.js';
 
+// After a restart every app connects at once, and Node's default lets only 511 wait their turn.
+const BACKLOG = 4096;
+
 function explain(error, {host, port}) {
   if (!['listen', 'bind', 'getaddrinfo'].includes(error.syscall)) return error;
   const reasons = {
@@ -20,7 +23,7 @@ function explain(error, {host, port}) {
 export async function startServing(settings) {
   const ctx = await openContext(settings);
   const app = await buildApp(ctx);
-  await app.listen({host: settings.host, port: settings.port}).catch(error => {
+  await app.listen({host: settings.host, port: settings.port, backlog: BACKLOG}).catch(error => {
     throw explain(error, settings);
   });
   const jobs = [startHousekeeping(ctx), startReminders(ctx)];
