@@ -1,14 +1,22 @@
 import {isOlder} from '@local-plans/core/versions';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppState, Linking} from 'react-native';
+import {AppState, Linking, Platform} from 'react-native';
 import {useSelector} from 'react-redux';
 import {installedVersion} from '../services/installedVersion';
 import {request} from '../services/http';
-import {storePageUrl} from '../services/storePage';
 import {selectStage} from '../store/launch';
 import {Button} from './Button';
 import {Interruption} from './Interruption';
+
+/** This app's page in the phone's store. Apple's is known only once the build is given its id. */
+function storePageUrl() {
+  if (Platform.OS === 'android') {
+    return 'https://play.google.com/store/apps/details?id=app.localplans';
+  }
+  const id = process.env.EXPO_PUBLIC_APP_STORE_ID?.match(/\d{6,}/)?.[0];
+  return id && `https://apps.apple.com/app/id${id}`;
+}
 
 /**
  * Asked at launch, at each sign-in or sign-out and on each return to the app. It is never taken from

@@ -39,6 +39,10 @@ function memberLanding(link, previousStage) {
   return previousStage === 'setup' ? DISCOVER : undefined;
 }
 
+/** A link waits until the profile is saved, unless its screen needs none. */
+const setupLanding = link =>
+  LINKING.setup.config.screens[link?.name] && routes({name: 'Setup'}, link);
+
 /** Where a guest lands: on the plan that was shared with them, or further on if they had gone on. */
 function guestLanding(link, trail) {
   const shared = link?.params?.slug ? [{name: 'SharedPlan', params: {slug: link.params.slug}}] : [];
@@ -59,14 +63,15 @@ export function RootNavigator() {
   if (stages.current !== stage) setStages({current: stage, previous: stages.current});
   if (!stage) return null;
 
-  const starts = {
+  const landing = {
     guest: guestLanding(link, guestTrail),
+    setup: setupLanding(link),
     member: memberLanding(link, stages.previous),
-  };
+  }[stage];
 
   function takeOver() {
     removeLinkPage();
-    if (stage === 'member') dispatch(linkKept(null));
+    if (landing?.routes.includes(link)) dispatch(linkKept(null));
   }
 
   const StageStack = STACKS[stage];
@@ -78,7 +83,7 @@ export function RootNavigator() {
         theme={THEME}
         linking={LINKING[stage]}
         documentTitle={{formatter: () => t('common.appName')}}
-        initialState={starts[stage]}
+        initialState={landing}
         onStateChange={dismissCountdown}
         onReady={takeOver}>
         {/* In here, a question goes with the account that it was put to. */}

@@ -76,7 +76,10 @@ export const LINKING = {
     },
   }),
 
-  setup: linkingOf({screens: {Setup: 'app/setup'}}),
+  setup: linkingOf({
+    initialRouteName: 'Setup',
+    screens: {Setup: 'app/setup', DeleteAccount: 'app/profile/delete'},
+  }),
 
   member: linkingOf({
     initialRouteName: 'Tabs',

@@ -9,6 +9,8 @@ export const deviceSlice = createSlice({
     language: null,
     /** The screen that a link led to, as `{name, params}`, while its opener signs in or registers. */
     waitingLink: null,
+    /** That link's plan as it was shown when its button was pressed. Joining agrees to no other terms. */
+    wantedPlan: null,
     /** How far the server's clock was last seen to be ahead of the device's. */
     clockLead: 0,
   },
@@ -18,6 +20,10 @@ export const deviceSlice = createSlice({
     },
     linkKept(state, {payload}) {
       state.waitingLink = payload;
+      state.wantedPlan = null;
+    },
+    planWanted(state, {payload}) {
+      state.wantedPlan = payload;
     },
     clockMeasured(state, {payload}) {
       state.clockLead = payload;
@@ -31,11 +37,14 @@ export const deviceSlice = createSlice({
       .addCase(userSaved, (state, {payload: user}) => {
         if (user.hasChosenLanguage && user.language === state.language) state.language = null;
       }),
-  selectors: {selectWaitingLink: state => state.waitingLink},
+  selectors: {
+    selectWaitingLink: state => state.waitingLink,
+    selectWantedPlan: state => state.wantedPlan,
+  },
 });
 
-export const {languageChosen, linkKept, clockMeasured} = deviceSlice.actions;
-export const {selectWaitingLink} = deviceSlice.selectors;
+export const {languageChosen, linkKept, planWanted, clockMeasured} = deviceSlice.actions;
+export const {selectWaitingLink, selectWantedPlan} = deviceSlice.selectors;
 
 /** The signed-in person's own choice, made on any device, or null. */
 export function selectChosenLanguage(state) {

@@ -22,6 +22,9 @@ export const registrationSlice = createSlice({
     attemptChanged(state, {payload}) {
       state.attempt = {...state.attempt, ...payload};
     },
+    attemptEnded(state) {
+      state.attempt = null;
+    },
     resumeAtChanged(state, {payload}) {
       state.resumeAt = payload;
     },
@@ -52,6 +55,7 @@ export const registrationSlice = createSlice({
 export const {
   emailTyped,
   attemptChanged,
+  attemptEnded,
   resumeAtChanged,
   sessionLost,
   outcomeChanged,

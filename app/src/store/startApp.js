@@ -8,7 +8,7 @@ import {watchOtherTabs} from '../services/otherTabs';
 import {keepPageOffline, readLinkPage} from '../services/page';
 import {onTimeJump, setClockLead} from '../services/time';
 import {serverApi} from './api';
-import {clockMeasured, linkKept, selectChosenLanguage} from './device';
+import {clockMeasured, linkKept, planWanted, selectChosenLanguage} from './device';
 import {selectStage} from './launch';
 import {followOtherTab, loseSession, resumeSession, settleSignOut} from './sessionFlow';
 import {syncAccount} from './syncAccount';
@@ -35,13 +35,14 @@ export async function startApp(store) {
   onSessionRefused(() => dispatch(loseSession(shownLink())));
   const stopFollowingLanguage = followLanguage(store);
   keepLink(linkIn(await Linking.getInitialURL()));
-  const {preview} = readLinkPage();
+  const {preview, wasPressed} = readLinkPage();
   if (preview) {
     dispatch(
       serverApi.util.upsertQueryEntries([
         {endpointName: 'linkPreview', arg: preview.shareSlug, value: preview},
       ]),
     );
+    if (wasPressed) dispatch(planWanted(preview.plan));
   }
   await dispatch(resumeSession());
   keepPageOffline();

@@ -3,6 +3,7 @@ export const en = {
     headline: 'Find your people.\nMake the plan.',
     pitch: 'Football, music, travel and more, with the communities you choose.',
     linkWaits: 'The link that you opened continues once you sign in.',
+    linkWaits_DeleteAccount: 'Sign in to the account that you want to delete.',
     withPassword: 'Or with a password',
   },
   createAccount: 'Create account',
@@ -84,7 +85,8 @@ export const es = {
   welcome: {
     headline: 'Encontrá tu gente.\nArmá el plan.',
     pitch: 'Fútbol, música, viajes y más, con las comunidades que elegís.',
-    linkWaits: 'El enlace que abriste sigue apenas entres.',
+    linkWaits: 'Entrá y te llevamos al enlace que abriste.',
+    linkWaits_DeleteAccount: 'Entrá a la cuenta que querés eliminar.',
     withPassword: 'O con una contraseña',
   },
   createAccount: 'Crear cuenta',

@@ -16,7 +16,7 @@ export const en = {
     saveAndJoin: 'Save and join the plan',
     saveAndWait: 'Save and join the waitlist',
     onlySave: 'Save without joining',
-    newAccount: "That address had no account, so we're creating one.",
+    newAccount: "{{email}} had no account, so we're creating one.",
     acceptance: 'By going on, you accept the terms, the privacy policy and the safety rules.',
   },
   photo: {
@@ -69,6 +69,9 @@ export const en = {
       message: 'This can\'t be undone. Your chat messages stay, shown as from "Deleted user".',
       action: 'Delete for good',
     },
+    account: "You're signed in as {{email}}.",
+    noProfile:
+      "You're signed in as {{email}}, which has no profile. If you meant another account, go back and sign out.",
     done: 'Your account was deleted',
   },
   pages: 'Terms, privacy and safety',
@@ -102,7 +105,7 @@ export const es = {
     saveAndJoin: 'Guardar y anotarme',
     saveAndWait: 'Guardar y entrar a la lista de espera',
     onlySave: 'Guardar sin anotarme',
-    newAccount: 'Ese correo no tenía cuenta, así que estamos creando una.',
+    newAccount: '{{email}} no tenía cuenta, así que estamos creando una.',
     acceptance:
       'Al continuar, aceptás los términos, la política de privacidad y las reglas de seguridad.',
   },
@@ -157,6 +160,9 @@ export const es = {
       message: 'No se puede deshacer. Tus mensajes de chat quedan, como de "Usuario eliminado".',
       action: 'Eliminar para siempre',
     },
+    account: 'Entraste como {{email}}.',
+    noProfile:
+      'Entraste como {{email}}, que no tiene perfil. Si buscabas otra cuenta, volvé y cerrá la sesión.',
     done: 'Tu cuenta fue eliminada',
   },
   pages: 'Términos, privacidad y seguridad',

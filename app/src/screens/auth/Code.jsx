@@ -48,7 +48,6 @@ export function Code({navigation}) {
         attempt={attempt}
         asksNewPassword={isReset}
         action={{label: t(isReset ? 'auth.password.save' : 'auth.code.confirm')}}
-
         onChangeAddress={() => navigation.goBack()}
         onSubmit={finish}
       />

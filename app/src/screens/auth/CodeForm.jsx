@@ -14,24 +14,27 @@ import {SentTo} from './SentTo';
 import {useCodeForm} from './useCodeForm';
 import {useNewAttempt} from './useNewAttempt';
 
+// Any other attempt began with a password or a proof. Neither is kept, so it restarts from its form.
+const NEEDS_ONLY_AN_ADDRESS = ['signin', 'reset', 'proof'];
+
 /**
  * Finishes the stored attempt with `onSubmit({attemptId, code, newPassword?})`. `action` holds the
  * props of its button.
  */
 export function CodeForm({action, onChangeAddress, ...options}) {
   const {attempt, asksNewPassword} = options;
-  const dispatch = useDispatch();
-
-  const onAttempt = changes => dispatch(attemptChanged(changes));
   const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const onAttempt = changes => dispatch(attemptChanged(changes));
   const {data: config} = useConfigQuery();
   const form = useCodeForm({...options, onAttempt});
   const [start, isStarting] = useNewAttempt();
   const timeLeft = Date.parse(attempt.expiresAt) - useNow({step: SECOND});
 
   if (timeLeft <= 0 || attempt.triesLeft === 0) {
-    // One with no `purpose` took a password, which is kept nowhere, so it starts again from its form.
-    const renew = attempt.purpose ? () => start(attempt) : onChangeAddress;
+    const renew = NEEDS_ONLY_AN_ADDRESS.includes(attempt.purpose)
+      ? () => start(attempt)
+      : onChangeAddress;
     return (
       <>
         <Banner icon="time-outline" text={t('refusals.code_expired')} />

@@ -28,7 +28,7 @@ export function CodeRequest({purpose}) {
           />
         )
       }>
-      <EmailField autoFocus {...form.emailField()} />
+      <EmailField {...form.emailField()} />
       <Button label={t('auth.emailMeACode')} busy={form.isSubmitting} onPress={form.submit} />
     </AuthPage>
   );

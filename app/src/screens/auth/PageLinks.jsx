@@ -28,7 +28,13 @@ export function PageLinks({pages = PUBLIC_PAGES}) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.ms},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: space.ms,
+    marginHorizontal: -space.md,
+  },
   link: {
     minWidth: sizes.touch,
     minHeight: sizes.touch,

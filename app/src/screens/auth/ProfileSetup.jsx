@@ -1,16 +1,19 @@
-import {seatsLeft} from '@local-plans/core/planRules';
+import {isPlanOver, seatsLeft} from '@local-plans/core/planRules';
 import {useEffect, useEffectEvent, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
+import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {RoundButton} from '../../components/RoundButton';
 import {Text} from '../../components/Text';
+import {now} from '../../services/time';
 import {toast} from '../../services/toasts';
 import {useSaveProfileMutation} from '../../store/accountApi';
 import {selectWaitingLink} from '../../store/device';
 import {useJoinPlanMutation} from '../../store/plansApi';
 import {profileDrafted, selectProfileDraft, selectSignInOutcome} from '../../store/registration';
+import {selectUser} from '../../store/session';
 import {ProfileForm} from '../profile/ProfileForm';
 import {homeAt, useProfileForm} from '../profile/useProfileForm';
 import {useSignOut} from '../profile/useSignOut';
@@ -20,13 +23,14 @@ import {useWaitingPlan} from './WaitingPlan';
 export function ProfileSetup() {
   const {t} = useTranslation();
   const dispatch = useDispatch();
+  const {email} = useSelector(selectUser);
   const link = useSelector(selectWaitingLink);
   const isUnexpectedlyNew = useSelector(selectSignInOutcome)?.isUnexpectedlyNew;
   const plan = useWaitingPlan();
   const [joinPlan] = useJoinPlanMutation();
   const [saveProfile] = useSaveProfileMutation();
   const signOut = useSignOut();
-  const canJoin = plan?.status === 'published';
+  const canJoin = Boolean(plan) && !isPlanOver(plan, now());
   const skipsJoining = useRef(false);
 
   async function save(profile) {
@@ -73,7 +77,15 @@ export function ProfileSetup() {
     <ProfileForm
       form={form}
       action={t(`profile.form.${joining || (link ? 'saveAndGoOn' : 'saveAndDiscover')}`)}
-      hint={isUnexpectedlyNew ? t('profile.form.newAccount') : undefined}
+      banner={
+        isUnexpectedlyNew && (
+          <Banner
+            tone="info"
+            icon="person-add-outline"
+            text={t('profile.form.newAccount', {email})}
+          />
+        )
+      }
       aboveAction={
         <View>
           <Text variant="caption" color="muted" align="center">

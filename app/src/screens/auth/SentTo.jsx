@@ -48,7 +48,9 @@ export function SentTo({attempt, onChange}) {
           </Tap>
         )}
       </View>
-      {delivery === 'failed' && <Banner icon="warning-outline" text={t('auth.code.notSent')} />}
+      {delivery === 'failed' && (
+        <Banner icon="warning-outline" text={t('auth.code.notSent')} style={styles.failure} />
+      )}
     </View>
   );
 }
@@ -57,5 +59,6 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: space.ms},
   address: {flexShrink: 1, minWidth: 0},
   change: {minHeight: sizes.touch, justifyContent: 'center', marginVertical: -space.ms},
+  failure: {marginTop: space.md},
   underlined: {textDecorationLine: 'underline'},
 });

@@ -11,7 +11,7 @@ import {Text} from '../../components/Text';
 import {useBottomSpace} from '../../hooks/useBottomSpace';
 import {useFresh} from '../../hooks/useFresh';
 import {isDenial, useLinkPreviewQuery} from '../../store/api';
-import {linkKept} from '../../store/device';
+import {linkKept, planWanted} from '../../store/device';
 import {space} from '../../theme';
 import {BrandedPage} from './BrandedPage';
 
@@ -26,6 +26,11 @@ export function SharedPlan({navigation, route}) {
   function startWithoutIt() {
     if (isDenial(query.error)) dispatch(linkKept(null));
     navigation.popTo('Welcome');
+  }
+
+  function register() {
+    dispatch(planWanted(preview.plan));
+    navigation.navigate('CodeSignIn');
   }
 
   if (!preview) {
@@ -59,7 +64,7 @@ export function SharedPlan({navigation, route}) {
         )}
       </Scroll>
       <View style={[styles.footer, {paddingBottom}]}>
-        <Button label={action} onPress={() => navigation.navigate('CodeSignIn')} />
+        <Button label={action} onPress={register} />
       </View>
     </BrandedPage>
   );

@@ -5,14 +5,17 @@ import {useSelector} from 'react-redux';
 import {CategoryTile} from '../../components/CategoryTile';
 import {Text} from '../../components/Text';
 import {useLinkPreviewQuery} from '../../store/api';
-import {selectWaitingLink} from '../../store/device';
+import {selectWaitingLink, selectWantedPlan} from '../../store/device';
 import {colors, radius, space} from '../../theme';
 import {wordPrice} from '../../utils/wording';
 
 /** The public plan whose link is waiting for its opener to register, if there is one. */
 export function useWaitingPlan() {
   const slug = useSelector(selectWaitingLink)?.params?.slug;
-  return useLinkPreviewQuery(slug ?? skipToken).currentData?.plan;
+  const wanted = useSelector(selectWantedPlan);
+  // A link that is opened in the middle of registration has had no button pressed.
+  const {currentData} = useLinkPreviewQuery(slug && !wanted ? slug : skipToken);
+  return wanted ?? currentData?.plan;
 }
 
 /** Keeps that plan in sight. */

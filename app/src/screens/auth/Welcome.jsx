@@ -18,7 +18,7 @@ export function Welcome({navigation}) {
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
   const {width} = useWindowDimensions();
-  const hasWaitingLink = Boolean(useSelector(selectWaitingLink));
+  const link = useSelector(selectWaitingLink);
   const open = name => () => navigation.navigate(name);
 
   return (
@@ -39,7 +39,13 @@ export function Welcome({navigation}) {
           </Text>
         </View>
         <View style={[styles.panel, {paddingBottom: bottom + space.sm}]}>
-          {hasWaitingLink && <Banner tone="info" icon="link" text={t('auth.welcome.linkWaits')} />}
+          {link && (
+            <Banner
+              tone="info"
+              icon="link"
+              text={t('auth.welcome.linkWaits', {context: link.name})}
+            />
+          )}
           <Button icon="mail-outline" label={t('auth.withCode')} onPress={open('CodeSignIn')} />
           <View>
             <Text variant="caption" color="muted" align="center">

@@ -21,5 +21,10 @@ export function useGuestForm({schema, initialValues, onSubmit}) {
     dispatch(emailTyped(text));
   }
 
-  return {...form, emailField: options => ({...form.field('email', options), onChangeText: type})};
+  const emailField = options => ({
+    ...form.field('email', options),
+    autoFocus: !email,
+    onChangeText: type,
+  });
+  return {...form, emailField};
 }

@@ -1,6 +1,5 @@
 import {CODE_TRIES} from '@local-plans/core/limits';
 import {cleanEmail, emailSchema} from '@local-plans/core/schemas/accounts';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {Header} from '../../components/Header';
@@ -12,24 +11,24 @@ import {
   useFinishAddressChangeMutation,
   useStartAddressChangeMutation,
 } from '../../store/accountApi';
-import {attemptChanged, selectAttempt} from '../../store/registration';
+import {attemptChanged, attemptEnded, selectAttempt} from '../../store/registration';
 import {selectUser} from '../../store/session';
 import {CodeForm} from '../auth/CodeForm';
 import {EmailField} from '../auth/EmailField';
 import {ProofPage} from './ProofPage';
 
-/** First the new address with a proof, and then the code that went to it. */
+/** First the new address with a proof, and then the code that went to it, which waits through a restart. */
 export function ChangeEmail({navigation}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const attempt = useSelector(selectAttempt);
-  const [startedId, setStartedId] = useState(null);
+  const awaitsCode = attempt?.purpose === 'address';
   const [startChange] = useStartAddressChangeMutation();
   const [finishChange] = useFinishAddressChangeMutation();
   const current = useSelector(selectUser).email;
   const address = useForm({
     schema: emailSchema,
-    initialValues: {email: ''},
+    initialValues: {email: awaitsCode ? attempt.email : ''},
     check: ({email}) => cleanEmail(email) === current && {email: 'same_address'},
   });
   const title = t('profile.email.title');
@@ -39,8 +38,7 @@ export function ChangeEmail({navigation}) {
     if (!email) return;
     const result = await startChange({...proof, email});
     if (result.data) {
-      dispatch(attemptChanged({...result.data, email, purpose: null, triesLeft: CODE_TRIES}));
-      setStartedId(result.data.attemptId);
+      dispatch(attemptChanged({...result.data, email, purpose: 'address', triesLeft: CODE_TRIES}));
     }
     return result;
   }
@@ -48,9 +46,10 @@ export function ChangeEmail({navigation}) {
   function finish({email}) {
     toast('success', t('profile.email.done', {email}));
     navigation.goBack();
+    dispatch(attemptEnded());
   }
 
-  if (attempt?.attemptId !== startedId) {
+  if (!awaitsCode) {
     return (
       <ProofPage
         title={title}
@@ -73,7 +72,7 @@ export function ChangeEmail({navigation}) {
         <CodeForm
           attempt={attempt}
           action={{label: t('auth.code.confirm')}}
-          onChangeAddress={() => setStartedId(null)}
+          onChangeAddress={() => dispatch(attemptEnded())}
           onSubmit={finishChange}
           onSaved={finish}
         />

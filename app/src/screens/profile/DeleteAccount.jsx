@@ -1,10 +1,14 @@
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {Banner} from '../../components/Banner';
 import {useDeleteAccountMutation} from '../../store/accountApi';
+import {selectUser} from '../../store/session';
 import {useConfirmDeparture} from '../moderation/useConfirmDeparture';
 import {ProofPage} from './ProofPage';
 
 export function DeleteAccount() {
   const {t} = useTranslation();
+  const {email, hasProfile} = useSelector(selectUser);
   const confirmDeparture = useConfirmDeparture();
   const [deleteAccount] = useDeleteAccountMutation();
 
@@ -19,7 +23,12 @@ export function DeleteAccount() {
       title={title}
       hint={t('profile.delete.hint')}
       action={{kind: 'danger', label: title}}
-      onSubmit={remove}
-    />
+      onSubmit={remove}>
+      <Banner
+        tone={hasProfile ? 'info' : 'warning'}
+        icon="person-outline"
+        text={t(hasProfile ? 'profile.delete.account' : 'profile.delete.noProfile', {email})}
+      />
+    </ProofPage>
   );
 }

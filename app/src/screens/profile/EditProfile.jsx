@@ -9,13 +9,19 @@ import {selectUser} from '../../store/session';
 import {ProfileForm} from './ProfileForm';
 import {profileOf, useProfileForm} from './useProfileForm';
 
+// A city and its point are one choice, so a change to any part sends all of it.
+const groupHome = ({homeCity, homeLat, homeLng, ...rest}) => ({
+  ...rest,
+  home: {homeCity, homeLat, homeLng},
+});
+
 export function EditProfile({navigation}) {
   const {t} = useTranslation();
-  const [opened] = useState(profileOf(useSelector(selectUser)));
+  const [opened] = useState(groupHome(profileOf(useSelector(selectUser))));
   const [saveProfile] = useSaveProfileMutation();
-  const saveChanges = useSaveChanges(opened, saveProfile);
+  const saveChanges = useSaveChanges(opened, ({home, ...rest}) => saveProfile({...rest, ...home}));
   const form = useProfileForm({
-    onSubmit: saveChanges,
+    onSubmit: profile => saveChanges(groupHome(profile)),
     onSaved() {
       toast('success', t('profile.form.saved'));
       navigation.goBack();

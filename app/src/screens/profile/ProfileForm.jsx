@@ -11,7 +11,7 @@ import {CityField} from './CityField';
 import {PhotoButton} from './PhotoButton';
 
 /** The page on which a profile is first set up and later edited. `action` labels its button. */
-export function ProfileForm({form, action, hint, corner, aboveAction, belowAction}) {
+export function ProfileForm({form, action, banner, corner, aboveAction, belowAction}) {
   const {t} = useTranslation();
   const {uploading} = form;
   const photoError = form.errorOf('photoUrl');
@@ -24,7 +24,7 @@ export function ProfileForm({form, action, hint, corner, aboveAction, belowActio
   return (
     <AuthPage
       title={t('profile.form.title')}
-      hint={hint ?? t('profile.form.hint')}
+      hint={t('profile.form.hint')}
       corner={corner}
       aside={<PhotoButton form={form} />}
       scroll={{ref: scroller, onContentSizeChange: revealSuggestions}}
@@ -47,6 +47,7 @@ export function ProfileForm({form, action, hint, corner, aboveAction, belowActio
           )}
         </>
       }>
+      {banner}
       {photoError && <FieldFrame error={photoError} />}
       <Field
         label={t('profile.form.name')}
