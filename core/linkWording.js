@@ -17,6 +17,7 @@ const WORDING = {
     joinWaitlist: 'Join waitlist',
     open: 'Continue',
     loading: 'Loading…',
+    needsScripts: 'Turn on JavaScript to go on.',
   },
   es: {
     free: 'Gratis',
@@ -31,6 +32,7 @@ const WORDING = {
     joinWaitlist: 'Entrar a la lista de espera',
     open: 'Continuar',
     loading: 'Cargando…',
+    needsScripts: 'Activá JavaScript para seguir.',
   },
 };
 
@@ -43,7 +45,7 @@ function wordSeats(plan, words) {
 /** Takes the reply of `GET /links/:slug`. Each of `facts` is an icon's name and its line. */
 export function wordLink({communityName, plan}, language) {
   const words = WORDING[language];
-  const {loading} = words;
+  const {loading, needsScripts} = words;
   if (!plan)
     return {
       title: communityName,
@@ -51,6 +53,7 @@ export function wordLink({communityName, plan}, language) {
       description: words.closed,
       action: words.open,
       loading,
+      needsScripts,
     };
 
   const isOpen = plan.status === 'published';
@@ -72,5 +75,6 @@ export function wordLink({communityName, plan}, language) {
     description: plan.description,
     action: isOpen ? joining : words.open,
     loading,
+    needsScripts,
   };
 }

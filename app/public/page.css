@@ -123,7 +123,7 @@ noscript {
 
 #link .fact::before {
   flex: 0 0 28px;
-  font: 20px/21px Ionicons;
+  font: 20px/22px Ionicons;
 }
 
 #link .time-outline::before {
@@ -155,6 +155,7 @@ noscript {
 #link footer {
   padding: 8px 24px calc(env(safe-area-inset-bottom) + 16px);
   background: #fff;
+  text-align: center;
 }
 
 #join {
@@ -173,4 +174,14 @@ noscript {
 #join:target .action,
 #join:not(:target) .loading {
   display: none;
+}
+
+#link .needs-scripts {
+  color: inherit;
+}
+
+@media (scripting: none) {
+  #join {
+    display: none;
+  }
 }

@@ -11,7 +11,11 @@ export const readLinkPage = () => ({
   wasPressed: location.hash === '#join',
 });
 
-export const removeLinkPage = () => linkPage()?.remove();
+/** The press goes too, or a reload would count it again. */
+export function removeLinkPage() {
+  linkPage()?.remove();
+  history.replaceState(history.state, '', location.pathname + location.search);
+}
 
 /** Has the browser keep the app's files. Only https pages and localhost may. */
 export function keepPageOffline() {

@@ -33,12 +33,16 @@ export function previewTags(settings, preview, language) {
  * screen is, and the app starts from its `data-preview`.
  */
 export function linkMarkup(preview, language) {
-  const {community, title, facts, description, action, loading} = wordLink(preview, language);
+  const {community, title, facts, description, action, loading, needsScripts} = wordLink(
+    preview,
+    language,
+  );
   return `<div id="link" lang="${language}" data-preview="${escapeHtml(JSON.stringify(preview))}">
 <header><span>Local Plans</span></header>
 <main>${tag('p', 'community', community)}${tag('h1', 'title', title)}
 ${facts.map(([icon, text]) => tag('p', `fact ${icon}`, text)).join('\n')}
 ${tag('p', 'description', description)}</main>
-<footer><a id="join" href="#join">${tag('span', 'action', action)}${tag('span', 'loading', loading)}</a></footer>
+<footer><a id="join" href="#join">${tag('span', 'action', action)}${tag('span', 'loading', loading)}</a>
+${tag('noscript', 'needs-scripts', needsScripts)}</footer>
 </div>`;
 }
