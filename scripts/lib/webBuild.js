@@ -47,6 +47,13 @@ async function nameStylesByContent() {
   await fs.writeFile(page, (await fs.readFile(page, 'utf8')).replace('/page.css', `/${name}`));
 }
 
+/** A server that never answers, or a proxy's error page in its place, counts as being offline. */
+const FAIL_WITHOUT_SERVER = {
+  requestWillFetch: ({request}) => new Request(request, {signal: AbortSignal.timeout(10_000)}),
+  fetchDidSucceed: ({response}) =>
+    response.status < 500 ? response : Promise.reject(new Error('The server is unavailable')),
+};
+
 /**
  * The worker keeps the app's files, and nothing of the API. A page always comes from the server if it
  * can, so a new release shows at the next load.
@@ -68,7 +75,7 @@ const writeServiceWorker = () =>
         urlPattern: ({request, url}) =>
           request.mode === 'navigate' && /^\/($|app\/|p\/)/.test(url.pathname),
         handler: 'NetworkOnly',
-        options: {precacheFallback: {fallbackURL: 'index.html'}},
+        options: {plugins: [FAIL_WITHOUT_SERVER], precacheFallback: {fallbackURL: 'index.html'}},
       },
     ],
   });
