@@ -55,14 +55,40 @@ test('registration works by keyboard alone, in Spanish, 320 wide', async t => {
   await inspect(page, 'profile-es-320');
 });
 
-test('Retry fetches the signed-in screens again, and the page names its language', async t => {
+test('a restart fetches the signed-in screens again, and the page names its language', async t => {
   const world = await startWorld(t);
   const page = await world.phone({user: await world.signUp('Ana'), path: '/health'});
   await page.route('**/signedInStacks-*', route => route.abort(), {times: 1});
   await page.goto('/app/profile');
-  await page.button('Retry').click();
+  await page.button('Restart the app').click();
   await page.button('Edit profile').waitFor();
   assert.equal(await page.locator('html').getAttribute('lang'), 'en');
+});
+
+test('Welcome and each of its forms have one filled button', async t => {
+  const world = await startWorld(t);
+  const page = await world.phone({language: 'es', viewport: {width: 320, height: 568}});
+  const isFilled = ([, ground]) => ground === 'rgb(44, 61, 91)';
+  for (const [name, main] of Object.entries({
+    welcome: 'Continuar con tu correo',
+    'sign-up': 'Continuar',
+    'sign-in': 'Iniciar sesión',
+    'sign-in-with-code': 'Enviarme un código',
+    'forgot-password': 'Enviarme un código',
+  })) {
+    await page.goto(`/app/${name}`);
+    await page.button(main).waitFor();
+    await inspect(page, `${name}-es-568`);
+    const buttons = await page
+      .getByRole('button')
+      .evaluateAll(all =>
+        all.map(one => [one.lastChild.textContent, getComputedStyle(one).backgroundColor]),
+      );
+    assert.deepEqual(
+      buttons.filter(isFilled).map(([label]) => label),
+      [main],
+    );
+  }
 });
 
 test('Welcome needs under 500 kB of script, with no map and no word list', async t => {

@@ -1,47 +1,79 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {makeCommunity, makePlan} from '../../server/testing/fixtures.js';
+import {ANA} from '../../server/testing/registration.js';
 import {pinOf} from '../map/mapPage.js';
+import {startClub} from '../plans/support.js';
 import {startWorld} from '../support/world.js';
-import {enterCode, fillProfile, restartAfterStoring, startSignUp} from './steps.js';
 
-async function startWithPlan(t) {
-  const world = await startWorld(t);
-  const oscar = await world.signUp('Óscar');
-  const community = await makeCommunity(oscar, [], {name: 'Fútbol Martes'});
-  return {world, oscar, plan: await makePlan(oscar, community, {capacity: 10})};
+/** Taps and types as a person does, and counts both. A field without the focus costs a tap. */
+function countEffort(page) {
+  const effort = {taps: 0, fields: 0};
+  async function tap(control) {
+    effort.taps += 1;
+    await control.click();
+  }
+  async function type(label, text) {
+    const field = page.field(label);
+    if (!(await field.evaluate(input => input === document.activeElement))) await tap(field);
+    effort.fields += 1;
+    await page.keyboard.type(text);
+  }
+  return {effort, tap, type};
 }
 
-test('a newcomer signs up, joins a community, taps a pin and is going', async t => {
-  const {world, oscar, plan} = await startWithPlan(t);
-  const page = await world.phone();
-  await startSignUp(page);
-  await enterCode(page, world);
-  await fillProfile(page);
-  await page.button('Save and discover').click();
+/** A newcomer opens `pathOf(plan)`, presses `action`, and gets as far as typing their name. */
+async function arrive(t, pathOf, action) {
+  const {world, oscar, publish} = await startClub(t);
+  const plan = await publish({capacity: 10});
+  const page = await world.phone({path: pathOf(plan)});
+  const {effort, tap, type} = countEffort(page);
+  await tap(page.button(action));
+  await type('Email', ANA);
+  await tap(page.button('Email me a code'));
+  await type('6-digit code', await world.mailbox.nextCode(ANA));
+  await type('Name', 'Ana Benítez');
 
-  await page.button('Join: Fútbol Martes').click();
-  await page.see('Member');
-  await page.tab('Map').click();
-  await pinOf(page, plan.title).click();
-  await page.button('Join').click();
+  async function effortOnceGoing() {
+    await page.see('Going');
+    assert.equal((await oscar.get(`/plans/${plan.id}`)).goingCount, 2);
+    return effort;
+  }
+  return {page, plan, tap, type, effortOnceGoing};
+}
 
-  await page.see('Going');
-  assert.equal((await oscar.get(`/plans/${plan.id}`)).goingCount, 2);
+test('from a link to "Going" takes 3 taps and 3 fields', async t => {
+  const {page, tap, effortOnceGoing} = await arrive(t, plan => `/p/${plan.shareSlug}`, 'Join');
+  await tap(page.button('Save and join the plan'));
+  assert.deepEqual(await effortOnceGoing(), {taps: 3, fields: 3});
 });
 
-test('a shared link waits through sign-up and a restart in setup, and one tap then joins', async t => {
-  const {world, oscar, plan} = await startWithPlan(t);
-  const page = await world.phone({path: `/p/${plan.shareSlug}`});
-  await page.see('The plan that was shared with you opens once you sign in.');
-  await startSignUp(page);
-  await enterCode(page, world);
-  await fillProfile(page);
-  await restartAfterStoring(page, 'Luque');
+test('from Welcome to "Going", by Discover and the map, takes 9 taps and 4 fields', async t => {
+  const {page, plan, tap, type, effortOnceGoing} = await arrive(
+    t,
+    () => '/',
+    'Continue with email',
+  );
+  await tap(page.button('Sports'));
+  await type('Home city', 'Luque');
+  await tap(page.button('Save and discover'));
+  await tap(page.button('Join: Fútbol Martes'));
+  await page.see('Member');
+  await tap(page.tab('Map'));
+  await tap(pinOf(page, plan.title));
+  await tap(page.button('Join'));
+  assert.deepEqual(await effortOnceGoing(), {taps: 9, fields: 4});
+});
 
-  await page.button('Save and see the plan').click();
-  await page.see(plan.title);
-  await page.button('Join community and plan').click();
-  await page.see('Going');
-  assert.equal((await oscar.get(`/plans/${plan.id}`)).goingCount, 2);
+test('"Discover communities" works every time, from the map and from Create plan', async t => {
+  const world = await startWorld(t);
+  const page = await world.phone({user: await world.signUp('Ana')});
+  for (const via of [null, null, 'Create plan', 'Create plan']) {
+    if (via) {
+      await page.button(via).click();
+      await page.waitForURL(/plan-form/);
+    }
+    await page.button('Discover communities').click();
+    await page.getByRole('searchbox').waitFor();
+    await page.tab('Map').click();
+  }
 });

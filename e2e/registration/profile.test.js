@@ -1,30 +1,13 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {CITIES} from '#core/cities';
 import {eventually} from '../../server/testing/eventually.js';
 import {plainImage} from '../../server/testing/images.js';
 import {ANA, OTHER_PASSWORD, PASSWORD} from '../../server/testing/registration.js';
 import {dialogButton} from '../support/dialogButton.js';
 import {inspect} from '../support/inspect.js';
-import {startWorld} from '../support/world.js';
-import {rowsOf, withPassword} from './accounts.js';
-import {enterCode} from './steps.js';
-
-async function openProfile(t, makeUser = withPassword, env = {}) {
-  const world = await startWorld(t, {env});
-  const user = await makeUser(world);
-  const page = await world.phone({user, path: '/app/profile'});
-  return {world, user, page};
-}
-
-const codeOnly = world => world.signUp('Ana', {email: ANA});
-
-async function addPhoto(page, buffer) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    page.button('Add a photo').click(),
-  ]);
-  await chooser.setFiles({name: 'me.png', mimeType: 'image/png', buffer});
-}
+import {codeOnly, openProfile, rowsOf, withPassword} from './accounts.js';
+import {addPhoto, enterCode, signIn, signOut} from './steps.js';
 
 test('a photo is uploaded and removed, and one that fails blocks nothing', async t => {
   const {user, page} = await openProfile(t);
@@ -48,6 +31,70 @@ test('a photo is uploaded and removed, and one that fails blocks nothing', async
   await eventually(async () => (await user.get('/me')).photoUrl === null);
 });
 
+test('going back while a photo uploads asks first, and waiting keeps it', async t => {
+  const {user, page} = await openProfile(t);
+  await page.button('Edit profile').click();
+  const held = new Promise(resolve => page.route('**/uploads', resolve));
+  await addPhoto(page, await plainImage(300, 300).png().toBuffer());
+  const upload = await held;
+  for (const goBack of [() => page.button('Back').click(), () => page.goBack()]) {
+    await goBack();
+    await page.see('Leave while the photo uploads?');
+    await dialogButton(page, 'Wait').click();
+  }
+  await upload.continue();
+  await page.button('Save').click();
+  await page.see('Profile saved');
+  assert.match((await user.get('/me')).photoUrl, /^\/uploads\//);
+});
+
+test('a city is understood as people write it, with no suggestion picked', async t => {
+  const {user, page} = await openProfile(t);
+  for (const [typed, name] of [
+    ['Ciudad del Este, Paraguay', 'Ciudad del Este'],
+    ['San Lorenzo, Central', 'San Lorenzo'],
+    ['Encar', 'Encarnación'],
+    ['Fdo de la Mora', 'Fernando de la Mora'],
+    ['Cnel. Oviedo', 'Coronel Oviedo'],
+  ]) {
+    await page.button('Edit profile').click();
+    await page.field('Home city').fill(typed);
+    await page.button('Save').click();
+    await page.see(`${name} · Sports`);
+    assert.equal((await user.get('/me')).homeLat, CITIES.find(city => city.name === name).lat);
+  }
+});
+
+test('an edit changes only its own field, whatever another device saved meanwhile', async t => {
+  const {user, page} = await openProfile(t);
+  await page.button('Edit profile').click();
+  await page.button('Music').click();
+  await user.patch('/me', {displayName: 'Anita', homeCity: 'Luque'});
+  await page.button('Save').click();
+  await page.see('Luque · Sports, Music');
+  assert.equal((await user.get('/me')).displayName, 'Anita');
+});
+
+test("a chosen language follows its person to another device, and is nobody else's", async t => {
+  const {world, user, page} = await openProfile(t);
+  const beto = await withPassword(world, 'Beto', 'beto@example.com');
+  await beto.patch('/me', {language: 'es'});
+  await page.button('Language English').click();
+  await dialogButton(page, 'English').click();
+  await eventually(async () => (await user.get('/me')).hasChosenLanguage);
+  await signOut(page);
+  await page.button('Sign in').click();
+  await signIn(page, beto.email);
+  await page.tab('Perfil').waitFor();
+
+  const second = await world.phone({user, language: 'es'});
+  await second.tab('Profile').waitFor();
+  assert.deepEqual(
+    [(await user.get('/me')).language, (await beto.get('/me')).language],
+    ['en', 'es'],
+  );
+});
+
 test('someone abroad types their city and marks it on the map', async t => {
   const {user, page} = await openProfile(t);
   await page.button('Edit profile').click();
@@ -55,11 +102,21 @@ test('someone abroad types their city and marks it on the map', async t => {
   await page.button('Somewhere else? Mark it on the map').click();
   await page.locator('.leaflet-container').click({position: {x: 120, y: 200}});
   await inspect(page, 'home-city-on-map');
-  await page.getByRole('dialog').getByRole('button').last().click();
+  await page.button('Use this spot').click();
   await page.button('Marked on the map. Move it').waitFor();
   await page.button('Save').click();
   await page.see('Buenos Aires · Sports');
   assert.notEqual((await user.get('/me')).homeLat, null);
+
+  // The point is saved with the name that it was marked for, not under another device's.
+  await page.button('Edit profile').click();
+  await page.button('Marked on the map. Move it').click();
+  await user.patch('/me', {homeCity: 'Luque'});
+  await page.locator('.leaflet-container').click({position: {x: 60, y: 100}});
+  await page.button('Use this spot').click();
+  await page.button('Save').click();
+  await page.button('Edit profile').waitFor();
+  assert.equal((await user.get('/me')).homeCity, 'Buenos Aires');
 });
 
 test('the language changes the app and the emails, and a moderator has the queue', async t => {

@@ -6,7 +6,7 @@ import {ANA, OTHER_PASSWORD, PASSWORD} from '../../server/testing/registration.j
 import {inspect} from '../support/inspect.js';
 import {startWorld} from '../support/world.js';
 import {rowsOf, withPassword} from './accounts.js';
-import {enterCode, signIn, signOut, storedText} from './steps.js';
+import {advance, enterByCode, enterCode, signIn, signOut, storedText} from './steps.js';
 
 const BETO = 'beto@example.com';
 
@@ -24,6 +24,36 @@ test('a wrong password keeps the form, and a code gets the owner in', async t =>
   await page.tab('Map').waitFor();
 });
 
+test('a locked password counts its wait down on screen, beside the way in by code', async t => {
+  const world = await startWorld(t);
+  await withPassword(world);
+  const page = await world.phone({path: '/app/sign-in', viewport: {width: 320, height: 568}});
+  for (let failures = 0; failures < 10; failures++) {
+    await advance(world, page, 15 * MINUTE);
+    await world.visitor.call('POST', '/auth/signin', {email: ANA, password: OTHER_PASSWORD});
+  }
+  await signIn(page);
+  await page.see(/Try again in 1[45]:\d\d/);
+  await inspect(page, 'sign-in-locked-320');
+  await page.clock.fastForward(5 * MINUTE);
+  await page.see(/Try again in [89]:\d\d/);
+
+  await page.button('Email me a code').click();
+  await page.gone(/Try again in/);
+  await enterCode(page, world);
+  await page.tab('Map').waitFor();
+});
+
+test('a reset for an address with no account says that it is creating one', async t => {
+  const world = await startWorld(t);
+  const page = await world.phone({path: '/app/forgot-password'});
+  await enterByCode(page, world);
+  await page.field('New password').fill(PASSWORD);
+  await page.button('Save password').click();
+  await page.see(`${ANA} had no account, so we're creating one.`);
+  await inspect(page, 'setup-unexpected');
+});
+
 test('a reset takes a code and a new password, and returns other devices to Sign in', async t => {
   const world = await startWorld(t);
   const other = await world.phone({user: await withPassword(world)});
@@ -36,6 +66,7 @@ test('a reset takes a code and a new password, and returns other devices to Sign
   await page.button('Email me a code').click();
   await enterCode(page, world);
   await page.field('New password').fill(OTHER_PASSWORD);
+  await page.see('We sent a 6-digit code to');
   await inspect(page, 'reset-password');
   world.clock.advance(11 * MINUTE);
   await page.button('Save password').click();

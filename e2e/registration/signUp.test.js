@@ -4,8 +4,9 @@ import {MINUTE, SECOND} from '#core/time';
 import {ANA, mistyped, OTHER_PASSWORD, PASSWORD} from '../../server/testing/registration.js';
 import {inspect} from '../support/inspect.js';
 import {startWorld} from '../support/world.js';
-import {rowsOf, withPassword} from './accounts.js';
+import {codeOnly, rowsOf, withPassword} from './accounts.js';
 import {
+  advance,
   codeField,
   enterCode,
   fillProfile,
@@ -66,10 +67,41 @@ test('a restart returns to the code screen and to setup, and no password is stor
   await world.visitor.post('/auth/signin', {email: ANA, password: PASSWORD});
 });
 
-async function advance(world, page, duration) {
-  world.clock.advance(duration);
-  await page.clock.setSystemTime(world.clock.now());
-}
+test('going back and on again keeps the code, however the address is pasted', async t => {
+  const world = await startWorld(t);
+  const page = await world.phone();
+  await startSignUp(page, `${ANA}\u200b`);
+  const code = await world.mailbox.nextCode(ANA);
+  for (const pasted of [`Ana <${ANA}>`, `mailto:${ANA}`, ` ${ANA}.`, ANA, ANA, ANA]) {
+    await page.button('Back').click();
+    await page.field('Email').fill(pasted);
+    await page.field('Password').fill(OTHER_PASSWORD);
+    await page.button('Continue').click();
+    await page.see(ANA);
+  }
+  await codeField(page).fill(`\u200e${code} is your Local Plans code`);
+  await page.see('Your profile');
+  assert.equal(world.mailbox.received(ANA).length, 1);
+  await world.visitor.post('/auth/signin', {email: ANA, password: OTHER_PASSWORD});
+});
+
+test('nothing says that a code was sent until the mail server has taken it', async t => {
+  const world = await startWorld(t);
+  const page = await world.phone();
+  await world.mailbox.stop();
+  await startSignUp(page);
+  await page.see(/^The email couldn't be sent yet/);
+  await advance(world, page, MINUTE);
+  await page.button('Resend the code').click();
+  await page.see(/^Resend in/);
+  await page.see(/^The email couldn't be sent yet/);
+  await inspect(page, 'code-not-sent');
+  assert.equal(await page.text(/^(We sent|Code sent)/).count(), 0);
+
+  await world.mailbox.resume();
+  await advance(world, page, 3 * MINUTE);
+  await page.see('We sent a 6-digit code to');
+});
 
 test('a resend repeats the code, which is pasted with a space', async t => {
   const world = await startWorld(t);
@@ -121,6 +153,21 @@ test('signing up with a known address opens that account and says so', async t =
   await page.getByText(/^You already had an account/).waitFor();
   await page.tab('Map').waitFor();
   await world.visitor.post('/auth/signin', {email: ANA, password: PASSWORD});
+});
+
+test('signing up on an account that has only used codes offers to set the password', async t => {
+  const world = await startWorld(t);
+  await codeOnly(world);
+  const page = await world.phone();
+  const credentials = {email: ANA, password: PASSWORD};
+  await startSignUp(page);
+  await enterCode(page, world);
+  await page.see(/It has no password/);
+  await inspect(page, 'password-offer');
+  await world.visitor.refused('wrong_credentials', 'POST', '/auth/signin', credentials);
+  await page.button('Set this password').click();
+  await page.see(/^Password saved/);
+  await world.visitor.post('/auth/signin', credentials);
 });
 
 test('being offline or refused keeps the form', async t => {

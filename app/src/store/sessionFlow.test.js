@@ -1,5 +1,6 @@
 import {MINUTE} from '@local-plans/core/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
 import {waitFor} from '@testing-library/react-native';
 import {getGenericPassword, setGenericPassword} from 'react-native-keychain';
 import {network} from '../../testing/network';
@@ -104,6 +105,24 @@ test('signing out offline wipes the tokens, and tells the server on reconnecting
   await expect(server.call(null, 'post', '/auth/refresh', {refreshToken})).rejects.toThrow('401');
 });
 
+test('a sign-out made offline reaches the server after a restart too', async () => {
+  const {server, user, store} = await signedIn();
+  const countSessions = async () => (await server.call(user, 'get', '/me/sessions')).items.length;
+  const before = await countSessions();
+  network.cutOff();
+  await store.dispatch(signOut());
+  await quitApp();
+
+  network.intercept();
+  // The real library reports the connection at once, and its mock never does.
+  NetInfo.addEventListener.mockImplementationOnce(report => {
+    report({isConnected: true});
+    return () => {};
+  });
+  await launchStore();
+  await waitFor(async () => expect(await countSessions()).toBe(before - 1));
+});
+
 test('a sign-out that the server missed is reported at the next sign-in', async () => {
   const {server, user, store} = await signedIn();
   const {email} = user;
@@ -114,7 +133,7 @@ test('a sign-out that the server missed is reported at the next sign-in', async 
   const {attemptId} = await server.call(null, 'post', '/auth/code/request', {email});
   const code = await server.nextCode(email);
   await store.dispatch(signInAt('/auth/code/verify', {attemptId, code}));
-  expect([stageOf(store), count('POST /auth/signout')]).toEqual(['member', 2]);
+  await waitFor(() => expect([stageOf(store), count('POST /auth/signout')]).toEqual(['member', 2]));
 });
 
 test('tokens that outlived an uninstall are wiped', async () => {

@@ -1,10 +1,11 @@
 import {DAY, MINUTE} from '@local-plans/core/time';
-import NetInfo from '@react-native-community/netinfo';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {network} from '../../../testing/network';
 import {startServer} from '../../../testing/realServer';
 import {launchStore, renderApp} from '../../../testing/render';
+// Compiled now, or the first test to sign in would spend its patience on it.
+import '../../navigation/signedInStacks';
 import {request} from '../../services/http';
 import {serverApi} from '../../store/api';
 import {selectUser} from '../../store/session';
@@ -44,7 +45,7 @@ test('an address is one account however it is typed, across a restart too', asyn
   const {id} = await finishWith(await server.nextCode(ADDRESS), store);
   await signOut();
 
-  await press('Sign in with an email code');
+  await press('Continue with email');
   await type('Email', ADDRESS);
   await press('Email me a code');
   expect((await finishWith(await server.nextCode(ADDRESS), store)).id).toBe(id);
@@ -139,7 +140,86 @@ test('a link that is opened on an ended session still opens after signing in', a
   await renderApp();
   await press('Email me a code');
   await type('6-digit code', await server.nextCode(user.email));
-  expect(await screen.findByText('Asado')).toBeTruthy();
+  await screen.findByText('Ended');
+  expect(screen.getByText('Asado')).toBeTruthy();
+});
+
+test.each(['.', '/'])(
+  'a link ending in "%s" shows its plan, and registering joins it',
+  async end => {
+    const server = await startServer();
+    const oscar = await server.signUp('Óscar');
+    const plan = await server.makePlan(oscar, await server.makeCommunity(oscar), {capacity: 14});
+    Linking.getInitialURL.mockResolvedValueOnce(`https://plans.test/p/${plan.shareSlug}${end}`);
+    await renderApp();
+    await screen.findByText('13 seats left');
+    await press('Join');
+    await type('Email', `Socia <${ADDRESS}>`);
+    await press('Email me a code');
+    await screen.findByText('Check your email');
+
+    const store = await renderApp();
+    await screen.findByText(plan.title);
+    await finishWith(await server.nextCode(ADDRESS), store);
+    await type('Name', 'Noemí');
+    await press('Save and join the plan');
+    await screen.findByText('Going');
+    expect(selectUser(store.getState())).toMatchObject({
+      interests: ['sports'],
+      termsAcceptedAt: expect.any(String),
+    });
+  },
+);
+
+/** The next request to `wanted` reaches the server, and its reply is dropped. */
+const loseReply = wanted =>
+  network.intercept(async (route, forward) => {
+    const reply = await forward();
+    if (route !== wanted) return reply;
+    network.intercept();
+    throw new TypeError('Network request failed');
+  });
+
+test("a code whose reply is lost works again, and a code-only account takes the sign-up's password", async () => {
+  const server = await startServer();
+  await server.signUp('Ana', {email: ADDRESS});
+  await renderApp();
+  await startSignUp(ADDRESS, PASSWORD);
+  loseReply('POST /auth/code/verify');
+  await type('6-digit code', await server.nextCode(ADDRESS));
+  await screen.findByText("You're offline");
+  await press('Confirm');
+
+  await press('Set this password');
+  await screen.findByText(/^Password saved/);
+  await server.call(null, 'post', '/auth/signin', {email: ADDRESS, password: PASSWORD});
+});
+
+test('a change of address outlasts a restart, and a deletion a lost reply', async () => {
+  const server = await startServer();
+  const user = await server.signUp('Ana');
+  await renderApp({server, user});
+  await press('Profile');
+  await press('Change email');
+  await type('New email', ADDRESS);
+  await press('Email me a code');
+  await type('6-digit code', await server.nextCode(user.email));
+  await screen.findByText(ADDRESS);
+
+  await renderApp();
+  await press('Profile');
+  await press('Change email');
+  await type('6-digit code', await server.nextCode(ADDRESS));
+  await screen.findByText(`Your address is now ${ADDRESS}.`);
+
+  await press('Delete account');
+  await press('Email me a code');
+  await type('6-digit code', await server.nextCode(ADDRESS));
+  loseReply('DELETE /me');
+  await press('Delete for good');
+  await screen.findByText("You're offline");
+  await press('Delete account');
+  expect(await screen.findByText('Your account was deleted')).toBeTruthy();
 });
 
 const OUTAGES = {
@@ -178,18 +258,15 @@ test.each(Object.keys(OUTAGES))('opened %s on an expired token, the calendar sho
   expect(selectUser(store.getState())).toEqual(user);
 });
 
-test('the stored user is refreshed at launch, and takes the language shown', async () => {
+test('the stored user is refreshed at launch, with a language chosen on another device', async () => {
   const server = await startServer();
   const user = await server.signUp('Ana');
   await renderApp({server, user});
   await server.call(user, 'put', '/me', {...user, displayName: 'Anita', language: 'es'});
 
-  NetInfo.addEventListener.mockImplementationOnce(report => {
-    report({isConnected: true});
-    return () => {};
-  });
   const store = await renderApp();
   await waitFor(() =>
-    expect(selectUser(store.getState())).toMatchObject({displayName: 'Anita', language: 'en'}),
+    expect(selectUser(store.getState())).toMatchObject({displayName: 'Anita', language: 'es'}),
   );
+  expect(await screen.findByText('Calendario')).toBeTruthy();
 });
