@@ -119,7 +119,7 @@ async function sendSignedIn(config, scope) {
 }
 
 /** A write that repeats an unanswered one takes its key, so that the server does it only once. */
-function withKey(config, {unanswered}) {
+function withIdempotencyKey(config, {unanswered}) {
   const content = JSON.stringify([config.method, config.data]);
   const last = unanswered.get(config.url);
   const isRepeat = last?.content === content && Date.now() - last.sentAt < REPEATABLE_FOR;
@@ -136,7 +136,7 @@ export async function request({anonymous, ...config}) {
   if (!config.method || config.data instanceof FormData) return sendIt(config, scope);
 
   try {
-    const data = await sendIt(withKey(config, scope), scope);
+    const data = await sendIt(withIdempotencyKey(config, scope), scope);
     scope.unanswered.delete(config.url);
     return data;
   } catch (error) {
