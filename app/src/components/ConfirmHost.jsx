@@ -1,7 +1,7 @@
-import {createContext, use, useCallback, useState} from 'react';
+import {createContext, use, useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Modal, ScrollView, StyleSheet, View} from 'react-native';
-import {Dialog} from 'react-native-paper';
+import {Modal as Overlay} from 'react-native-paper';
 import {singleTap} from '../services/singleTap';
 import {colors, radius, sizes, space} from '../theme';
 import {Banner} from './Banner';
@@ -10,31 +10,50 @@ import {Halo} from './Halo';
 import {Icon} from './Icon';
 import {Tap} from './Tap';
 import {Text} from './Text';
+import {ToastHost} from './ToastHost';
 
 const ConfirmContext = createContext(null);
 
 /**
  * `await confirm({title, message, action, icon?, stay?, destructive?, warning?, option?})` is false
- * for no. For yes it is `{isTicked}`, which says whether the user ticked the `option`.
+ * for no. For yes it is `{isTicked}`, which says whether the user ticked the `option`. A question
+ * whose component has gone, such as a form that has saved meanwhile, closes with a no.
  */
-export const useConfirm = () => use(ConfirmContext);
+export function useConfirm() {
+  const ask = use(ConfirmContext);
+  const mounted = useRef(null);
+  useEffect(() => {
+    const controller = (mounted.current = new AbortController());
+    return () => controller.abort();
+  }, []);
+  return question => ask(question, mounted.current.signal);
+}
 
 export function ConfirmHost({children}) {
   const {t} = useTranslation();
   const [question, setQuestion] = useState(null);
-  const confirm = useCallback(
-    asked => new Promise(resolve => setQuestion({...asked, resolve})),
+  // Not a percentage: on iOS, Paper puts it inside a view that has no height of its own.
+  const maxHeight = useWindowDimensions().height * 0.9;
+
+  const ask = useCallback(
+    (asked, signal) =>
+      new Promise(resolve => {
+        function close(result) {
+          setQuestion(shown => (shown?.close === close ? null : shown));
+          resolve(result);
+        }
+        if (signal.aborted) return resolve(false);
+        signal.onabort = () => close(false);
+        setQuestion({...asked, close});
+      }),
     [],
   );
 
-  function answer(isYes) {
-    setQuestion(null);
-    question.resolve(isYes && {isTicked: Boolean(question.isTicked)});
-  }
+  const answer = isYes => question.close(isYes && {isTicked: Boolean(question.isTicked)});
   const decline = () => answer(false);
 
   return (
-    <ConfirmContext value={confirm}>
+    <ConfirmContext value={ask}>
       {children}
       {question && (
         // The modal keeps the keyboard's and the screen reader's focus inside the dialog.
@@ -44,7 +63,11 @@ export function ConfirmHost({children}) {
           navigationBarTranslucent
           aria-label={question.title}
           onRequestClose={decline}>
-          <Dialog visible onDismiss={singleTap(decline)} style={styles.dialog}>
+          <Overlay
+            visible
+            overlayAccessibilityLabel={t('common.closeDialog')}
+            onDismiss={singleTap(decline)}
+            contentContainerStyle={[styles.dialog, {maxHeight}]}>
             <ScrollView contentContainerStyle={styles.content}>
               {question.icon && <Halo icon={question.icon} alarming={question.destructive} />}
               <Text role="heading" variant="heading" align="center">
@@ -81,7 +104,8 @@ export function ConfirmHost({children}) {
               />
               <Button kind="text" label={question.stay ?? t('common.cancel')} onPress={decline} />
             </View>
-          </Dialog>
+          </Overlay>
+          <ToastHost />
         </Modal>
       )}
     </ConfirmContext>
@@ -92,8 +116,8 @@ const styles = StyleSheet.create({
   dialog: {
     width: '88%',
     maxWidth: sizes.dialog,
-    maxHeight: '90%',
     alignSelf: 'center',
+    paddingTop: space.lg,
     borderRadius: radius.xl,
     backgroundColor: colors.white,
   },

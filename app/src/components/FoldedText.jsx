@@ -16,7 +16,7 @@ function startOf(text) {
   if (!isLong) return null;
   const start = characters.slice(0, SHOWN.characters).join('');
   return start
-    .replace(/\s\S*$/, '')
+    .replace(/\s\S{0,30}$/, '')
     .split('\n')
     .slice(0, SHOWN.lines)
     .join('\n');

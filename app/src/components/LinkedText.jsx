@@ -29,7 +29,12 @@ export function LinkedText({text: whole, upTo = whole.length, isInButton, ...loo
           key={start}
           role={isInButton ? 'none' : 'link'}
           color={look.color === 'white' ? 'white' : 'info'}
-          onPress={singleTap(() => openLink(href))}
+          // With an address, a browser lets the keyboard open it and its menu copy it.
+          href={isInButton ? undefined : href}
+          onPress={event => {
+            event?.preventDefault();
+            singleTap(() => openLink(href))(event);
+          }}
           style={styles.link}>
           {text.slice(start, end)}
         </Text>,

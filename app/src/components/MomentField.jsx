@@ -26,7 +26,7 @@ const MODES = {
 const IOS_LOCALES = {en: 'en_GB', es: 'es_ES'};
 const MONDAY = 1;
 
-/** The system's picker for a day or a time, behind `DayPicker` and `TimePicker`. */
+/** The system's picker as a labelled field, over a `YYYY-MM-DD` or an `HH:mm`. */
 export function MomentField({mode, icon, value, wording, min, disabled, onChange, ...frame}) {
   const {i18n} = useTranslation();
   const {toDate, toValue, current} = MODES[mode];

@@ -3,7 +3,7 @@ import {NativeModules} from 'react-native';
 import {renderScreen} from '../../testing/render';
 import {testOn} from '../../testing/testOn';
 import {DayPicker} from './DayPicker';
-import {TimePicker} from './TimePicker';
+import {MomentField} from './MomentField';
 
 const nativePicker = () => screen.UNSAFE_getByType('RNDateTimePicker').props;
 
@@ -27,7 +27,9 @@ testOn('android', "the system's dialog gives a time in UTC, on the 24-hour clock
   const {open} = NativeModules.RNCTimePicker;
   open.mockResolvedValue({action: 'timeSetAction', timestamp: Date.parse('2000-01-01T20:00Z')});
   const onChange = jest.fn();
-  await renderScreen(<TimePicker label="Start" value="18:30" onChange={onChange} />);
+  await renderScreen(
+    <MomentField mode="time" label="Start" value="18:30" wording="18:30" onChange={onChange} />,
+  );
 
   fireEvent.press(screen.getByRole('button', {name: 'Start', value: {text: '18:30'}}));
   await waitFor(() => expect(onChange).toHaveBeenCalledWith('20:00'));

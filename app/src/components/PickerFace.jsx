@@ -12,7 +12,7 @@ export function PickerFace({icon, iconColor = 'muted', wording, isEmpty, isWrong
       <Text
         variant="input"
         color={isEmpty ? 'muted' : 'text'}
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.wording}>
         {wording}
       </Text>
@@ -21,6 +21,6 @@ export function PickerFace({icon, iconColor = 'muted', wording, isEmpty, isWrong
 }
 
 const styles = StyleSheet.create({
-  box: {gap: space.sm, paddingHorizontal: space.ms},
+  box: {gap: 6, paddingLeft: space.ms, paddingRight: 2},
   wording: {flexShrink: 1},
 });

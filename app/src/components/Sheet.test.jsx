@@ -32,6 +32,7 @@ test('a toast moves into a sheet that opens, and back out as it closes', async (
   expect(within(sheet()).getByText('Published')).toBeTruthy();
 
   act(() => toast('success', 'Copied'));
+  press('Published');
   press('Close');
   expect(within(sheet()).queryByText('Copied')).toBeNull();
   expect(screen.getByText('Copied')).toBeTruthy();

@@ -16,7 +16,6 @@ export function useDiscardGuard({isDirty, isSubmitting, isSaved, uploading}) {
       ...t(`common.${risk}`, {returnObjects: true}),
       destructive: true,
     });
-    // The save may have finished, and left this screen, while the question was open.
-    if (isSure && navigation.isFocused()) navigation.dispatch(action);
+    if (isSure) navigation.dispatch(action);
   });
 }

@@ -75,7 +75,6 @@ export const {
   useMyCommunitiesInfiniteQuery,
   useDiscoverInfiniteQuery,
   useCommunityQuery,
-
   useMembersInfiniteQuery,
   useSaveCommunityMutation,
   useJoinCommunityMutation,

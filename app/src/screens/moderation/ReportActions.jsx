@@ -9,7 +9,6 @@ import {wordName} from '../../utils/wording';
 import {useConfirmDeparture} from './useConfirmDeparture';
 
 const KINDS = {dismiss: 'outline', remove: 'solid', ban: 'danger'};
-const ICONS = {remove: 'trash-outline', ban: 'ban'};
 
 /** A button for each action that the server offers on this report. */
 export function ReportActions({report, isCentral}) {
@@ -29,7 +28,6 @@ export function ReportActions({report, isCentral}) {
   function ask(action) {
     if (action === 'dismiss') return true;
     const question = {
-      icon: ICONS[action],
       title: word(action, 'title'),
       message: word(action, 'message'),
       action: word(action, 'action'),

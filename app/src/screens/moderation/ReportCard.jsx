@@ -13,6 +13,12 @@ export function ReportCard({report, isCentral, now}) {
   const {t} = useTranslation();
   const facts = [isCentral && report.communityName, wordAge(now - Date.parse(report.createdAt))];
 
+  // Of a person, the copy is their name and photo.
+  const isOnlyName =
+    report.targetType === 'user' &&
+    report.text === report.author?.displayName &&
+    !report.imageUrls.length;
+
   return (
     <Card style={styles.card}>
       <PersonLine person={report.author} caption={facts.filter(Boolean).join(' · ')} />
@@ -28,25 +34,27 @@ export function ReportCard({report, isCentral, now}) {
         <Badge label={t(`safety.queue.targets.${report.targetType}`)} />
         {report.targetGone && <Badge label={t('safety.queue.gone')} />}
       </View>
-      <View style={styles.copy}>
-        {Boolean(report.planTitle) && (
-          <Text variant="tag" color="muted">
-            {t('safety.queue.inChat', {title: report.planTitle})}
-          </Text>
-        )}
-        <Text>{report.text}</Text>
-        {report.imageUrls.map(url => (
-          <Photo
-            key={url}
-            url={url}
-            label={t('safety.queue.image')}
-            contentFit="contain"
-            style={styles.image}
-          />
-        ))}
-      </View>
+      {!isOnlyName && (
+        <View style={styles.copy}>
+          {Boolean(report.planTitle) && (
+            <Text variant="tag" color="muted">
+              {t('safety.queue.inChat', {title: report.planTitle})}
+            </Text>
+          )}
+          <Text>{report.text}</Text>
+          {report.imageUrls.map(url => (
+            <Photo
+              key={url}
+              url={url}
+              label={t('safety.queue.image')}
+              contentFit="contain"
+              style={styles.image}
+            />
+          ))}
+        </View>
+      )}
       {report.sources.map(({type, text}) => (
-        <View key={text} style={styles.copy}>
+        <View key={type + text} style={styles.copy}>
           <Text variant="tag" color="muted">
             {t(`safety.queue.sources.${type}`)}
           </Text>

@@ -19,12 +19,10 @@ export function ReportSheet({target, visible, onClose}) {
     initialValues: {...target, reason: null, note: ''},
     async onSubmit(report) {
       const result = await fileReport(report);
-      if (result.data) {
-        toast('success', t('safety.report.done'));
-        onClose();
-      }
+      if (result.data) toast('success', t('safety.report.done'));
       return result;
     },
+    onSaved: onClose,
   });
 
   return (

@@ -17,6 +17,6 @@ export function useConfirmDeparture() {
     const effects = Object.entries(counts).flatMap(([name, count]) =>
       count ? t(`safety.effects.${name}`, {count}) : [],
     );
-    return confirm({...question, destructive: true, warning: effects.join(' ')});
+    return confirm({...question, destructive: true, warning: effects.join('\n')});
   };
 }

@@ -17,7 +17,6 @@ import {usePublishing} from './usePublishing';
 
 export function NewPlan({communityId}) {
   const {t} = useTranslation();
-
   const navigation = useNavigation();
   const lastId = useSelector(selectLastCommunityId);
   const query = useEveryPage(useMyCommunitiesInfiniteQuery());

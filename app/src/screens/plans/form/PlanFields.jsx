@@ -19,7 +19,6 @@ import {TimeFields} from './TimeFields';
 /** The form itself. A new plan has `communities` to choose from, and an edited one is `saved`. */
 export function PlanFields({draft, communities, saved, action, onSave, onSaved}) {
   const {t} = useTranslation();
-
   const paddingBottom = useBottomSpace() + space.ms;
   const form = useForm({
     schema: draftSchema,
@@ -53,7 +52,9 @@ export function PlanFields({draft, communities, saved, action, onSave, onSaved})
           <Field
             label={t('planForm.price')}
             placeholder={t('common.free')}
-            inputMode="numeric"
+            // A keypad of digits alone could not type "50 mil".
+            keyboardType="numbers-and-punctuation"
+            autoCorrect={false}
             style={styles.half}
             {...form.field('pricePyg', {next: 'description'})}
           />

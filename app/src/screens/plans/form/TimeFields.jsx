@@ -2,13 +2,15 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {DayPicker} from '../../../components/DayPicker';
 import {FieldFrame} from '../../../components/FieldFrame';
+import {MomentField} from '../../../components/MomentField';
 import {Text} from '../../../components/Text';
-import {TimePicker} from '../../../components/TimePicker';
 import {useNow} from '../../../hooks/useNow';
 import {deviceClock} from '../../../services/time';
 import {space} from '../../../theme';
 import {wordMoment} from '../../../utils/wording';
-import {moveEndDay, moveEndTime, moveStart, onClock} from './planTimes';
+import {moveEnd, moveStart, onClock} from './planTimes';
+
+const timeField = time => ({mode: 'time', icon: 'time-outline', value: time, wording: time});
 
 export function TimeFields({form, saved}) {
   const {t} = useTranslation();
@@ -38,9 +40,9 @@ export function TimeFields({form, saved}) {
               onChange={day => merge(moveStart(values, {day}))}
               style={styles.day}
             />
-            <TimePicker
+            <MomentField
               label={t('planForm.startTime')}
-              value={start.time}
+              {...timeField(start.time)}
               onChange={time => merge(moveStart(values, {time}))}
               style={styles.time}
             />
@@ -53,13 +55,13 @@ export function TimeFields({form, saved}) {
             label={t('planForm.endDay')}
             value={end.day}
             min={start.day}
-            onChange={day => merge(moveEndDay(values, day))}
+            onChange={day => merge(moveEnd(values, {day}))}
             style={styles.day}
           />
-          <TimePicker
+          <MomentField
             label={t('planForm.endTime')}
-            value={end.time}
-            onChange={time => merge(moveEndTime(values, time))}
+            {...timeField(end.time)}
+            onChange={time => merge(moveEnd(values, {time}))}
             style={styles.time}
           />
         </View>
@@ -70,6 +72,6 @@ export function TimeFields({form, saved}) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'flex-end', gap: space.ms},
-  day: {flex: 4},
+  day: {flex: 5},
   time: {flex: 3},
 });

@@ -2,7 +2,7 @@
 import {groupThousands} from '@local-plans/core/money';
 import {planTimeProblems} from '@local-plans/core/planRules';
 import {planSchema} from '@local-plans/core/schemas/plans';
-import {savedTimes, suggestedTimes} from './planTimes';
+import {suggestedTimes} from './planTimes';
 
 /** The server's own schema, except that an empty price means free. */
 export const draftSchema = planSchema.shape({pricePyg: planSchema.fields.pricePyg.nullable()});
@@ -26,7 +26,8 @@ export const draftOf = plan => ({
   placeName: plan.placeName,
   lat: plan.lat,
   lng: plan.lng,
-  ...savedTimes(plan),
+  startsAt: plan.startsAt,
+  endsAt: plan.endsAt,
   capacity: String(plan.capacity ?? ''),
   pricePyg: plan.pricePyg ? groupThousands(plan.pricePyg) : '',
   category: plan.category,

@@ -1,6 +1,6 @@
 // How the form's four pickers move a plan's times. Each function takes the form's
-// `{startsAt, endsAt, isEndChosen, isEndDayFixed}` and gives the fields that change.
-import {MAX_PLAN_DURATION} from '@local-plans/core/limits';
+// `{startsAt, endsAt, chosenEnd}` and gives the fields that change. `chosenEnd` is the `{time, day?}`
+// that the person picked, kept so that it comes back if the start passes it and then returns.
 import {atSociableHour} from '@local-plans/core/planRules';
 import {DAY, HOUR, shiftDay, toIso} from '@local-plans/core/time';
 import {deviceClock} from '../../../services/time';
@@ -24,53 +24,49 @@ export function suggestedTimes(now) {
     instantAt(dayOf(soon), `${timeOf(soon).slice(0, 2)}:00`),
     deviceClock,
   );
-  return {startsAt: toIso(start), endsAt: toIso(start + USUAL_LENGTH), isEndDayFixed: false};
+  return {startsAt: toIso(start), endsAt: toIso(start + USUAL_LENGTH)};
 }
-
-export const savedTimes = ({startsAt, endsAt}) => ({
-  startsAt,
-  endsAt,
-  isEndDayFixed: Date.parse(endsAt) - Date.parse(startsAt) >= DAY,
-});
 
 /** The same weekday and hour, in the first later week that still lies ahead. */
 export function nextWeekly(plan, now) {
-  const times = moveStart(savedTimes(plan), {day: shiftDay(onClock(plan.startsAt).day, 7)});
-  return Date.parse(times.startsAt) > now ? times : nextWeekly(times, now);
+  const first = onClock(plan.startsAt);
+  let day = shiftDay(first.day, 7);
+  while (instantAt(day, first.time) <= now) day = shiftDay(day, 7);
+  return moveStart(plan, {day});
 }
 
-/** The end that the person chose, for a new start, unless it no longer makes sense. */
-function keptEnd(values, start) {
-  const end = Date.parse(
-    moveEndTime({...values, startsAt: toIso(start)}, onClock(values.endsAt).time).endsAt,
-  );
-  const longest =
-    values.isEndDayFixed || dayOf(end) === dayOf(start) ? MAX_PLAN_DURATION : LONGEST_OVERNIGHT;
-  return end > start && end - start <= longest && end;
+const lengthOf = ({startsAt, endsAt}) => Date.parse(endsAt) - Date.parse(startsAt);
+
+/** On the start's own day, a time that is not after the start means the day after. */
+function endFor(start, {day = start.day, time}) {
+  const isOvernight = day === start.day && time <= start.time;
+  return {end: instantAt(isOvernight ? shiftDay(day, 1) : day, time), isOvernight};
 }
 
 /** `picked` is a `{day}` or a `{time}`. A chosen end stays, and any other keeps the plan's length. */
 export function moveStart(values, picked) {
-  const {day, time} = {...onClock(values.startsAt), ...picked};
-  const start = instantAt(day, time);
-  const length = Date.parse(values.endsAt) - Date.parse(values.startsAt);
-  const end =
-    (values.isEndChosen && keptEnd(values, start)) || start + (length > 0 ? length : USUAL_LENGTH);
-  return {startsAt: toIso(start), endsAt: toIso(end)};
+  const shown = {...onClock(values.startsAt), ...picked};
+  const start = instantAt(shown.day, shown.time);
+  const until = end => ({startsAt: toIso(start), endsAt: toIso(end)});
+
+  if (values.chosenEnd) {
+    const {end, isOvernight} = endFor(shown, values.chosenEnd);
+    const isOutdated =
+      isOvernight && end - start > LONGEST_OVERNIGHT && toIso(end) !== values.endsAt;
+    if (end > start && !isOutdated) return until(end);
+  }
+  return until(start + (lengthOf(values) > 0 ? lengthOf(values) : USUAL_LENGTH));
 }
 
-/** Unless a later day was picked, the plan ends the next time that the clock shows `time`. */
-export function moveEndTime({startsAt, endsAt, isEndDayFixed}, time) {
-  const start = onClock(startsAt);
-  const next = time > start.time ? start.day : shiftDay(start.day, 1);
-  return {
-    endsAt: toIso(instantAt(isEndDayFixed ? onClock(endsAt).day : next, time)),
-    isEndChosen: true,
+/** `picked` is a `{day}` or a `{time}`. A plan of several days keeps its last one. */
+export function moveEnd(values, picked) {
+  const [start, shown] = [values.startsAt, values.endsAt].map(onClock);
+  const isOvertaken = values.chosenEnd?.day < start.day;
+  const chosenEnd = {
+    time: shown.time,
+    ...(lengthOf(values) > DAY && {day: shown.day}),
+    ...(!isOvertaken && values.chosenEnd),
+    ...picked,
   };
+  return {endsAt: toIso(endFor(start, chosenEnd).end), chosenEnd};
 }
-
-export const moveEndDay = ({startsAt, endsAt}, day) => ({
-  endsAt: toIso(instantAt(day, onClock(endsAt).time)),
-  isEndChosen: true,
-  isEndDayFixed: day > onClock(startsAt).day,
-});
