@@ -1,7 +1,7 @@
 // Dates and money in the current language. A component that calls these also calls
 // `useTranslation`, which redraws it when the language changes.
 import {formatGuaranies} from '@local-plans/core/money';
-import {DAY, HOUR, MINUTE, shiftDay} from '@local-plans/core/time';
+import {DAY, HOUR, MINUTE, shiftDay, toIso, zoneName} from '@local-plans/core/time';
 import {format} from 'date-fns/format';
 import {enUS} from 'date-fns/locale/en-US';
 import {es} from 'date-fns/locale/es';
@@ -50,6 +50,19 @@ export function wordSpan({startsAt, endsAt}, now) {
   return dayOf(start) === dayOf(end - 1)
     ? `${wordDay(dayOf(start), now)} · ${timeOf(start)}–${timeOf(end)}`
     : `${wordMoment(startsAt, now)} – ${wordMoment(endsAt, now)}`;
+}
+
+/** Whether the clocks at a plan's place differ from this device's as it starts. */
+export const isInOtherZone = ({startsAt, timeZone, utcOffsetMinutes}) =>
+  Boolean(timeZone) && utcOffsetMinutes * MINUTE !== deviceClock.offsetAt(Date.parse(startsAt));
+
+/** `Tue 15 Jun 20:00` by the clocks at a plan's place, with its zone if that is not the device's. */
+export function wordStartAtPlace(plan) {
+  const start = Date.parse(plan.startsAt);
+  if (!isInOtherZone(plan)) return `${wordWeekday(dayOf(start))} ${timeOf(start)}`;
+  const [day, time] = toIso(start + plan.utcOffsetMinutes * MINUTE).split('T');
+  const moment = `${wordWeekday(day)} ${time.slice(0, 5)}`;
+  return t('plans.inZone', {moment, zone: zoneName(plan.timeZone)});
 }
 
 /** `5 min ago`, for a duration in milliseconds. */

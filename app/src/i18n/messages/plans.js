@@ -1,3 +1,4 @@
+// `key_over` words a message for a plan that has ended or was cancelled.
 export const en = {
   step: {
     join: 'Join',
@@ -23,7 +24,7 @@ export const en = {
     lineMessage: 'If you join again, you go to the back of the line.',
     action: 'Yes, leave',
     stay: 'Stay',
-    message_zero: "A seat has just opened up, and it's yours.",
+    promoted: "A seat has just opened up, and it's yours.",
   },
 
   perPerson: '{{price}} per person',
@@ -33,6 +34,7 @@ export const en = {
   noMapApp: 'No map app could be opened.',
   openChat: 'Open chat',
   seePeople: 'See who is going',
+  seePeople_over: 'See who signed up',
   membersSeePeople: "Only the community's members see who is going.",
   share: 'Share',
   editPlan: 'Edit plan',
@@ -51,8 +53,11 @@ export const en = {
 
   people: {
     title: "Who's going",
+    title_over: 'Who signed up',
     going: 'Going',
+    going_over: 'Had a seat',
     waitlisted: 'Waitlist',
+    waitlisted_over: 'Were waiting',
     removed: 'Removed',
     organizer: 'Organizer',
     you: 'You',
@@ -66,11 +71,12 @@ export const en = {
     nobody: 'Nobody is signed up.',
     left: 'Dropped out',
   },
-  hadSignedUp_one: '{{count}} had signed up',
+  hadSignedUp_one: '1 had signed up',
   hadSignedUp: '{{count}} had signed up',
   gotNoSeat: 'No seat opened up',
   repeat: 'Repeat',
-  localStart: 'In your time. It starts at {{time}}, {{zone}} time.',
+  localStart: 'Shown in your time. It starts on {{start}}.',
+  inZone: '{{moment}} ({{zone}} time)',
 };
 
 export const es = {
@@ -98,7 +104,7 @@ export const es = {
     lineMessage: 'Si te anotás de nuevo, vas al final de la fila.',
     action: 'Sí, me bajo',
     stay: 'Me quedo',
-    message_zero: 'Se acaba de liberar un lugar y es tuyo.',
+    promoted: 'Se acaba de liberar un lugar y es tuyo.',
   },
 
   perPerson: '{{price}} por persona',
@@ -108,6 +114,7 @@ export const es = {
   noMapApp: 'No se pudo abrir ninguna app de mapas.',
   openChat: 'Abrir el chat',
   seePeople: 'Ver quiénes van',
+  seePeople_over: 'Ver quiénes se anotaron',
   membersSeePeople: 'Solo los miembros de la comunidad ven quiénes van.',
   share: 'Compartir',
   editPlan: 'Editar el plan',
@@ -126,8 +133,11 @@ export const es = {
 
   people: {
     title: 'Quiénes van',
+    title_over: 'Quiénes se anotaron',
     going: 'Anotados',
+    going_over: 'Tenían lugar',
     waitlisted: 'Lista de espera',
+    waitlisted_over: 'Estaban en espera',
     removed: 'Quitados',
     organizer: 'Organiza',
     you: 'Vos',
@@ -141,9 +151,10 @@ export const es = {
     nobody: 'No hay nadie anotado.',
     left: 'Se bajaron',
   },
-  hadSignedUp_one: 'Se había anotado {{count}}',
+  hadSignedUp_one: 'Se había anotado 1',
   hadSignedUp: 'Se habían anotado {{count}}',
   gotNoSeat: 'No se liberó lugar',
   repeat: 'Repetir',
-  localStart: 'En tu horario. Empieza a las {{time}}, hora de {{zone}}.',
+  localStart: 'Se muestra en tu horario. Allá empieza: {{start}}.',
+  inZone: '{{moment}} (hora de {{zone}})',
 };

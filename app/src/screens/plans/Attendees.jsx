@@ -25,18 +25,20 @@ export function Attendees({route}) {
   const plan = usePlan({id}).currentData;
   const query = useAttendeesInfiniteQuery(id);
   const everyone = itemsOf(query.currentData);
-  const canManage = Boolean(plan) && plan.organizerId === user?.id && !isPlanOver(plan, now);
+  const isOver = Boolean(plan) && isPlanOver(plan, now);
+  const canManage = Boolean(plan) && plan.organizerId === user?.id && !isOver;
+  const tense = {context: isOver ? 'over' : undefined};
 
   const drawRow = ({item, index}) => (
     <>
       {everyone[index - 1]?.state !== item.state && (
         <Text role="heading" variant="strong" style={styles.section}>
-          {t(`plans.people.${item.state}`)}
+          {t(`plans.people.${item.state}`, tense)}
         </Text>
       )}
       <AttendeeRow
         planId={id}
-        attendee={item}
+        attendee={isOver ? {...item, position: null} : item}
         number={item.state === 'going' ? index + 1 : item.position}
         isOrganizer={item.user.id === plan?.organizerId}
         isMe={item.user.id === user?.id}
@@ -47,7 +49,7 @@ export function Attendees({route}) {
 
   return (
     <Page>
-      <Header title={t('plans.people.title')} subtitle={plan && wordTitle(plan)} />
+      <Header title={t('plans.people.title', tense)} subtitle={plan && wordTitle(plan)} />
       <PagedList
         query={query}
         keyExtractor={attendee => attendee.user.id}

@@ -37,7 +37,7 @@ export function PeopleCard({plan, phase}) {
         <Faces
           people={attendees}
           total={goingCount}
-          label={t('plans.seePeople')}
+          label={t('plans.seePeople', {context: isOn ? undefined : 'over'})}
           onPress={() => navigation.navigate('Attendees', {id})}
         />
       )}

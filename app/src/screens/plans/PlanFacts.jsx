@@ -6,7 +6,7 @@ import {wordGoing} from './signUpState';
 import {StateBadges} from './StateBadges';
 import {usePhase} from './usePhase';
 
-/** A card's pills: time, place, price, places left, the plan's phase and my place in it. */
+/** A card's pills: time, place, price, seats left, the plan's phase and the user's seat. */
 export function PlanFacts({plan}) {
   const {t} = useTranslation();
   const {now, phase} = usePhase(plan);

@@ -2,13 +2,12 @@ import {useNavigation, useRoute} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {RoundButton} from '../../components/RoundButton';
 import {ShareSheet} from '../../components/ShareSheet';
-import {deviceClock} from '../../services/time';
-import {wordPrice, wordWeekday} from '../../utils/wording';
+import {wordPrice, wordStartAtPlace} from '../../utils/wording';
 
-function linkOf({title, startsAt, placeName, pricePyg, restricted, shareUrl}) {
-  const start = Date.parse(startsAt);
-  // Never "Tomorrow": the message may be read on any day.
-  const when = `${wordWeekday(deviceClock.dayOf(start))} ${deviceClock.timeOf(start)}`;
+function linkOf(plan) {
+  const {title, placeName, pricePyg, restricted, shareUrl} = plan;
+  // Never "Tomorrow" or the sender's own time: the message may be read on any day, anywhere.
+  const when = wordStartAtPlace(plan);
   const facts = restricted ? [] : [placeName, wordPrice(pricePyg)];
   return {title, text: [title, when, ...facts].join(' · '), url: shareUrl};
 }

@@ -1,6 +1,4 @@
-import {MINUTE, toIso, zoneName} from '@local-plans/core/time';
 import {useNavigation} from '@react-navigation/native';
-import i18next from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Banner} from '../../components/Banner';
@@ -9,21 +7,10 @@ import {FactLine} from '../../components/FactLine';
 import {Icon} from '../../components/Icon';
 import {Tap} from '../../components/Tap';
 import {Text} from '../../components/Text';
-import {deviceClock} from '../../services/time';
 import {categoryLooks, sizes} from '../../theme';
-import {wordName, wordPrice, wordSpan} from '../../utils/wording';
+import {isInOtherZone, wordName, wordPrice, wordSpan, wordStartAtPlace} from '../../utils/wording';
 import {wordTitle} from './signUpState';
 import {StateBadges} from './StateBadges';
-
-/** When it starts by the clocks at its place, if those differ from the device's. */
-function wordLocalStart({startsAt, timeZone, utcOffsetMinutes}) {
-  const [start, offset] = [Date.parse(startsAt), utcOffsetMinutes * MINUTE];
-  if (!timeZone || offset === deviceClock.offsetAt(start)) return null;
-  return i18next.t('plans.localStart', {
-    time: toIso(start + offset).slice(11, 16),
-    zone: zoneName(timeZone),
-  });
-}
 
 /** What a plan is, when, for how much and by whom, and how things stand with it. */
 export function SummaryCard({plan, phase, now}) {
@@ -31,7 +18,6 @@ export function SummaryCard({plan, phase, now}) {
   const navigation = useNavigation();
   const {color, icon} = categoryLooks[plan.category];
   const price = wordPrice(plan.pricePyg);
-  const localStart = wordLocalStart(plan);
   const isStruck = phase === 'cancelled' && !plan.removedByModerator;
 
   return (
@@ -50,7 +36,12 @@ export function SummaryCard({plan, phase, now}) {
         {wordTitle(plan)}
       </Text>
       <FactLine icon="time-outline" text={wordSpan(plan, now)} />
-      {localStart && <FactLine icon="earth-outline" text={localStart} />}
+      {isInOtherZone(plan) && (
+        <FactLine
+          icon="earth-outline"
+          text={t('plans.localStart', {start: wordStartAtPlace(plan)})}
+        />
+      )}
       {!plan.restricted && (
         <FactLine
           icon="cash-outline"

@@ -7,12 +7,16 @@ import {toastRefusal} from '../../services/toasts';
 import {useJoinPlanMutation, useLeavePlanMutation} from '../../store/plansApi';
 import {isOutsider, wordMySeat} from './signUpState';
 
-function questionBeforeLeaving(plan) {
+function questionBeforeLeaving(plan, wasPromoted) {
   const count = othersWaiting(plan);
-  const words = t('plans.leave', {returnObjects: true});
-  return plan.myRsvp.state === 'waitlisted'
-    ? {...words, title: words.lineTitle, message: words.lineMessage}
-    : {...words, message: t('plans.leave.message', {count})};
+  const {title, lineTitle, lineMessage, promoted, action, stay} = t('plans.leave', {
+    returnObjects: true,
+  });
+  const buttons = {action, stay, destructive: true};
+  if (plan.myRsvp.state === 'waitlisted')
+    return {...buttons, title: lineTitle, message: lineMessage};
+  const facts = [wasPromoted && promoted, count && t('plans.leave.message', {count})];
+  return {...buttons, title, message: facts.filter(Boolean).join(' ')};
 }
 
 /** Joining and leaving a plan, as it is shown. Nothing changes until the server has answered. */
@@ -30,8 +34,9 @@ export function useSignUp(plan) {
 
   /** If more is at stake than was `shown`, the server says how things stand, and the user is asked. */
   async function leave(shown = plan) {
+    const wasPromoted = plan.myRsvp.state === 'waitlisted' && shown.myRsvp.state === 'going';
     const mustAsk = othersWaiting(shown) > 0 || shown !== plan;
-    if (mustAsk && !(await confirm({...questionBeforeLeaving(shown), destructive: true}))) return;
+    if (mustAsk && !(await confirm(questionBeforeLeaving(shown, wasPromoted)))) return;
     const {error} = await leavePlan(shown);
     if (error?.plan) return leave(error.plan);
     if (error) toastRefusal(error);
