@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {eventually} from '../../server/testing/eventually.js';
 import {makeCommunity, makePlan, makeUsers} from '../../server/testing/fixtures.js';
+import {holdWrites, loseReplyTo} from '../controls/mishaps.js';
 import {inspect} from '../support/inspect.js';
 import {startWorld} from '../support/world.js';
 import {attach, startClub} from './scene.js';
@@ -29,28 +30,68 @@ test('check 2: a new community is in Discover with 1 member, and its creator is 
   await page.see('No communities yet');
 });
 
-test('Back waits for a save, so that a failure loses nothing and a success opens its result', async t => {
+test('Back asks during a save: a failure loses nothing, and a success ends the question', async t => {
   const world = await startWorld(t);
   const page = await world.phone({user: await world.signUp('Ana'), path: '/app/discover'});
-  const saves = [];
-  await page.route('/communities', route =>
-    route.request().method() === 'POST' ? saves.push(route) : route.fallback(),
-  );
-  async function createAndGoBack() {
-    await create(page, 'Fútbol Martes');
-    const save = await eventually(() => saves.pop());
+  await page.button('Create community').click();
+  const nextWrite = await holdWrites(page);
+  async function createAndGoBack(name) {
+    await create(page, name);
+    const save = await nextWrite();
     await page.button('Back').click();
+    await page.see("Leave while it's saving?");
     return save;
   }
 
-  await page.button('Create community').click();
-  await (await createAndGoBack()).abort();
-  await page.button('Keep editing').click();
+  await (await createAndGoBack('Fútbol Martes')).abort();
   await page.text("You're offline").click();
-  await (await createAndGoBack()).continue();
+  await page.button('Wait').click();
+  assert.equal(await page.field('Name').inputValue(), 'Fútbol Martes');
+  await (await createAndGoBack('Fútbol Martes')).continue();
   await page.see('No posts yet');
+  await page.gone("Leave while it's saving?");
   await page.button('Back').click();
   await page.see('Sports · 1 member');
+
+  await page.button('Create community').click();
+  const leftBehind = await createAndGoBack('Pádel');
+  await page.button('Leave anyway').click();
+  await leftBehind.continue();
+  await page.button(/^Pádel/).waitFor();
+});
+
+test('a community whose reply was lost is created once, also under a mended name', async t => {
+  const world = await startWorld(t);
+  const ana = await world.signUp('Ana');
+  const page = await world.phone({user: ana, path: '/app/discover'});
+  for (const [first, second] of [
+    ['Cerros', 'Cerros'],
+    ['Padle', 'Pádel'],
+  ]) {
+    await page.button('Create community').click();
+    await page.field('Name').fill(first);
+    await page.button('Sports').click();
+    await loseReplyTo(page, 'Create community');
+    await create(page, second);
+    await page.see('No posts yet');
+    await page.button('Back').click();
+  }
+  const {items} = await ana.get('/communities');
+  assert.deepEqual(items.map(({name}) => name).sort(), ['Cerros', 'Pádel']);
+});
+
+test("Discover shows a public community's next plan, whose row there says that it is full", async t => {
+  const {ana, beto, celia, club, open} = await startClub(t);
+  await makePlan(ana, club, {title: 'Cerro Koi', capacity: 2}, [beto]);
+  const closed = await makeCommunity(ana, [], {name: 'Peña', visibility: 'approval'});
+  await makePlan(ana, closed, {title: 'Asado'});
+  const page = await open(celia, {path: '/app/discover'});
+  await page.see('Peña');
+  assert.equal(await page.text(/Asado/).count(), 0);
+  await page.button(/^Tomorrow .* Cerro Koi$/).click();
+  await page.button('Open the community Cerros').click();
+  await page.tab('Upcoming plans').click();
+  await page.button(/^Cerros Cerro Koi .* 2\/2 going · full$/).waitFor();
 });
 
 test('check 3: a taken name gets an inline error, and search ignores accents too', async t => {

@@ -1,5 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {makePlan} from '../../server/testing/fixtures.js';
+import {report} from '../../server/testing/safety.js';
+import {holdWrites} from '../controls/mishaps.js';
+import {stored} from '../plans/support.js';
 import {inspect} from '../support/inspect.js';
 import {startClub} from './scene.js';
 
@@ -33,18 +37,68 @@ test('someone asks to join, withdraws, asks again, is approved, and is then bann
   await guest.see("You've been banned from this community.");
 });
 
-test('approving from an old list does not lift a ban made meanwhile', async t => {
+test("an approval that crosses another admin's ban does not lift it", async t => {
   const {ana, celia, url, open} = await startClub(t, {visibility: 'approval'});
   await celia.post(`${url}/membership`);
   const page = await open(ana, {path: `/app${url}/members`});
   await page.see('Celia');
+  const nextWrite = await holdWrites(page);
+  await page.button('Approve: Celia').click();
   await ana.put(`${url}/members/${celia.id}`, {status: 'banned'});
 
-  await page.button('Approve: Celia').click();
+  await (await nextWrite()).continue();
+  await page.getByRole('alert').waitFor();
   await page.gone('Celia');
   await page.tab('Banned').click();
   await page.see('Celia');
   assert.equal((await celia.get(url)).myMembership.status, 'banned');
+});
+
+test('an admin is told of a request and a report, and their counts and lists follow live', async t => {
+  const {world, ana, beto, celia, url, open} = await startClub(t, {visibility: 'approval'});
+  const page = await open(ana, {path: '/app/communities'});
+  await stored(page, '"cursor":1');
+  await Promise.all([page.see('Cerros: Someone asked to join.'), celia.post(`${url}/membership`)]);
+  await page.see('1 request');
+  await ana.put(`${url}/members/${celia.id}`, {status: 'active'});
+  await page.gone('1 request');
+
+  const post = await beto.post(`${url}/posts`, {text: 'Vendo seguidores'});
+  await Promise.all([
+    page.see("Cerros: There's a new report to review."),
+    report(celia, 'post', post),
+  ]);
+  await page.see('1 report');
+  await page.text('Cerros').click();
+  await page.see('Moderation queue · 1');
+  await page.button('Members').click();
+  await page.tab('Requests').click();
+  await page.see('No requests waiting');
+  await (await world.signUp('Diego')).post(`${url}/membership`);
+  await page.see('Diego');
+});
+
+test('a member is found by search, and banned with his posts after the dialog counts what follows', async t => {
+  const {world, ana, beto, club, url, open} = await startClub(t);
+  const jose = await world.signUp('José Núñez');
+  await jose.post(`${url}/membership`);
+  await jose.post(`${url}/posts`, {text: 'Vendo seguidores'});
+  await makePlan(jose, club, {}, [ana, beto]);
+  const page = await open(ana);
+  await page.see('Vendo seguidores');
+  await page.button('Members').click();
+  await page.see('Beto');
+  await page.field('Search members').fill('nunez');
+  await page.gone('Beto');
+
+  await page.button('Options for José Núñez').click();
+  await page.button('Ban').click();
+  await page.see('1 plan will be cancelled. 2 other people had signed up.');
+  await page.getByRole('checkbox', {name: 'Also remove their posts and messages'}).click();
+  await page.button('Ban').click();
+  await page.see('Nobody here has that name');
+  await page.button('Back').click();
+  await page.see('Removed by moderator');
 });
 
 test('an admin declines a request and lifts a ban, in Spanish at 320 wide', async t => {

@@ -12,11 +12,11 @@ export async function startClub(t, fields) {
   return {world, ana, beto, celia, club, url, open};
 }
 
-/** Presses `button` and chooses `count` upright images. */
-export async function attach(page, button, count = 1) {
+/** Presses `button` and chooses the files in `before`, then `count` upright images. */
+export async function attach(page, button, count = 1, before = []) {
   const choosing = page.waitForEvent('filechooser');
   await page.button(button).click();
   const buffer = await plainImage(30, 40).png().toBuffer();
   const file = {name: 'photo.png', mimeType: 'image/png', buffer};
-  await (await choosing).setFiles(Array(count).fill(file));
+  await (await choosing).setFiles([...before, ...Array(count).fill(file)]);
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {makeCommunity} from '../../server/testing/fixtures.js';
+import {loseReplyTo} from '../controls/mishaps.js';
 import {inspect} from '../support/inspect.js';
 import {chooseFromMenu, startClub} from './support.js';
 
@@ -55,7 +56,7 @@ test('Old zone data: picking 20:00 stores 23:00Z, and the end rolls past midnigh
   await page.field('End time').fill('01:30');
   await page.field('Price (Gs.)').fill('Gs. 25,000');
   await publish(page);
-  await page.see('Today · 20:00–01:30');
+  await page.see('Today 20:00 – Tomorrow 01:30');
   await page.see('Gs. 25.000 per person');
 
   const [{startsAt, endsAt, capacity}] = await plansOf(oscar);
@@ -119,10 +120,7 @@ test('a publish whose reply is lost keeps the form, and a retry makes no second 
   const page = await world.phone({user: oscar, path});
   await page.field('Title').fill('Fútbol');
   await searchPlace(page, 'salud', 'Parque de la Salud');
-  const loseReply = route => route.fetch().then(() => route.abort());
-  await page.route(`${world.url}/plans`, loseReply, {times: 1});
-  await page.button('Publish').click();
-  await page.see("You're offline");
+  await loseReplyTo(page, 'Publish');
   assert.equal(await page.field('Title').inputValue(), 'Fútbol');
 
   await page.field('Title').fill('Fútbol 5');
@@ -131,6 +129,43 @@ test('a publish whose reply is lost keeps the form, and a retry makes no second 
     (await plansOf(oscar)).map(plan => plan.title),
     ['Fútbol 5'],
   );
+});
+
+test('another community chosen after a lost reply makes no second plan, and says so', async t => {
+  const {world, club, oscar} = await startClub(t);
+  await makeCommunity(oscar, [], {name: 'Guitarreadas', category: 'music'});
+  const page = await world.phone({user: oscar, path: `${path}?communityId=${club.id}`});
+  await page.field('Title').fill('Fútbol 5');
+  await searchPlace(page, 'salud', 'Parque de la Salud');
+  await loseReplyTo(page, 'Publish');
+
+  await page.button('Community: Fútbol Martes').click();
+  await page.button('Guitarreadas').click();
+  await page.button('Community: Guitarreadas').waitFor();
+  await Promise.all([
+    page.see('Your first try had already published it in Fútbol Martes.'),
+    publish(page),
+  ]);
+  assert.deepEqual(
+    (await plansOf(oscar)).map(plan => plan.communityId),
+    [club.id],
+  );
+});
+
+test('late at night it suggests the next evening, keeps an end set first, and takes "50 mil"', async t => {
+  const {world, oscar} = await startClub(t);
+  world.clock.set('2027-06-15T23:30:00-03:00');
+  const page = await world.phone({user: oscar, path});
+  await page.field('Title').fill('Fútbol 5');
+  assert.equal(await page.field('Start time').inputValue(), '19:00');
+  await searchPlace(page, 'salud', 'Parque de la Salud');
+  await page.field('End time').fill('22:30');
+  await page.field('Start time').fill('20:00');
+  assert.equal(await page.field('Price (Gs.)').getAttribute('inputmode'), null);
+  await page.field('Price (Gs.)').fill('50 mil');
+  await publish(page);
+  await page.see('Tomorrow · 20:00–22:30');
+  await page.see('Fútbol 5 · Wed 16 Jun 20:00 · Parque de la Salud · Gs. 50.000');
 });
 
 test('an edit sends only what changed, and a started plan keeps its start', async t => {

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {makeUsers} from '../../server/testing/fixtures.js';
+import {holdWrites} from '../controls/mishaps.js';
 import {dialogButton} from '../support/dialogButton.js';
 import {startClub, stored} from './support.js';
 
-const PROMOTED = "Fútbol 5: A place opened up. You're going!";
+const PROMOTED = "Fútbol 5: A seat opened up. You're going!";
 
 test('check 5: a third member waits, and is going and told when someone leaves', async t => {
   const {ana, bruno, publish, open} = await startClub(t);
@@ -40,14 +41,14 @@ test('check 5: a member promoted while the app was closed is told on opening it'
   await page.see('Going');
 });
 
-test('The last place is given twice: two join together, and one of them taps twice', async t => {
+test('the last seat is given once: two join together, and one of them taps twice', async t => {
   const {world, club, oscar, ana, bruno, publish, open} = await startClub(t);
   const regulars = await makeUsers(world, ...'ABCDEFGH'.split('').map(letter => `Socio ${letter}`));
   for (const regular of regulars) await regular.post(`/communities/${club.id}/membership`);
   const plan = await publish({capacity: 10}, regulars);
   const pages = [await open(ana, plan), await open(bruno, plan)];
 
-  // Held until both have tapped, so that neither screen hears of the other's place first.
+  // Held until both have tapped, so that neither screen hears of the other's seat first.
   let release;
   const bothTapped = new Promise(resolve => (release = resolve));
   const writes = [];
@@ -76,6 +77,65 @@ test('The last place is given twice: two join together, and one of them taps twi
   const {goingCount, waitingCount} = await oscar.get(`/plans/${plan.id}`);
   assert.deepEqual([goingCount, waitingCount], [10, 1]);
 });
+
+test('a price set while the link is open, or while Join is on its way, is shown first', async t => {
+  const {world, oscar, publish} = await startClub(t);
+  const plan = await publish();
+  const url = `/plans/${plan.id}`;
+  const page = await world.phone({user: await world.signUp('Diego'), path: `/p/${plan.shareSlug}`});
+  await page.see('Free');
+  const nextWrite = await holdWrites(page);
+  async function isShownFirst(join, price) {
+    await Promise.all([
+      page.see('This plan has just changed. Take another look.'),
+      join.continue(),
+    ]);
+    await page.see(`${price} per person`);
+    assert.equal((await oscar.get(url)).goingCount, 1);
+  }
+
+  await page.button('Join community and plan').click();
+  const crossing = await nextWrite();
+  await oscar.put(url, {pricePyg: 50_000});
+  await isShownFirst(crossing, 'Gs. 50.000');
+
+  await oscar.put(url, {pricePyg: 90_000});
+  await page.button('Join community and plan').click();
+  await isShownFirst(await nextWrite(), 'Gs. 90.000');
+
+  await page.button('Join community and plan').click();
+  await (await nextWrite()).continue();
+  await page.see('Going');
+});
+
+test("a full plan's link says that its button joins the waitlist", async t => {
+  const {world, ana, publish} = await startClub(t);
+  const {shareSlug} = await publish({capacity: 2}, [ana]);
+  const page = await world.phone({user: await world.signUp('Diego'), path: `/p/${shareSlug}`});
+  await page.button('Join community and waitlist').click();
+  await page.see('Waitlisted · 1st in line');
+});
+
+for (const [others, capacity, question] of [
+  ['someone', 3, /^A seat has just opened up, and it's yours\. Someone is waiting/],
+  ['nobody', 4, "A seat has just opened up, and it's yours."],
+]) {
+  test(`promoted while leaving the waitlist, with ${others} behind, one is asked again`, async t => {
+    const {oscar, ana, bruno, celia, publish, open} = await startClub(t);
+    const plan = await publish({capacity: 2}, [ana, bruno, celia]);
+    const page = await open(bruno, plan);
+    await page.button('Leave').click();
+    await page.see('Leave the waitlist?');
+    await oscar.put(`/plans/${plan.id}`, {capacity});
+    await page.see('Going');
+
+    await page.button('Yes, leave').click();
+    await page.see(question);
+    assert.equal((await bruno.get(`/plans/${plan.id}`)).myRsvp.state, 'going');
+    await page.button('Yes, leave').click();
+    await page.button(/^Join/).waitFor();
+  });
+}
 
 test('leaving asks nothing when nobody waits, and works by keyboard', async t => {
   const {ana, publish, open} = await startClub(t);

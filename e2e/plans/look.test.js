@@ -6,7 +6,12 @@ import {startClub} from './support.js';
 
 const WORDS = {
   en: {full: '10/10 going', people: 'See who is going', line: '1st in line', save: 'Save'},
-  es: {full: '10/10 van', people: 'Ver quiénes van', line: '1º en la fila', save: 'Guardar'},
+  es: {
+    full: 'Anotados: 10 de 10',
+    people: 'Ver quiénes van',
+    line: '1º en la fila',
+    save: 'Guardar',
+  },
 };
 
 const TUESDAY = {

@@ -2,9 +2,12 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {makePlan} from '../../server/testing/fixtures.js';
 import {queueOf, report} from '../../server/testing/safety.js';
+import {holdWrites} from '../controls/mishaps.js';
 import {dialogButton} from '../support/dialogButton.js';
 import {inspect} from '../support/inspect.js';
 import {chooseFromMenu, startClub, stored} from './support.js';
+
+const STILL_ON = /going|waitlist|in line/i;
 
 test('the organizer removes someone, who may join again once allowed', async t => {
   const {oscar, ana, bruno, celia, publish, open} = await startClub(t);
@@ -61,6 +64,7 @@ test('a change and a cancellation reach those who signed up', async t => {
   assert.equal(await page.button('More options').count(), 0);
   await guest.see('Cancelled');
   assert.equal(await guest.button('Leave').count(), 0);
+  assert.equal(await guest.text(STILL_ON).count(), 0);
   await inspect(guest, 'plan-cancelled-en');
 });
 
@@ -83,12 +87,74 @@ test("a moderator's removal takes a plan's text off its page and the calendar", 
   await page.button(/Removed by moderator.*Cancelled/).waitFor();
 });
 
-test('an ended plan offers only its chat', async t => {
-  const {world, ana, publish, open} = await startClub(t);
-  const plan = await publish({}, [ana]);
+test('an ended plan offers only its chat, and nobody is going or waiting any more', async t => {
+  const {world, ana, bruno, publish, open} = await startClub(t);
+  const plan = await publish({capacity: 2}, [ana, bruno]);
   world.clock.set(plan.endsAt);
-  const page = await open(ana, plan);
-  await page.see('Ended');
-  await page.see('Open chat');
+  const page = await open(bruno, plan);
+  for (const words of ['Ended', 'Open chat', 'No seat opened up', '2 had signed up'])
+    await page.see(words);
   assert.equal(await page.button('Leave').count(), 0);
+  assert.equal(await page.text(STILL_ON).count(), 0);
+
+  await page.button('See who signed up').click();
+  await page.see('Were waiting');
+  assert.equal(await page.text(STILL_ON).count(), 0);
+});
+
+test('Cancel plan shows that it waits on a hung link', async t => {
+  const {oscar, publish, open} = await startClub(t);
+  const page = await open(oscar, await publish());
+  await chooseFromMenu(page, 'Cancel plan');
+  const nextWrite = await holdWrites(page);
+  await page.see('Cancel this plan?');
+  await dialogButton(page, 'Cancel plan').click();
+  await page.see('Waiting for the server…');
+  await inspect(page, 'plan-waiting-en');
+  await (await nextWrite()).continue();
+  await page.see('Cancelled');
+  await page.gone('Waiting for the server…');
+});
+
+test('the list of people is numbered, and shows the organizer who dropped out', async t => {
+  const {oscar, ana, bruno, celia, publish, open} = await startClub(t);
+  const plan = await publish({capacity: 2}, [ana, bruno, celia]);
+  const page = await open(oscar, plan);
+  await page.button('See who is going').click();
+  await page.see('2nd in line');
+  await ana.delete(`/plans/${plan.id}/rsvp`);
+  await page.see(/^Going1.*Óscar.*2.*Bruno.*Waitlist1.*Celia.*Dropped out\D*Ana López$/);
+});
+
+for (const [which, today, repeated] of [
+  ['a future', '2027-06-15', 'Wed 23 Jun'],
+  ['an ended', '2027-06-17', 'Wed 23 Jun'],
+  ['a long-past', '2027-08-06', 'Wed 11 Aug'],
+]) {
+  test(`two taps repeat ${which} plan in the next week that lies ahead`, async t => {
+    const {world, oscar, publish, open} = await startClub(t);
+    const plan = await publish({
+      startsAt: '2027-06-16T23:00:00Z',
+      capacity: 14,
+      pricePyg: 25_000,
+      description: 'Traé agua.',
+    });
+    world.clock.set(`${today}T15:00:00Z`);
+    const page = await open(oscar, plan);
+    await page.button('Repeat').click();
+    await page.button('Publish').click();
+    await page.see(`Fútbol 5 · ${repeated} 20:00 · Parque Ñu Guasu · Gs. 25.000`);
+    for (const words of [`${repeated} · 20:00–22:00`, '1/14 going', 'Traé agua.'])
+      await page.see(words);
+  });
+}
+
+test('a plan abroad says when it starts there, on its page and in what is shared', async t => {
+  const {oscar, publish, open} = await startClub(t);
+  const plan = await publish({lat: 40.42, lng: -3.7, startsAt: '2027-07-09T23:00:00Z'});
+  const page = await open(oscar, plan);
+  await page.see('Fri 9 Jul · 20:00–22:00');
+  await page.see('Shown in your time. It starts on Sat 10 Jul 01:00 (Madrid time).');
+  await page.button('Share').click();
+  await page.see('Fútbol 5 · Sat 10 Jul 01:00 (Madrid time) · Parque Ñu Guasu · Free');
 });

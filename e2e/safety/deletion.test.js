@@ -5,7 +5,7 @@ import {makePlan} from '../../server/testing/fixtures.js';
 import {say} from '../../server/testing/safety.js';
 import {startScene} from './scene.js';
 
-test('a deleted owner leaves unnamed messages, no posts, a free place and an heir', async t => {
+test('a deleted owner leaves unnamed messages, no posts, a free seat and an heir', async t => {
   const {ana, beto, owner, moderator, community, write, ctx, phone} = await startScene(t);
   const plan = await makePlan(ana, community, {capacity: 2}, [owner, beto]);
   await say(owner, plan, 'I bring the ball');

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {report} from '../../server/testing/safety.js';
+import {report, say} from '../../server/testing/safety.js';
+import {inView, SMALL} from '../controls/mishaps.js';
 import {dialogButton} from '../support/dialogButton.js';
 import {inspect} from '../support/inspect.js';
 import {startScene} from './scene.js';
@@ -29,18 +30,43 @@ test('a moderator dismisses one report, and bans on another only once sure', asy
   assert.equal(await standing(), 'banned');
 });
 
-test('the central queue opens from Profile, and suspends an account', async t => {
-  const {ana, owner, staff, plan, phone} = await startScene(t);
-  await report(ana, 'plan', plan, {reason: 'inappropriate', note: 'Cobra y no aparece'});
+test('an open queue gains one card for each target, which counts its reports and names its plan', async t => {
+  const {ana, beto, owner, moderator, plan, openQueue} = await startScene(t);
+  const message = await say(beto, plan, 'Cheap followers');
+  const page = await openQueue(owner);
+  await page.see('No open reports');
+  await report(ana, 'message', message);
+  await page.see('1 report');
+  await report(moderator, 'message', message, {reason: 'harassment'});
+  for (const words of ['2 reports', 'Spam', 'Harassment', 'In the chat of Fútbol 5'])
+    await page.see(words);
+  assert.equal(await page.text('Cheap followers').count(), 1);
+});
 
-  const page = await phone({user: staff, path: '/app/profile', language: 'es', width: 320});
-  await page.button('Cola de moderación').click();
+test('the central queue opens from Profile, suspends an account with counts, and lifts that', async t => {
+  const {ana, owner, staff, plan, write, phone} = await startScene(t);
+  await ana.post(`/plans/${plan.id}/rsvp`);
+  const source = {sourceType: 'post', sourceId: (await write(owner, 'Paguen por adelantado')).id};
+  await report(ana, 'user', owner, {note: 'Cobra y no aparece', ...source});
+
+  const page = await phone({user: staff, path: '/app/profile', language: 'es', viewport: SMALL});
+  await page.button(/^Reportes.*1 reporte/).click();
   await page.see('Nota: Cobra y no aparece');
+  await page.see('Paguen por adelantado');
   await inspect(page, 'safety-queue-es');
   await page.button('Suspender cuenta').click();
+  await inspect(page, 'safety-suspend-es');
+  await inView(page.text(/^Se cancela 1 plan\.\sHabía 1 persona más anotada\.\s1 comunidad pasa/));
   await dialogButton(page, 'Suspender cuenta').click();
   await page.see('No hay reportes pendientes');
   await owner.refused('unauthenticated', 'GET', '/me');
+
+  await page.button('Volver').click();
+  await page.button('Cuentas suspendidas').click();
+  await page.see('Olga');
+  await inspect(page, 'safety-suspensions-es');
+  await page.button('Levantar la suspensión de Olga').click();
+  await page.see('No hay cuentas suspendidas');
 });
 
 test('Profile lists blocked users, with Unblock', async t => {

@@ -29,7 +29,7 @@ test('check 11: a reported message that the admin removes reads "Removed by mode
   await member.gone('Cheap followers');
 });
 
-test('a reported plan goes to its community, and a reported person to the central queue', async t => {
+test('a plan is reported, only once, to its community, and a person to the central queue', async t => {
   const {ana, beto, owner, staff, community, phone} = await startScene(t);
   const plan = await makePlan(beto, community);
   const page = await phone({user: ana, path: `/app/plans/${plan.id}`});
@@ -44,6 +44,10 @@ test('a reported plan goes to its community, and a reported person to the centra
 
   await page.button('More options').click();
   await submit('Report plan', 'Spam');
+  await page.button('More options').click();
+  await page.button('Report plan').click();
+  await page.see("You've already reported this.");
+  assert.equal(await page.button('Submit report').count(), 0);
   await page.goto(`/app/plans/${plan.id}/people`);
   await page.button(/^Beto/).click();
   await submit('Report person', 'Harassment');
