@@ -1,6 +1,6 @@
 import {createContext, use, useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, ScrollView, StyleSheet, View} from 'react-native';
+import {Modal, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Modal as Overlay} from 'react-native-paper';
 import {singleTap} from '../services/singleTap';
 import {colors, radius, sizes, space} from '../theme';
