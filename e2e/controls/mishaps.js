@@ -20,6 +20,7 @@ export async function holdWrites(page) {
 /** Presses a button whose write reaches the server, and whose reply is lost. */
 export async function loseReplyTo(page, button) {
   const lose = onWrites(route => route.fetch().then(() => route.abort()));
+  await page.gone("You're offline");
   await page.route('**', lose);
   await Promise.all([page.see("You're offline"), page.button(button).click()]);
   await page.unroute('**', lose);
