@@ -48,7 +48,11 @@ export async function memberRoutes(app, {ctx}) {
 
   route(
     'GET /me/departure',
-    {summary: 'Count what would follow if I deleted my account', reply: DEPARTURE},
+    {
+      config: BEFORE_PROFILE,
+      summary: 'Count what would follow if I deleted my account',
+      reply: DEPARTURE,
+    },
     ({user}) => previewDeparture(ctx, user.id),
   );
   route(
