@@ -29,6 +29,7 @@ export function MessageList({history, data, isArchived, ...list}) {
   return (
     <FlatList
       inverted
+      testID="messages"
       data={data}
       initialNumToRender={20}
       windowSize={7}
