@@ -19,17 +19,21 @@ export function useRetry({error, isFetching, refetch}, isWanted = true) {
   }, [error, isFetching, isWanted, refetch]);
 }
 
-/**
- * Keeps a query current while its screen is showing, and gives it back. What was read before the
- * socket last connected may have missed events, so it is read again.
- */
+/** What was read before the socket last connected may have missed events. */
+const useIsOutdated = ({requestId}) =>
+  useSelector(state => state.launch.outdatedReads.includes(requestId));
+
+/** Keeps a query current while its screen is showing, and gives it back. */
 export function useFresh(query) {
-  const {startedTimeStamp, isFetching, refetch} = query;
+  const {requestId, isFetching, refetch} = query;
   const isFocused = useIsFocused();
-  const isBehind = useSelector(state => startedTimeStamp < state.launch.connectedAt);
+  const isDue = useIsOutdated(query) && isFocused && !isFetching;
   useEffect(() => {
-    if (isFocused && isBehind && !isFetching) refetch();
-  }, [isFocused, isBehind, isFetching, refetch]);
+    if (!isDue) return;
+    // `refetch` throws until the query's own effect has run, which in a parent is after this one.
+    const timer = setTimeout(refetch);
+    return () => clearTimeout(timer);
+  }, [isDue, refetch, requestId]);
   useRetry(query, isFocused);
   return query;
 }
@@ -37,9 +41,11 @@ export function useFresh(query) {
 /** Like `useFresh`, for a list that is needed whole. It reads up to `mostPages`. */
 export function useEveryPage(query, mostPages = Infinity) {
   const {currentData, error, isFetching, hasNextPage, fetchNextPage} = query;
-  const lacksMore = hasNextPage && !error && currentData.pages.length < mostPages;
+  // Asking for a next page would make outdated ones pass for a new read.
+  const isSettled = !useIsOutdated(query) && !isFetching && !error;
+  const isDue = isSettled && hasNextPage && currentData.pages.length < mostPages;
   useEffect(() => {
-    if (lacksMore && !isFetching) fetchNextPage();
-  }, [lacksMore, isFetching, fetchNextPage, currentData]);
+    if (isDue) fetchNextPage();
+  }, [isDue, fetchNextPage, currentData]);
   return useFresh(query);
 }

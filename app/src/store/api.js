@@ -37,7 +37,6 @@ export const serverApi = createApi({
   baseQuery,
   tagTypes: [...MEMBERSHIP_TAGS, 'Blocks', 'Devices', 'Notices', 'Suspensions'],
   refetchOnMountOrArgChange: true,
-
   keepUnusedDataFor: 300,
   extractRehydrationInfo: action => (action.type === REHYDRATE ? action.payload?.api : undefined),
   endpoints: build => ({

@@ -4,7 +4,15 @@ import {accountChanged, selectUser} from './session';
 /** What holds for this run of the app only. */
 export const launchSlice = createSlice({
   name: 'launch',
-  initialState: {isDone: false, isVaultShut: false, epoch: null, connectedAt: 0, awaitedWrites: 0},
+  initialState: {
+    isDone: false,
+    isVaultShut: false,
+    /** The server gives a new one whenever its database may have been restored from a backup. */
+    epoch: null,
+    /** The `requestId`s of the reads that began before the socket last connected. */
+    outdatedReads: [],
+    awaitedWrites: 0,
+  },
   reducers: {
     launched: (state, {payload: {isVaultShut}}) => ({...state, isDone: true, isVaultShut}),
     socketConnected: (state, {payload}) => ({...state, ...payload}),

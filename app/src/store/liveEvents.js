@@ -18,10 +18,18 @@ const HANDLERS = {
     const mayBeRestored = Boolean(lastEpoch) && epoch !== lastEpoch;
     if (mayBeRestored) dispatch(versionsForgotten());
     dispatch(unreadChatsListed(chats));
-    dispatch(socketConnected({epoch, connectedAt: Date.now()}));
+    const outdatedReads = Object.values(state.api.queries).flatMap(read => read.requestId ?? []);
+    dispatch(socketConnected({epoch, outdatedReads}));
     dispatch(syncAccount());
-    if (mayBeRestored) return ['Notices', 'Chat'];
-    return holdsNotices(state, notices) ? [] : ['Notices'];
+
+    // A write's late reply can bring back a plan that is gone. Tags wait for that reply.
+    const isWriting = Object.values(state.api.mutations).some(({status}) => status === 'pending');
+    return [
+      isWriting && 'Plans',
+      isWriting && 'Plan',
+      mayBeRestored && 'Chat',
+      (mayBeRestored || !holdsNotices(state, notices)) && 'Notices',
+    ].filter(Boolean);
   },
 
   'plan:changed'({planId: id, communityId, version, plan}, dispatch) {
@@ -44,7 +52,11 @@ const HANDLERS = {
   'account:changed': (user, dispatch) => void dispatch(userSaved(user)),
   'chat:unread': (chat, dispatch) => void dispatch(chatGotMessage(chat)),
   'chat:read': (chat, dispatch) => void dispatch(chatRead(chat)),
-  'notices:read': ({readSeq}, dispatch) => void dispatch(showNoticesRead(readSeq)),
+
+  'notices:read'({readSeq}, dispatch, state) {
+    if (!holdsNotices(state, {})) return ['Notices'];
+    dispatch(showNoticesRead(readSeq));
+  },
 
   'notice:new'(notice, dispatch, state) {
     dispatch(cursorStarted(notice.seq - 1));

@@ -47,10 +47,9 @@ export const plansSlice = createSlice({
     plansForgotten(state, {payload: match}) {
       const [[name, value]] = Object.entries(match);
       const {ids, entities} = original(state);
-      adapter.removeMany(
-        state,
-        ids.filter(id => entities[id][name] === value),
-      );
+      const forgotten = ids.filter(id => entities[id][name] === value);
+      adapter.removeMany(state, forgotten);
+      for (const id of forgotten) delete state.versions[id];
     },
     /** A plan opened as an outsider says so until it is read again, unless this tells it sooner. */
     communityJoined(state, {payload: communityId}) {
