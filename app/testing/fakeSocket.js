@@ -5,8 +5,7 @@ export const fakeSocket = {
   connected: false,
   active: false,
   emit: jest.fn(),
-  emitWithAck: jest.fn(async () => ({ok: true})),
-  timeout: () => fakeSocket,
+  emitWithAck: jest.fn(async () => ({ok: true, blockedIds: []})),
 
   on: (event, listener) => listeners.set(event, [...(listeners.get(event) ?? []), listener]),
   off(event, listener) {

@@ -5,8 +5,8 @@ const PAGE_SIZE = 50;
 
 const chatApi = serverApi.injectEndpoints({
   endpoints: build => ({
-    chatHistory: build.infiniteQuery(
-      pagedList(
+    chatHistory: build.infiniteQuery({
+      ...pagedList(
         planId => ({
           url: `/plans/${encodeURIComponent(planId)}/messages`,
           params: {limit: PAGE_SIZE},
@@ -14,7 +14,10 @@ const chatApi = serverApi.injectEndpoints({
         ['Chat'],
         {refetchCachedPages: false},
       ),
-    ),
+      // Each read gives a new page object, even an equal one, because the chat starts afresh from it.
+      transformResponse: page => ({...page}),
+      structuralSharing: false,
+    }),
     markChatRead: build.mutation({
       query: ({planId, seq}) => ({
         method: 'PUT',

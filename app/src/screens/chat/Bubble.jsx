@@ -15,7 +15,7 @@ export function Bubble({message, isMine, onOptions}) {
   const {status, failure, removedByModerator, createdAt} = message;
   const isStored = status === 'visible';
   const isDeleted = status === 'deleted';
-  const isNavy = isMine && isStored;
+  const isSentByMe = isMine && isStored;
 
   const name = isMine ? t('chat.you') : wordName(message.author);
   const absence = t(removedByModerator ? 'common.removedByModerator' : 'chat.deleted');
@@ -23,7 +23,7 @@ export function Bubble({message, isMine, onOptions}) {
   const style = [
     styles.bubble,
     isMine ? styles.mine : styles.theirs,
-    isNavy && styles.navy,
+    isSentByMe && styles.sent,
     isDeleted && styles.deleted,
     failure && styles.failed,
   ];
@@ -32,7 +32,7 @@ export function Bubble({message, isMine, onOptions}) {
     const content = (
       <View style={styles.words}>
         {words}
-        <Text variant="tiny" color={isNavy ? 'mutedOnNavy' : 'muted'} style={styles.time}>
+        <Text variant="tiny" color={isSentByMe ? 'mutedOnNavy' : 'muted'} style={styles.time}>
           {time}
         </Text>
       </View>
@@ -50,7 +50,7 @@ export function Bubble({message, isMine, onOptions}) {
     );
   }
 
-  const color = (isNavy && 'white') || (isDeleted ? 'muted' : 'text');
+  const color = (isSentByMe && 'white') || (isDeleted ? 'muted' : 'text');
   return (
     <FoldedText
       isInButton={isStored}
@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
   },
   mine: {borderBottomRightRadius: TAIL, backgroundColor: colors.tint},
   theirs: {borderTopLeftRadius: TAIL, backgroundColor: colors.white},
-  navy: {borderColor: colors.primary, backgroundColor: colors.primary},
+  sent: {borderColor: colors.primary, backgroundColor: colors.primary},
   deleted: {borderStyle: 'dashed', borderColor: colors.outline, backgroundColor: colors.clear},
   failed: {borderColor: colors.error, backgroundColor: colors.errorTint},
   words: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: space.sm},

@@ -81,7 +81,7 @@ export function Chat({planId}) {
       {!isDenied && <MessageField disabled={isArchived} onSend={write} />}
       <MessageOptions
         {...options}
-        isAdmin={plan && isAdmin(plan.community)}
+        isAdmin={plan?.community && isAdmin(plan.community)}
         onClose={() => setOptions({...options, visible: false})}
         onDeleted={transcript.catchUp}
       />

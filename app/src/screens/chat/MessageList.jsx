@@ -6,7 +6,7 @@ import {Placeholders} from '../../components/Placeholders';
 import {space} from '../../theme';
 
 // A new message moves the list only for someone who is already at its end.
-const HOLD_PLACE = {minIndexForVisible: 0, autoscrollToTopThreshold: 80};
+const KEEP_POSITION = {minIndexForVisible: 0, autoscrollToTopThreshold: 80};
 
 /** Grows upward from the newest message, and fetches older pages as they come into view. */
 export function MessageList({history, data, isArchived, ...list}) {
@@ -37,7 +37,7 @@ export function MessageList({history, data, isArchived, ...list}) {
       ListFooterComponentStyle={styles.above}
       // Absent while busy: the list reports its end only once for each length.
       onEndReached={hasNextPage && !isFetching && !error ? () => history.fetchNextPage() : null}
-      maintainVisibleContentPosition={HOLD_PLACE}
+      maintainVisibleContentPosition={KEEP_POSITION}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...list}

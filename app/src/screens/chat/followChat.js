@@ -9,12 +9,13 @@ const RECHECK_EVERY = 30 * SECOND;
 
 /**
  * Hands `onChanges` every message sent or deleted after `revision`, at least once and in any order.
- * Events are only hints: whatever they skip is fetched.
+ * Whatever the events skip is fetched. `onOutdated` means that what the user may see has changed.
  */
-export function followChat(planId, revision, {onChanges, onDenied}) {
+export function followChat(planId, revision, {onChanges, onOutdated}) {
   let isStopped = false;
   let isFetching = false;
   let isBehind = false;
+  let blocked;
 
   async function fetchChanges() {
     const params = {after: revision, limit: LIMITS.pageSize.max};
@@ -32,7 +33,7 @@ export function followChat(planId, revision, {onChanges, onDenied}) {
     while (isBehind && !isStopped) {
       isBehind = false;
       // Any other failure is made good by the next connection or recheck.
-      await fetchChanges().catch(error => isDenial(error) && !isStopped && onDenied());
+      await fetchChanges().catch(error => isDenial(error) && !isStopped && onOutdated());
     }
     isFetching = false;
   }
@@ -40,7 +41,10 @@ export function followChat(planId, revision, {onChanges, onDenied}) {
   async function rejoin() {
     // Fetching finds out about a refusal too, and still works where sockets do not.
     const joined = await emit('join:plan', {planId}).catch(() => null);
-    if (joined?.revision !== revision) catchUp();
+    if (isStopped) return;
+    blocked ??= joined?.blockedIds.join();
+    if (joined && joined.blockedIds.join() !== blocked) onOutdated();
+    else if (joined?.revision !== revision) catchUp();
   }
 
   function hear(change) {

@@ -7,7 +7,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch} from 'react-redux';
 import {useRetry} from '../../hooks/useFresh';
 import {updateChatHistory, useChatHistoryInfiniteQuery} from '../../store/chatApi';
 import {followChat} from './followChat';
@@ -22,22 +22,21 @@ export function useTranscript(planId) {
   const follower = useRef(null);
   const pages = history.currentData?.pages;
   const newestPage = pages?.[0];
-  const epoch = useSelector(state => state.launch.epoch);
   useRetry(history);
 
-  // What was heard on top of one page, or from a database since restored, is no guide to the next.
+  // A new read replaces all that was heard, which a block or a restored backup may have undone.
   const follow = useEffectEvent(() => {
     setHeard(new Map());
     return followChat(planId, newestPage.revision, {
       onChanges: changes => startTransition(() => addChanges(changes)),
-      onDenied: history.refetch,
+      onOutdated: history.refetch,
     });
   });
   useEffect(() => {
     if (!newestPage) return;
     follower.current = follow();
     return follower.current.stop;
-  }, [newestPage, epoch]);
+  }, [newestPage]);
 
   // Reopening draws the cache first, and offline nothing else, so it must hold what was heard too.
   const keep = useEffectEvent(() =>
