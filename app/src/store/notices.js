@@ -27,17 +27,15 @@ export const noticesSlice = createSlice({
 
 export const {cursorStarted, noticeShown} = noticesSlice.actions;
 
-/** Takes the newest page of notices, and gives those that this device has not shown, once each. */
+/** Takes the newest page of notices, and gives those that are new to this device, once each. */
 export const takeNewNotices =
-  ({items, latestSeq, readSeq}) =>
+  ({items, latestSeq}) =>
   (dispatch, getState) => {
     // A device that has just signed in starts from now, and replays no history.
     dispatch(cursorStarted(latestSeq));
     const {cursor, cursorTime} = getState().notices;
     if (items.length) dispatch(noticeShown(items[0]));
-    return items.filter(
-      ({seq, createdAt}) => seq > readSeq && (seq > cursor || createdAt > cursorTime),
-    );
+    return items.filter(({seq, createdAt}) => seq > cursor || createdAt > cursorTime);
   };
 
 /** Asks to show notifications, the first time that there is something to be told about. */

@@ -35,7 +35,7 @@ export function DayCell({day, plans, isToday, isChosen, onPress}) {
             testID={status === 'cancelled' ? 'hollow dot' : 'dot'}
             style={[
               styles.dot,
-              isChosen && styles.dotOnNavy,
+              isChosen && styles.chosenDot,
               status === 'cancelled' && styles.hollow,
             ]}
           />
@@ -56,7 +56,13 @@ const styles = StyleSheet.create({
   today: {backgroundColor: colors.tint},
   chosen: {backgroundColor: colors.primary},
   dots: {height: 6, flexDirection: 'row', gap: 2},
-  dot: {width: 6, borderRadius: radius.round, backgroundColor: colors.info},
-  hollow: {borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.clear},
-  dotOnNavy: {backgroundColor: colors.accent},
+  dot: {
+    width: 6,
+    borderWidth: 1,
+    borderColor: colors.info,
+    borderRadius: radius.round,
+    backgroundColor: colors.info,
+  },
+  chosenDot: {borderColor: colors.accent, backgroundColor: colors.accent},
+  hollow: {backgroundColor: colors.clear},
 });

@@ -1,6 +1,6 @@
 import {memo, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {space} from '../../theme';
+import {sizes, space} from '../../theme';
 import {Bell} from '../notices/Bell';
 import {FilterSheet} from './FilterSheet';
 import {QuickFilters} from './QuickFilters';
@@ -26,8 +26,9 @@ export const FilterBar = memo(function FilterBar({ground}) {
 });
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingRight: space.ms},
-  bar: {flex: 1},
-  // The padding keeps the chips' shadows from being cut off.
-  chips: {gap: space.sm, padding: space.ms, paddingBottom: 14},
+  row: {flexDirection: 'row', alignItems: 'center', paddingRight: space.ms},
+  // The chips run under the bell as far as its middle, which hides where they are cut off.
+  bar: {flex: 1, marginRight: -sizes.touch / 2},
+  // The padding keeps the chips' shadows whole, and lets the last one scroll clear of the bell.
+  chips: {gap: space.sm, padding: space.ms, paddingRight: space.xl, paddingBottom: 14},
 });

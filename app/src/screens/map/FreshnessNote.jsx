@@ -12,13 +12,7 @@ export function FreshnessNote({found: {query, isAtLimit}}) {
     <>
       <SavedCopyBanner query={query} style={styles.note} />
       {isAtLimit && (
-        <Banner
-          tone="info"
-          icon="layers-outline"
-          text={t('map.truncated')}
-
-          style={styles.note}
-        />
+        <Banner tone="info" icon="layers-outline" text={t('map.truncated')} style={styles.note} />
       )}
     </>
   );

@@ -13,7 +13,6 @@ export function ShowPlansButton({onPress}) {
       aria-live="polite"
       kind={outcome === 'none' ? 'outline' : 'solid'}
       label={t(`map.filters.${outcome}`, {count})}
-
       onPress={onPress}
     />
   );

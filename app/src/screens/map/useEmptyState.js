@@ -13,7 +13,7 @@ function whyNoPlans(communities) {
 
 /** Why there is nothing to see, as `{kind, query?}`, or null. Without `bounds` any place counts. */
 export function useEmptyState({query, plans, hasPlans, hasMore, isAtLimit}, bounds) {
-  const communities = useMyCommunitiesInfiniteQuery(undefined, {skip: hasPlans});
+  const communities = useMyCommunitiesInfiniteQuery();
 
   if (!query.data) return unanswered(query);
   if (!hasPlans) return whyNoPlans(communities);

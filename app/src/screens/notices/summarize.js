@@ -3,12 +3,13 @@ import {discoverParams} from '../../navigation/links';
 
 // The latest of these says whether the user has a seat, which outranks any other news of the plan.
 const DECIDES_THE_SEAT = ['cancelled', 'removed', 'promoted'];
-const ABOUT_A_QUEUE = ['requested', 'reported'];
+// These open a chat or a queue, so other news of the same plan or community does not replace them.
+const HAS_OWN_SCREEN = ['organizer_wrote', 'requested', 'reported'];
 
 const subjectOf = ({planId, communityId, type}) =>
-  planId ?? `${communityId} ${ABOUT_A_QUEUE.includes(type) && type}`;
+  `${planId ?? communityId} ${HAS_OWN_SCREEN.includes(type) ? type : ''}`;
 
-function standingFor(notices) {
+function mergeNotices(notices) {
   const changed = notices.filter(({type}) => type === 'changed');
   const chosen =
     notices.find(({type}) => DECIDES_THE_SEAT.includes(type)) ?? changed[0] ?? notices[0];
@@ -19,7 +20,7 @@ function standingFor(notices) {
 export function summarize(notices) {
   const bySubject = {};
   for (const notice of notices) (bySubject[subjectOf(notice)] ??= []).push(notice);
-  return Object.values(bySubject).map(standingFor);
+  return Object.values(bySubject).map(mergeNotices);
 }
 
 export function wordNotice({type, changes}) {

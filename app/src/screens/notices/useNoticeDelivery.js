@@ -5,7 +5,7 @@ import {useStore} from 'react-redux';
 import {useRetry} from '../../hooks/useFresh';
 import {shownRoute} from '../../navigation/links';
 import {PushService} from '../../services/PushService';
-import {serverApi} from '../../store/api';
+import {MEMBERSHIP_TAGS, serverApi} from '../../store/api';
 import {takeNewNotices} from '../../store/notices';
 import {useNoticesInfiniteQuery} from '../../store/noticesApi';
 import {plansForgotten} from '../../store/plans';
@@ -28,12 +28,13 @@ const isOnScreen = ({type, planId}) =>
   shownRoute()?.params?.planId === planId;
 
 const deliverNew = page => dispatch => {
-  for (const notice of summarize(dispatch(takeNewNotices(page))).reverse()) {
-    // If the app was closed at the ban, this is the first that it hears of it.
-    if (notice.type === 'banned') {
-      dispatch(plansForgotten({communityId: notice.communityId}));
-      dispatch(serverApi.util.invalidateTags(['Plans']));
-    }
+  const notices = dispatch(takeNewNotices(page));
+  // If the app was closed at a ban, this is the first that it hears of it.
+  for (const {communityId} of notices.filter(({type}) => type === 'banned')) {
+    dispatch(plansForgotten({communityId}));
+    dispatch(serverApi.util.invalidateTags(MEMBERSHIP_TAGS));
+  }
+  for (const notice of summarize(notices.filter(({seq}) => seq > page.readSeq)).reverse()) {
     // One that the phone will not show is still in the list.
     if (!isOnScreen(notice)) PushService.deliver(messageOf(notice)).catch(() => {});
   }
