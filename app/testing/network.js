@@ -8,6 +8,8 @@ export const network = {
   /** Every request since the test began, as `{route: 'GET /me', token}`. */
   log: [],
 
+  origin: () => origin,
+
   routeTo(url) {
     origin = url;
   },

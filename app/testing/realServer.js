@@ -40,6 +40,10 @@ export async function startServer(env) {
     makeCommunity: command('makeCommunity'),
     /** `(organizer, community, fields?, guests?)` */
     makePlan: command('makePlan'),
+    /** `(user, plan, text)` writes in the plan's chat. */
+    say: command('say'),
+    /** `(user)` gives `{planId, seq}` for each chat that they have not read. */
+    unreadChats: command('unreadChats'),
     /** `(address)` waits for the next code emailed to it. */
     nextCode: command('nextCode'),
     /** `(milliseconds)` moves the server's clock on. */

@@ -1,7 +1,7 @@
 import {setTimeout as realTimeout} from 'node:timers/promises';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {NavigationContainer} from '@react-navigation/native';
-import {act, configure, render} from '@testing-library/react-native';
+import {act, configure, render, waitFor} from '@testing-library/react-native';
 import {ConfirmHost} from '../src/components/ConfirmHost';
 import {Providers} from '../src/components/Providers';
 import {RootNavigator} from '../src/navigation/RootNavigator';
@@ -57,6 +57,15 @@ export async function launchStore({server, user} = {}) {
   if (user) await store.dispatch(enterSession({user, ...(await server.openSession(user))}));
   return store;
 }
+
+/** Waits until the socket has connected, and all that was to be read again has been. */
+export const caughtUp = store =>
+  waitFor(() => {
+    const {launch, api} = store.getState();
+    expect(launch.epoch).not.toBeNull();
+    expect(launch.outdatedReads).not.toContain(api.queries['mapPlans(undefined)'].requestId);
+    expect(Object.values(api.queries).map(({status}) => status)).not.toContain('pending');
+  });
 
 async function draw(children, options) {
   const store = await launchStore(options);

@@ -1,6 +1,9 @@
 // The test server in a process of its own, for tests that cannot load it: the app's, under Jest.
 // Each message from the parent is `{id, name, args}` and names one of `commands`.
+import {randomUUID} from 'node:crypto';
 import {openSession} from '../src/accounts/sessions.js';
+import {sendMessage} from '../src/chat/sending.js';
+import {listUnreadChats} from '../src/chat/unread.js';
 import {makeCommunity, makePlan} from './fixtures.js';
 import {startRegistration} from './registration.js';
 
@@ -26,6 +29,9 @@ const commands = {
     makeCommunity(clientOf(owner), members.map(clientOf), fields),
   makePlan: (organizer, community, fields, guests = []) =>
     makePlan(clientOf(organizer), community, fields, guests.map(clientOf)),
+  say: (user, plan, text) =>
+    sendMessage(world.ctx, user, {planId: plan.id, clientId: randomUUID(), text}),
+  unreadChats: user => listUnreadChats(world.ctx, user),
   nextCode: address => world.mailbox.nextCode(address),
   advance: duration => world.clock.advance(duration),
 };

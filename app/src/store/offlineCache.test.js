@@ -2,6 +2,7 @@ import {network} from '../../testing/network';
 import {startServer} from '../../testing/realServer';
 import {launchStore} from '../../testing/render';
 import {serverApi} from './api';
+import {selectPlan} from './plans';
 import './plansApi';
 
 test('a plan that the server has denied does not come back offline', async () => {
@@ -17,4 +18,5 @@ test('a plan that the server has denied does not come back offline', async () =>
   network.cutOff();
   const {data, error} = await read();
   expect([data, error]).toEqual([undefined, {code: 'offline'}]);
+  expect(selectPlan((await launchStore()).getState(), {id})).toBeUndefined();
 });
