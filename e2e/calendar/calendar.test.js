@@ -14,14 +14,18 @@ async function openCalendarWith(t, ...plans) {
   return world.phone({user: ana, path: '/app/calendar'});
 }
 
-test('check 8: tomorrow has a dot, and its list shows the plan', async t => {
+test('check 8: tomorrow has a dot, and the calendar opens on its plan', async t => {
   const page = await openCalendarWith(t, {title: 'Fútbol 5'});
-  await page.see('No plans yet');
-  const tomorrow = page.button('Wednesday 16 June, 1 plan');
-  await tomorrow.click();
-  assert.equal(await tomorrow.getByTestId('dot').count(), 1);
   await page.see('Fútbol 5');
+  const tomorrow = page.button('Wednesday 16 June, 1 plan');
+  assert.equal(await tomorrow.getByTestId('dot').count(), 1);
+  assert.equal(await tomorrow.getAttribute('aria-pressed'), 'true');
   await inspect(page, 'calendar-en');
+
+  await page.button('Today').click();
+  await page.see('No plans yet');
+  await tomorrow.click();
+  await page.see('Fútbol 5');
 });
 
 test('a month of over 100 plans is whole, and at 320 wide each day is a full target', async t => {
@@ -47,7 +51,7 @@ test('a plan past midnight marks both days, and one that ends at midnight only i
   await page.button('Sunday 20 June, no plans').waitFor();
 });
 
-test('a waitlisted plan is labelled, and a cancelled one struck through', async t => {
+test('a waitlisted plan is labelled, and a cancelled one struck through, with a hollow dot', async t => {
   const {world, ana, beto, celia, club, url} = await startClub(t);
   await celia.post(`${url}/membership`);
   const startsAt = '2027-06-15T23:00:00Z';
@@ -60,4 +64,7 @@ test('a waitlisted plan is labelled, and a cancelled one struck through', async 
   const struck = title =>
     page.text(title).evaluate(text => getComputedStyle(text).textDecorationLine);
   assert.deepEqual([await struck('Lleno'), await struck('Llovió')], ['none', 'line-through']);
+  const dots = kind => page.getByTestId(kind).count();
+  assert.deepEqual([await dots('dot'), await dots('hollow dot')], [1, 1]);
+  await inspect(page, 'calendar-cancelled');
 });

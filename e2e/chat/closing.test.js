@@ -34,6 +34,7 @@ test('an open chat is archived as its plan ends', async t => {
   await page.clock.fastForward(10 * MINUTE);
   await assertArchived(page);
   assert.equal(await page.field('Message').inputValue(), 'A medio escribir');
+  await page.see('This chat is read-only');
 });
 
 test('an open chat is archived as its plan is cancelled', async t => {

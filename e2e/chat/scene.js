@@ -29,10 +29,9 @@ export const bubble = (page, text) => page.getByRole('button', {name: `: ${text}
 
 /** The texts that match `pattern`, from the top of the screen down. */
 export const topToBottom = (page, pattern) =>
-  page
-    .text(pattern)
-    .evaluateAll(nodes =>
-      nodes
-        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-        .map(node => node.textContent),
-    );
+  page.text(pattern).evaluateAll(nodes =>
+    nodes
+      .filter(node => node.isConnected)
+      .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+      .map(node => node.textContent),
+  );

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {eventually} from '../../server/testing/eventually.js';
+import {inspect} from '../support/inspect.js';
 import {bubble, startChat, topToBottom, write} from './scene.js';
 
 test('two members chat, and an author deletes by long press and an admin by keyboard', async t => {
@@ -56,15 +57,18 @@ test('older pages load on scrolling up, each message once', async t => {
   assert.equal(await page.text('m1').count(), 0);
 
   await page.mouse.move(200, 400);
-  await eventually(async () => {
-    await page.mouse.wheel(0, -600);
-    return page.text('m1').isVisible();
-  });
-  const shown = await topToBottom(page, /^m\d+$/);
-  assert.deepEqual(
-    shown.slice(0, 90),
-    Array.from({length: 90}, (_, index) => `m${index + 1}`),
-  );
+  // The pages meet after m80 and after m30, and the list draws only the rows near those in view.
+  for (const oldest of [71, 21, 1]) {
+    await eventually(async () => {
+      await page.mouse.wheel(0, -600);
+      return page.text(`m${oldest}`).isVisible();
+    });
+    const shown = await topToBottom(page, /^m\d+$/);
+    assert.deepEqual(
+      shown.slice(shown.indexOf(`m${oldest}`)).slice(0, 20),
+      Array.from({length: 20}, (_, index) => `m${oldest + index}`),
+    );
+  }
 });
 
 test("blocking an author clears their messages from the open chat, and no one else's", async t => {
@@ -87,4 +91,39 @@ test("blocking an author clears their messages from the open chat, and no one el
   await page.see('Last');
   await other.see('Later');
   assert.equal(await page.text('Later').count(), 0);
+});
+
+test("a chat opens while only its plan's card is known", async t => {
+  const {caro, plan, open} = await startChat(t);
+  const page = await open(caro, {path: '/health'});
+  await page.route(`/plans/${plan.id}`, () => {});
+  await page.goto(`/app/plans/${plan.id}/chat`);
+  await page.getByRole('heading', {name: 'Fútbol 5'}).waitFor();
+  await page.see('No messages yet');
+});
+
+test("a message's link opens, a long message unfolds, and Copy takes the whole of it", async t => {
+  const {world, caro, asBeto, open} = await startChat(t);
+  const long = `${'Traigan agua y pelota. '.repeat(25)}Fin`;
+  await asBeto.say(long);
+  await asBeto.say(`Reglas: ${world.url}/terms.`);
+  const page = await open(caro, {
+    viewport: {width: 320, height: 568},
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+
+  const opening = page.context().waitForEvent('page');
+  await page.text(`${world.url}/terms`).click();
+  const opened = await opening;
+  await opened.waitForURL('**/terms');
+  await opened.close();
+  assert.equal(await page.button('Copy').count(), 0);
+  await inspect(page, 'chat-folded-320');
+
+  await page.text(/^Traigan.*…$/).click({delay: 700});
+  await page.button('Copy').click();
+  await page.see('Message copied');
+  assert.equal(await page.evaluate(() => navigator.clipboard.readText()), long);
+  await page.button('Show more').click();
+  await page.see(long);
 });

@@ -42,6 +42,7 @@ for (const viewport of [
     await seeWhole(page.button('Descubrir comunidades'));
     await inspect(page, `map-layout-empty-${width}`);
     await seeWhole(page.button('Crear plan'));
+    await seeWhole(page.button('Avisos'));
 
     const credit = page.getByText(/^Natural Earth/);
     await seeWhole(credit);

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {MINUTE} from '#core/time';
+import {DAY, MINUTE} from '#core/time';
 import {eventually} from '../../server/testing/eventually.js';
+import {socketOf} from '../live/scene.js';
+import {stored} from '../plans/support.js';
 import {inspect} from '../support/inspect.js';
 import {isMapReply, pinOf, seePins} from './mapPage.js';
 import {june, SPOTS, startScene} from './scene.js';
@@ -39,7 +41,7 @@ test('what happened while the connection was down shows once it is back', async 
   await seePins(page, ['Vóley']);
 });
 
-test('a plan vanishes when it starts: it stays, in progress, until its end by the clock', async t => {
+test('a plan that has started stays, in progress, until its end by the clock', async t => {
   const scene = await startScene(t);
   await scene.plan({title: 'Campamento', startsAt: june(18, '16:00'), endsAt: june(20, '12:00')});
   await scene.plan({...SPOTS.olimpia, title: 'Tarde', startsAt: june(20, '15:00')});
@@ -68,13 +70,16 @@ test('a slow map reply that arrives after the answer to Join does not undo it', 
   const page = await scene.open();
   await pinOf(page, 'Fútbol 5').click();
 
+  // Only a reply can bring a plan that was made while the connection was down.
+  await page.cutOff();
+  await scene.plan({...SPOTS.olimpia, title: 'Vóley'});
   // Each reply is read at once, and handed over only when the test says so.
   const held = [];
   await page.route(isMapReply, async route => {
     const json = await scene.ana.get('/plans');
     held.push({json, release: () => route.fulfill({json})});
   });
-  await scene.plan({...SPOTS.olimpia, title: 'Vóley'});
+  await page.reconnect();
   await eventually(() => held.length);
   assert.equal(held[0].json.items.find(plan => plan.id === id).myRsvp, null);
 
@@ -105,4 +110,29 @@ test('offline, the last map opens with its age, and Join says why it cannot', as
 
   await page.reconnect();
   await page.gone("You're offline · updated 2 h ago");
+});
+
+test("on a device whose clock is a day fast, the server's clock decides, offline too", async t => {
+  const scene = await startScene(t);
+  await scene.plan({startsAt: june(15, '20:00')});
+  const page = await scene.open({path: '/health'});
+  await page.clock.setSystemTime(scene.clock.now() + DAY);
+  await page.goto('/');
+  await seePins(page, ['Fútbol 5']);
+  await stored(page, 'Fútbol 5');
+
+  await page.cutOff();
+  await page.reload();
+  await pinOf(page, 'Fútbol 5').click();
+  await page.see('Today 20:00');
+  await page.reconnect();
+  await page.gone(/^You're offline/);
+  await socketOf(scene, scene.ana);
+
+  // Setting the clock right does not make earlier reads look newer than the next connection.
+  await page.cutOff();
+  await page.clock.setSystemTime(scene.clock.now());
+  await scene.plan({...SPOTS.costanera, title: 'Vóley'});
+  await page.reconnect();
+  await seePins(page, ['Fútbol 5', 'Vóley']);
 });
