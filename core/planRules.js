@@ -50,3 +50,13 @@ export function atSociableHour(instant, clock) {
   if (time >= '08:00' && time <= '21:00') return instant;
   return clock.instantAt(shiftDay(clock.dayOf(instant), time > '21:00' ? 1 : 0), '19:00');
 }
+
+/** What a Join says of the plan as the person saw it. */
+export const termsShown = plan => ({
+  seenPricePyg: plan.pricePyg,
+  seenStartsAt: plan.startsAt,
+  seenEndsAt: plan.endsAt,
+  seenPlaceName: plan.placeName,
+  seenLat: plan.lat,
+  seenLng: plan.lng,
+});

@@ -15,6 +15,9 @@ import {enterSession} from '../src/store/sessionFlow';
 import {startApp} from '../src/store/startApp';
 import {network} from './network';
 
+// Compiled now, or the first test to sign in would spend its patience on it.
+require('../src/navigation/signedInStacks');
+
 configure({asyncUtilTimeout: 20_000});
 
 // Replies from a real server arrive when they will, so no `act` could be wrapped around them.

@@ -2,6 +2,9 @@
 // The libraries of fakePhone.js run whole, down to their native modules.
 import './fakePhone';
 
+// React Native sets this at launch, and React Navigation times its effects by it.
+global.navigator = {product: 'ReactNative'};
+
 process.env.EXPO_PUBLIC_SERVER_URL = 'https://api.plans.test';
 process.env.EXPO_PUBLIC_LINK_DOMAIN = 'plans.test';
 

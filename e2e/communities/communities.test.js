@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {eventually} from '../../server/testing/eventually.js';
 import {makeCommunity, makePlan, makeUsers} from '../../server/testing/fixtures.js';
-import {holdWrites, loseReplyTo} from '../controls/mishaps.js';
 import {inspect} from '../support/inspect.js';
+import {holdWrites, loseReplyTo} from '../support/mishaps.js';
 import {startWorld} from '../support/world.js';
 import {attach, startClub} from './scene.js';
 

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {makePlan} from '../../server/testing/fixtures.js';
 import {report} from '../../server/testing/safety.js';
-import {holdWrites} from '../controls/mishaps.js';
 import {stored} from '../plans/support.js';
 import {inspect} from '../support/inspect.js';
+import {holdWrites} from '../support/mishaps.js';
 import {startClub} from './scene.js';
 
 test('someone asks to join, withdraws, asks again, is approved, and is then banned', async t => {

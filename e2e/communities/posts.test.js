@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {eventually} from '../../server/testing/eventually.js';
-import {loseReplyTo} from '../controls/mishaps.js';
 import {dialogButton} from '../support/dialogButton.js';
 import {inspect} from '../support/inspect.js';
+import {loseReplyTo} from '../support/mishaps.js';
 import {attach, startClub} from './scene.js';
 
 test('a member posts with images, opens one and deletes the post, in Spanish at 320 wide', async t => {

@@ -4,7 +4,7 @@ import {makeUsers} from '../../server/testing/fixtures.js';
 import {queueOf, report} from '../../server/testing/safety.js';
 import {startScene} from '../safety/scene.js';
 import {dialogButton} from '../support/dialogButton.js';
-import {isWrite} from './mishaps.js';
+import {isWrite} from '../support/mishaps.js';
 
 const GAP = 300;
 

@@ -5,7 +5,7 @@ import {report} from '../../server/testing/safety.js';
 import {chooseFromMenu} from '../plans/support.js';
 import {startScene} from '../safety/scene.js';
 import {inspect} from '../support/inspect.js';
-import {inView, SMALL} from './mishaps.js';
+import {inView, SMALL} from '../support/mishaps.js';
 
 test('a refused form shows its first error, clear of its bars', async t => {
   const {ana, community, plan, phone} = await startScene(t);

@@ -4,7 +4,8 @@ import {pinOf} from '../map/mapPage.js';
 import {startScene} from '../map/scene.js';
 import {stored} from '../plans/support.js';
 import {inspect} from '../support/inspect.js';
-import {say, SMALL, whileClosed} from './scene.js';
+import {SMALL} from '../support/mishaps.js';
+import {say, whileClosed} from './scene.js';
 
 const CANCELLED = 'This plan was cancelled.';
 

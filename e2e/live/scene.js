@@ -3,8 +3,6 @@ import {sendMessage} from '../../server/src/chat/sending.js';
 import {rooms, socketsIn} from '../../server/src/live/createLive.js';
 import {eventually} from '../../server/testing/eventually.js';
 
-export const SMALL = {width: 320, height: 568};
-
 /** Writes in a chat without a connection, so that all traffic is the page's. */
 export const say = ({ctx}, user, plan, text) =>
   sendMessage(ctx, user, {planId: plan.id, clientId: randomUUID(), text});

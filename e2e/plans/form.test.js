@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {makeCommunity} from '../../server/testing/fixtures.js';
-import {loseReplyTo} from '../controls/mishaps.js';
 import {inspect} from '../support/inspect.js';
+import {loseReplyTo} from '../support/mishaps.js';
 import {chooseFromMenu, startClub} from './support.js';
 
 const path = '/app/plan-form';

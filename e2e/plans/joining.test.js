@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {makeUsers} from '../../server/testing/fixtures.js';
-import {holdWrites} from '../controls/mishaps.js';
 import {dialogButton} from '../support/dialogButton.js';
+import {holdWrites} from '../support/mishaps.js';
 import {startClub, stored} from './support.js';
 
 const PROMOTED = "Fútbol 5: A seat opened up. You're going!";

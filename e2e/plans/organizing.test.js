@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {makePlan} from '../../server/testing/fixtures.js';
 import {queueOf, report} from '../../server/testing/safety.js';
-import {holdWrites} from '../controls/mishaps.js';
 import {dialogButton} from '../support/dialogButton.js';
 import {inspect} from '../support/inspect.js';
+import {holdWrites} from '../support/mishaps.js';
 import {chooseFromMenu, startClub, stored} from './support.js';
 
 const STILL_ON = /going|waitlist|in line/i;

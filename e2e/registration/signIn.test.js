@@ -33,10 +33,10 @@ test('a locked password counts its wait down on screen, beside the way in by cod
     await world.visitor.call('POST', '/auth/signin', {email: ANA, password: OTHER_PASSWORD});
   }
   await signIn(page);
-  await page.see(/Try again in 1[45]:\d\d/);
+  await page.see(/Try again in 1[45] min/);
   await inspect(page, 'sign-in-locked-320');
   await page.clock.fastForward(5 * MINUTE);
-  await page.see(/Try again in [89]:\d\d/);
+  await page.see(/Try again in [89] min/);
 
   await page.button('Email me a code').click();
   await page.gone(/Try again in/);

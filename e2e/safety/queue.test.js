@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {report, say} from '../../server/testing/safety.js';
-import {inView, SMALL} from '../controls/mishaps.js';
 import {dialogButton} from '../support/dialogButton.js';
 import {inspect} from '../support/inspect.js';
+import {inView, SMALL} from '../support/mishaps.js';
 import {startScene} from './scene.js';
 
 test('a moderator dismisses one report, and bans on another only once sure', async t => {

@@ -78,6 +78,9 @@ export async function openPhone(t, browser, server, options = {}) {
 
   const errors = [];
   context.on('weberror', webError => errors.push(webError.error()));
+  context.on('request', request => {
+    if (request.url().endsWith('/crashes')) errors.push(request.postData());
+  });
   const breaches = await watchPolicy(context, server);
   t.after(async () => {
     await context.close();

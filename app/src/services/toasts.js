@@ -53,16 +53,20 @@ export function toast(tone, text, onPress) {
   update();
 }
 
-/** `0:24`, `49:00` or `5:00:00`. */
-export function wordDuration(seconds) {
-  const [hours, minutes] = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60];
-  const [first, ...rest] = [...(hours ? [hours] : []), minutes, seconds % 60];
-  return [first, ...rest.map(part => String(part).padStart(2, '0'))].join(':');
-}
-
 export const wordRefusal = ({code}) => i18next.t([`refusals.${code}`, 'refusals.internal']);
 
-export const wordWait = seconds => i18next.t('common.tryAgainIn', {time: wordDuration(seconds)});
+/** With units, since `15:00` would read as a time of day. */
+export function wordWait(seconds) {
+  const parts = {
+    h: Math.floor(seconds / 3600),
+    min: Math.floor(seconds / 60) % 60,
+    s: seconds % 60,
+  };
+  const time = Object.entries(parts)
+    .flatMap(([unit, count]) => (count ? `${count} ${unit}` : []))
+    .join(' ');
+  return i18next.t('common.tryAgainIn', {time});
+}
 
 export function toastRefusal(error) {
   if (error.code === 'abandoned') return;

@@ -1,5 +1,5 @@
 import {LIMITS} from '@local-plans/core/limits';
-import {othersWaiting} from '@local-plans/core/planRules';
+import {othersWaiting, termsShown} from '@local-plans/core/planRules';
 import {toIso} from '@local-plans/core/time';
 import {deviceClock} from '../services/time';
 import {firstDayOf} from '../utils/months';
@@ -89,12 +89,7 @@ export const plansApi = serverApi.injectEndpoints({
         url: `${planPath(plan.id)}/rsvp`,
         data: {
           joinCommunity: plan.joinCommunity,
-          seenPricePyg: plan.pricePyg,
-          seenStartsAt: plan.startsAt,
-          seenEndsAt: plan.endsAt,
-          seenPlaceName: plan.placeName,
-          seenLat: plan.lat,
-          seenLng: plan.lng,
+          ...termsShown(plan),
         },
       })),
       onQueryStarted: onSuccess(dispatch => dispatch(registerForNotices())),

@@ -29,6 +29,17 @@ export async function blockersOf(ctx, authorId) {
   return rows.map(row => row.blockerId);
 }
 
+/** The ids of everyone whom this user blocks, always in the same order. */
+export async function blockedBy(ctx, blockerId) {
+  const rows = await ctx.db
+    .selectFrom('blocks')
+    .select('blockedId')
+    .where('blockerId', '=', blockerId)
+    .orderBy('blockedId')
+    .execute();
+  return rows.map(row => row.blockedId);
+}
+
 export async function isBlocking(ctx, blockerId, blockedId) {
   const row = await ctx.db
     .selectFrom('blocks')

@@ -1,4 +1,5 @@
 import {joinPlanEvent, sendMessageEvent} from '#core/schemas/chat';
+import {blockedBy} from '../blocks/access.js';
 import {rooms} from '../live/createLive.js';
 import {findChat} from './access.js';
 import {latest} from './records.js';
@@ -12,7 +13,10 @@ async function joinChat(ctx, user, {planId}, socket) {
     socket.leave(rooms.chat(planId));
     throw error;
   });
-  return {revision: await latest(ctx, planId, 'revision')};
+  return {
+    revision: await latest(ctx, planId, 'revision'),
+    blockedIds: await blockedBy(ctx, user.id),
+  };
 }
 
 export const chatEvents = {

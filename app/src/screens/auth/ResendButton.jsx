@@ -4,7 +4,6 @@ import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {Text} from '../../components/Text';
 import {useNow} from '../../hooks/useNow';
-import {wordDuration} from '../../services/toasts';
 import {useSendCodeMutation} from '../../store/accountApi';
 import {space} from '../../theme';
 
@@ -26,7 +25,7 @@ export function ResendButton({attempt: {attemptId, resendAt}, onAttempt}) {
   }
   return (
     <Text color="muted" align="center" style={styles.countdown}>
-      {t('auth.code.resendIn', {time: wordDuration(seconds)})}
+      {t('auth.code.resendIn', {time: `0:${String(seconds).padStart(2, '0')}`})}
     </Text>
   );
 }

@@ -4,8 +4,7 @@ import {Linking} from 'react-native';
 import {network} from '../../../testing/network';
 import {startServer} from '../../../testing/realServer';
 import {launchStore, renderApp} from '../../../testing/render';
-// Compiled now, or the first test to sign in would spend its patience on it.
-import '../../navigation/signedInStacks';
+
 import {request} from '../../services/http';
 import {serverApi} from '../../store/api';
 import {selectUser} from '../../store/session';
