@@ -59,7 +59,7 @@ test('an error outside drawing reaches the log without its words, and can be put
 
 test('a browser never asks to be updated', async t => {
   const world = await startWorld(t, {env: {MIN_APP_VERSION: '99.0.0'}});
-  const page = await world.phone({user: await world.signUp('Ana')});
+  const page = await world.phone({user: await world.signUp('Ana'), crashes: true});
   await page.waitForLoadState('networkidle');
   await page.tab('Calendar').click();
   await page.see('No plans yet');

@@ -57,13 +57,14 @@ async function wireConnection(context) {
 /**
  * A page at phone size in Asunción, open at `path` and signed in as `user` if there is one. Other
  * options go to Playwright's context. The test fails on an uncaught error in the page, a breach of
- * its content security policy, or a request to another host.
+ * its content security policy, or a request to another host. Unless it `crashes` on purpose, it also
+ * fails on an error that the app caught and reported.
  *
  * The page gains `button(name)`, `field(label)` and `text(words)`, which find what is visible;
  * `see(words)` and `gone(words)`, which wait; and `cutOff()` and `reconnect()`.
  */
 export async function openPhone(t, browser, server, options = {}) {
-  const {user, path = '/', language = 'en', width = 390, ...rest} = options;
+  const {user, path = '/', language = 'en', width = 390, crashes, ...rest} = options;
   const context = await browser.newContext({
     baseURL: server.url,
     viewport: {width, height: 844},
@@ -79,7 +80,7 @@ export async function openPhone(t, browser, server, options = {}) {
   const errors = [];
   context.on('weberror', webError => errors.push(webError.error()));
   context.on('request', request => {
-    if (request.url().endsWith('/crashes')) errors.push(request.postData());
+    if (!crashes && request.url().endsWith('/crashes')) errors.push(request.postData());
   });
   const breaches = await watchPolicy(context, server);
   t.after(async () => {

@@ -4,6 +4,7 @@ import Fastify from 'fastify';
 import {Refusal} from '#core/refusals';
 import {MINUTE} from '#core/time';
 import {authenticate, readAccessToken, sessionEvents} from './accounts/accessTokens.js';
+import {readAccount} from './accounts/profile.js';
 import {accountRoutes} from './accounts/routes.js';
 import {blockRoutes} from './blocks/routes.js';
 import {chatEvents} from './chat/events.js';
@@ -54,12 +55,14 @@ const ROUTES = [
 
 export const SOCKET_EVENTS = {...sessionEvents, ...chatEvents};
 
-async function readUnread(ctx, user) {
-  const [notices, chats] = await Promise.all([
+/** What an app would otherwise ask for at each connection. */
+async function greet(ctx, user) {
+  const [account, notices, chats] = await Promise.all([
+    readAccount(ctx, user),
     readNoticeCounter(ctx, user),
     listUnreadChats(ctx, user),
   ]);
-  return {notices, chats};
+  return {account, notices, chats};
 }
 
 const API_HEADERS = {'cache-control': 'no-store', 'x-content-type-options': 'nosniff'};
@@ -121,7 +124,7 @@ export async function buildApp(ctx) {
   serveSockets(app, ctx, {
     events: SOCKET_EVENTS,
     authenticate: token => authenticate(ctx, token),
-    greet: readUnread,
+    greet,
   });
   return app;
 }

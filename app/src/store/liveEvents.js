@@ -13,14 +13,15 @@ const GATHER_FOR = 250;
 
 /** A handler applies its event to the store, and gives the tags of whatever must be read again. */
 const HANDLERS = {
-  ready({epoch, notices, chats}, dispatch, state) {
+  ready({epoch, account, notices, chats}, dispatch, state) {
     const lastEpoch = state.launch.epoch;
     const mayBeRestored = Boolean(lastEpoch) && epoch !== lastEpoch;
     if (mayBeRestored) dispatch(versionsForgotten());
     dispatch(unreadChatsListed(chats));
     const outdatedReads = Object.values(state.api.queries).flatMap(read => read.requestId ?? []);
     dispatch(socketConnected({epoch, outdatedReads}));
-    dispatch(syncAccount());
+    dispatch(userSaved(account));
+    if (state.device.language) dispatch(syncAccount());
 
     // A write's late reply can bring back a plan that is gone. Tags wait for that reply.
     const isWriting = Object.values(state.api.mutations).some(({status}) => status === 'pending');

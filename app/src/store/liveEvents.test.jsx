@@ -87,7 +87,12 @@ async function openAt(first, last) {
     socketConnects() {
       events.length = 0;
       const {latestSeq, readSeq} = steps[at].replies['GET /me/notices'].body;
-      fakeSocket.deliver('ready', {epoch: 'first', notices: {latestSeq, readSeq}, chats: []});
+      fakeSocket.deliver('ready', {
+        epoch: 'first',
+        account: store.getState().session.user,
+        notices: {latestSeq, readSeq},
+        chats: [],
+      });
     },
   };
 

@@ -36,13 +36,21 @@ function selectMap(db, {userId, now, cursor, bbox, spansAntimeridian, category, 
 // JSON has no line break of its own, so this marks where each card ends.
 const BETWEEN_CARDS = ',\n';
 
-/** All the cards come as one value, which is much quicker to read than a row for each. */
+/**
+ * All the cards come as one value, which is much quicker to read than a row for each. pg makes a string
+ * of every value, and text with accents takes it twice as long as base64.
+ */
 const findCards = prepare((db, values, engine) => {
   const text = sql`coalesce(string_agg(card, ${sql.lit(BETWEEN_CARDS)}), '')`;
   return db
     .selectFrom(selectMap(db, values, engine).as('sorted'))
     .select(sql`count(*)`.as('count'))
-    .select((engine.pool ? text : sql`cast(${text} as blob)`).as('cards'));
+    .select(
+      (engine.pool
+        ? sql`encode(convert_to(${text}, 'UTF8'), 'base64')`
+        : sql`cast(${text} as blob)`
+      ).as('cards'),
+    );
 });
 
 /** Drops the card that does not fit, and gives the cursor that leads to it. */
@@ -64,7 +72,7 @@ export async function listMap(ctx, user, {bbox, category, cursor, ...span}) {
     cursor: cursor ? readCursor(cursor, SOONEST_FIRST) : undefined,
     ...spanOf(span),
   });
-  const all = ctx.pool ? Buffer.from(cards) : cards;
+  const all = ctx.pool ? Buffer.from(cards, 'base64') : cards;
   const truncated = count > MAX_MAP_PLANS;
   const {items, nextCursor} = truncated ? cutShort(all) : {items: all, nextCursor: null};
   return Buffer.concat([

@@ -12,7 +12,7 @@ export const REMIND_AHEAD = 3 * HOUR;
 
 const LOOK_EVERY = 10 * SECOND;
 // Many plans start on the same hour. Small batches with a pause between them leave room for requests.
-const PLANS_AT_ONCE = 4;
+const PLANS_AT_ONCE = 2;
 const PAUSE = 50;
 
 /** Clearing `remindAt` commits with the notices, so each is sent once, by one server. */
