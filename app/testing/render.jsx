@@ -11,6 +11,7 @@ import {clearToasts} from '../src/services/toasts';
 import {vault} from '../src/services/vault';
 import {serverApi} from '../src/store/api';
 import {createAppStore} from '../src/store/createAppStore';
+import {GATHER_FOR} from '../src/store/liveEvents';
 import {enterSession} from '../src/store/sessionFlow';
 import {startApp} from '../src/store/startApp';
 import {network} from './network';
@@ -62,13 +63,20 @@ export async function launchStore({server, user} = {}) {
 }
 
 /** Waits until the socket has connected, and all that was to be read again has been. */
-export const caughtUp = store =>
+const hasNoReadsLeft = store =>
   waitFor(() => {
     const {launch, api} = store.getState();
     expect(launch.epoch).not.toBeNull();
     expect(launch.outdatedReads).not.toContain(api.queries['mapPlans(undefined)'].requestId);
     expect(Object.values(api.queries).map(({status}) => status)).not.toContain('pending');
   });
+
+/** The reads that an event calls for start a moment after it, so this looks twice. */
+export async function caughtUp(store) {
+  await hasNoReadsLeft(store);
+  await realTimeout(2 * GATHER_FOR);
+  await hasNoReadsLeft(store);
+}
 
 async function draw(children, options) {
   const store = await launchStore(options);

@@ -57,7 +57,7 @@ test('registration works by keyboard alone, in Spanish, 320 wide', async t => {
 
 test('a restart fetches the signed-in screens again, and the page names its language', async t => {
   const world = await startWorld(t);
-  const page = await world.phone({user: await world.signUp('Ana'), path: '/health'});
+  const page = await world.phone({user: await world.signUp('Ana'), path: '/health', crashes: true});
   await page.route('**/signedInStacks-*', route => route.abort(), {times: 1});
   await page.goto('/app/profile');
   await page.button('Restart the app').click();

@@ -1,5 +1,4 @@
 import {MINUTE} from '#core/time';
-import {countRows} from '../src/db/countRows.js';
 import {eventually} from './eventually.js';
 import {makeCommunity, makePlan, makeUsers} from './fixtures.js';
 import {startMailbox} from './mailbox.js';
@@ -20,7 +19,12 @@ export async function stageGame(t, fields) {
   async function newEmails({email}) {
     clock.advance(MINUTE);
     ctx.courier.wake();
-    await eventually(async () => !(await countRows(ctx.db.selectFrom('outbox'))));
+    await eventually(async () => {
+      const unsent = await ctx.db.selectFrom('outbox').select('dueAt').execute();
+      // One that has just failed waits for a clock that otherwise stands still.
+      if (unsent.some(({dueAt}) => dueAt > clock.now())) clock.advance(MINUTE);
+      return !unsent.length;
+    });
     const emails = mailbox.received(email);
     const fresh = emails.slice(seen.get(email));
     seen.set(email, emails.length);

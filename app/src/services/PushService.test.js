@@ -1,11 +1,11 @@
-import {AndroidImportance, EventType} from '@notifee/react-native';
 import {setImmediate as settle} from 'node:timers/promises';
+import {AndroidImportance, EventType} from '@notifee/react-native';
 import {AppRegistry, DeviceEventEmitter, NativeModules, Platform} from 'react-native';
-import Toast from 'react-native-toast-message';
 import {phone} from '../../testing/fakePhone';
 import {testOn} from '../../testing/testOn';
 import '../i18n';
 import {PushService} from './PushService';
+import {clearToasts, currentToast} from './toasts';
 
 const EVENT = 'app.notifee.notification-event';
 
@@ -87,14 +87,14 @@ test.each(['denied', 'undecided'])(
   'with permission %s a message is a toast, which opens it when pressed',
   async permission => {
     jest.useFakeTimers();
-    const showToast = jest.spyOn(Toast, 'show').mockImplementation(() => {});
+    clearToasts();
     phone.notificationPermission = permission;
     listen();
     await Promise.all([PushService.deliver(message), jest.runAllTimersAsync()]);
     expect(phone.notifications).toEqual([]);
 
-    const [{text1, onPress}] = showToast.mock.lastCall;
-    expect(text1).toBe('A & B &lt;: <b>Hoy');
+    const {text, onPress} = currentToast();
+    expect(text).toBe('A & B &lt;: <b>Hoy');
     onPress();
     expect(handler).toHaveBeenLastCalledWith(message, {isOpened: true});
   },

@@ -9,7 +9,7 @@ import {syncAccount} from './syncAccount';
 import {chatGotMessage, chatRead, unreadChatsListed} from './unreadChats';
 
 // One action often causes several events that outdate the same lists.
-const GATHER_FOR = 250;
+export const GATHER_FOR = 250;
 
 /** A handler applies its event to the store, and gives the tags of whatever must be read again. */
 const HANDLERS = {
