@@ -1,3 +1,4 @@
+import {crc32} from 'node:zlib';
 import fastifyCookie from '@fastify/cookie';
 import fastifyEtag from '@fastify/etag';
 import Fastify from 'fastify';
@@ -67,6 +68,9 @@ async function greet(ctx, user) {
 
 const API_HEADERS = {'cache-control': 'no-store', 'x-content-type-options': 'nosniff'};
 
+// An ETag only has to tell a reply from its next version. The default, SHA-1, slows the map by a tenth.
+const checksumOf = payload => `${payload.length}-${crc32(payload).toString(36)}`;
+
 async function api(app, {ctx}) {
   app.addHook('onRequest', async (request, reply) => {
     // The app sets its clock by this one, which decides what is in the future and what has ended.
@@ -76,7 +80,7 @@ async function api(app, {ctx}) {
   await app.register(fastifyCookie);
   replayWrites(app, ctx, request => readAccessToken(ctx, bearerTokenOf(request))?.sessionId);
   guardRoutes(app, token => authenticate(ctx, token));
-  await app.register(fastifyEtag, {weak: true});
+  await app.register(fastifyEtag, {weak: true, hashFn: checksumOf});
   compressReplies(app);
   await describeRoutes(app, ctx.settings);
   for (const routes of ROUTES) await app.register(routes, {ctx});

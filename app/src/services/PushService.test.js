@@ -90,7 +90,7 @@ test.each(['denied', 'undecided'])(
     clearToasts();
     phone.notificationPermission = permission;
     listen();
-    await Promise.all([PushService.deliver(message), jest.runAllTimersAsync()]);
+    await PushService.deliver(message);
     expect(phone.notifications).toEqual([]);
 
     const {text, onPress} = currentToast();

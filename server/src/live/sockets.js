@@ -8,6 +8,17 @@ import {enterRooms} from './enterRooms.js';
 const RENEW_AHEAD = MINUTE;
 // An app answers `ready` with several reads. After a restart, all of them at once would time out.
 const BETWEEN_GREETINGS = 2;
+const BUSY_TURN = 5;
+const MOST_TURNS_WAITED = 8;
+
+/** Pauses, and again while the pause ends late, which shows that the server has work waiting. */
+async function pauseWhileBusy() {
+  for (let turns = 0; turns < MOST_TURNS_WAITED; turns++) {
+    const start = performance.now();
+    await pause(BETWEEN_GREETINGS, null, {ref: false});
+    if (performance.now() - start < BUSY_TURN) return;
+  }
+}
 
 /** A refusal in the form that reaches a client's `connect_error` handler, as `error.data`. */
 export const handshakeError = refusal =>
@@ -54,7 +65,7 @@ export function serveSockets(app, ctx, {events, authenticate, greet}) {
 
   function turnToGreet() {
     const turn = nextGreeting;
-    nextGreeting = turn.then(() => pause(BETWEEN_GREETINGS, null, {ref: false}));
+    nextGreeting = turn.then(pauseWhileBusy);
     return turn;
   }
 
