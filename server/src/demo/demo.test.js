@@ -15,6 +15,7 @@ test('the sample account has communities to join, plans to find and a calendar',
   const {app, ctx, clock, visitor} = await startServer(t, {time: '2027-06-14T23:55:00-03:00'});
   const now = clock.now() + DAY;
   await seedDemo(ctx, now);
+  assert.deepEqual(await ctx.db.selectFrom('outbox').select('kind').execute(), []);
   clock.set(now);
   const {accessToken} = await visitor.post('/auth/signin', VISITOR);
   const ana = createClient(app, () => ({authorization: `Bearer ${accessToken}`}));
