@@ -4,7 +4,7 @@ import {messageShownTo} from '../blocks/access.js';
 import {isAmong} from '../db/isAmong.js';
 import {prepare} from '../db/prepare.js';
 import {announce, announceTo, rooms} from '../live/createLive.js';
-import {tell} from '../plans/announcements.js';
+import {findSignedUp, tell} from '../plans/announcements.js';
 import {SIGNED_UP} from '../plans/records.js';
 import {findChat} from './access.js';
 import {latest} from './records.js';
@@ -47,13 +47,7 @@ const markTold = (tx, {planId, seq}, userIds) =>
 /** Tells those signed up of a new message, unless they block its author. */
 export async function markUnread(tx, plan, message, blockerIds) {
   const {planId, seq, authorId} = message;
-  const rsvps = await tx.db
-    .selectFrom('rsvps')
-    .select('userId')
-    .where('planId', '=', planId)
-    .where('state', 'in', SIGNED_UP)
-    .execute();
-  const readers = rsvps
+  const readers = (await findSignedUp(tx, [plan]))
     .map(({userId}) => userId)
     .filter(id => id !== authorId && !blockerIds.includes(id));
   announce(tx, {to: readers.map(rooms.user), event: 'chat:unread', payload: {planId, seq}});

@@ -35,14 +35,18 @@ export function tell(tx, plans, rsvps, news) {
   );
 }
 
-/** Tells everyone who is going or waiting, except whoever caused the news: only their calendar follows. */
-export async function tellSignedUp(tx, plans, news, causedById) {
-  const rsvps = await tx.db
+/** Gives `{planId, userId}` for everyone who is going to or waiting for these plans. */
+export const findSignedUp = (tx, plans) =>
+  tx.db
     .selectFrom('rsvps')
     .select(['planId', 'userId'])
     .where(isAmong(tx, 'planId', idsOf(plans)))
     .where('state', 'in', SIGNED_UP)
     .execute();
+
+/** Tells everyone who is going or waiting, except whoever caused the news: only their calendar follows. */
+export async function tellSignedUp(tx, plans, news, causedById) {
+  const rsvps = await findSignedUp(tx, plans);
   const others = rsvps.filter(({userId}) => userId !== causedById);
   await tell(tx, plans, others, news);
   const own = rsvps.filter(({userId}) => userId === causedById).map(({planId}) => ({id: planId}));
