@@ -45,11 +45,10 @@ const LANDMARKS = [
 ].filter(({city}) => city);
 
 function cityAt(point) {
-  const nearest = LANDMARKS.reduce((a, b) =>
-    metresBetween(b, point) < metresBetween(a, point) ? b : a,
-  );
-  const {name, lat, lng} = nearest.city;
-  return metresBetween(nearest, point) <= FARTHEST_CITY_METRES ? {name, lat, lng} : null;
+  const distances = LANDMARKS.map(landmark => metresBetween(landmark, point));
+  const shortest = Math.min(...distances);
+  const {name, lat, lng} = LANDMARKS[distances.indexOf(shortest)].city;
+  return shortest <= FARTHEST_CITY_METRES ? {name, lat, lng} : null;
 }
 
 const withCapital = text => text[0].toUpperCase() + text.slice(1);

@@ -64,16 +64,17 @@ function emailFor({userId, type, communityId, planId, title, changes = [], skips
 
 /** Stores, announces and emails each `{userId, type, communityId, planId?, title, changes?}`. */
 export async function notify(tx, notices) {
-  const rows = (await withNumbers(tx, notices)).map(notice => ({
+  const emails = notices.map(emailFor);
+  const rows = (await withNumbers(tx, notices)).map((notice, index) => ({
     planId: null,
     ...notice,
     id: randomUUID(),
     changes: notice.changes && JSON.stringify(notice.changes),
-    isEmailed: emailFor(notice) ? 1 : 0,
+    isEmailed: emails[index] ? 1 : 0,
     createdAt: tx.now(),
   }));
   await addNotices(tx, rows);
-  await queueMail(tx, notices.map(emailFor).filter(Boolean));
+  await queueMail(tx, emails.filter(Boolean));
   announce(
     tx,
     rows.map(row => ({to: rooms.user(row.userId), event: 'notice:new', payload: noticeOf(row)})),
